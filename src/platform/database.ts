@@ -1,0 +1,19 @@
+export type SqlValue = string | number | null;
+export type SqlRow = Record<string, SqlValue>;
+
+export interface SqlConnection {
+  /** Runs one statement. Rejects with an Error that carries SQLite's message. */
+  execute(sql: string, parameters?: readonly SqlValue[]): Promise<SqlRow[]>;
+  close(): Promise<void>;
+}
+
+export interface DatabaseDriver {
+  /** Creates the file if it is missing. Rejects, and keeps the file, if it cannot be opened. */
+  openDatabase(fileName: string): Promise<SqlConnection>;
+  /** Renames a closed database together with its journal files. A missing file is no error. */
+  renameDatabase(fileName: string, newFileName: string): Promise<void>;
+  /** Deletes a closed database together with its journal files. A missing file is no error. */
+  deleteDatabase(fileName: string): Promise<void>;
+  /** Lists the file names of the stored databases, without their journal files. */
+  listDatabases(): Promise<string[]>;
+}

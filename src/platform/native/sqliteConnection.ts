@@ -1,0 +1,38 @@
+import SQLite, { type SQLError, type SQLiteDatabase } from 'react-native-sqlite-storage';
+
+import type { SqlConnection, SqlRow } from '../database';
+
+const OPEN_TIMEOUT_MS = 30_000;
+// Long enough for the slowest statement, a restore's DELETE of ten years of entries.
+const STATEMENT_TIMEOUT_MS = 300_000;
+
+/** The library invokes neither callback when a whole native call fails, hence the timeout. */
+function callNative<T>(
+  timeoutMs: number,
+  startCall: (onSuccess: (result: T) => void, onError: (error: SQLError) => void) => void,
+): Promise<T> {
+  let timeoutId: ReturnType<typeof setTimeout>;
+  return new Promise<T>((resolve, reject) => {
+    timeoutId = setTimeout(
+      () => reject(new Error(`SQLite call timed out after ${timeoutMs} ms`)),
+      timeoutMs,
+    );
+    startCall(resolve, error => reject(new Error(error.message)));
+  }).finally(() => clearTimeout(timeoutId));
+}
+
+/** Uses the callback API: in promise mode, a failed open resolves and later calls never settle. */
+export async function openSqliteConnection(fileName: string): Promise<SqlConnection> {
+  const database = await callNative<SQLiteDatabase>(OPEN_TIMEOUT_MS, (onSuccess, onError) =>
+    // On iOS the default location is excluded from the device backup; Library is not.
+    SQLite.openDatabase({ name: fileName, location: 'Library' }, onSuccess, onError),
+  );
+  return {
+    execute: (sql, parameters = []) =>
+      callNative<SqlRow[]>(STATEMENT_TIMEOUT_MS, (onSuccess, onError) =>
+        database.executeSql(sql, parameters, result => onSuccess(result.rows.raw()), onError),
+      ),
+    close: () =>
+      callNative<void>(OPEN_TIMEOUT_MS, (onSuccess, onError) => database.close(onSuccess, onError)),
+  };
+}
