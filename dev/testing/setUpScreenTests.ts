@@ -1,0 +1,19 @@
+import 'react-native-gesture-handler/jestSetup';
+import '@shopify/flash-list/jestSetup';
+
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+import { dismissDialog } from '../../src/stores/dialogStore';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+
+// The first render of a file loads React Native's modules lazily, which is slow on a cold cache.
+configure({ asyncUtilTimeout: 20_000 });
+
+afterEach(dismissDialog);

@@ -1,0 +1,85 @@
+import { Mutex } from 'async-mutex';
+
+import { StorageError } from '../domain/errors';
+import type { DatabaseDriver, SqlConnection } from '../platform/database';
+import { migrateDatabase, readDatabaseVersion } from './migrations';
+import { createSqlExecutor, type SqlExecutor } from './sqlExecutor';
+import { rollBackTransaction, runInTransaction } from './transaction';
+
+export const DATABASE_FILE_NAME = 'ledger.db';
+
+const SYNCHRONOUS_FULL = 2;
+
+/** Await each statement before the next: one queued after a failure would commit on its own. */
+type Operation<T> = (sql: SqlExecutor) => Promise<T>;
+
+/** The app's one connection. Operations run one at a time, so none may start another. */
+export interface LedgerDatabase {
+  /** Opens and migrates, unless open. `onCreate` runs before a new database gets its tables. */
+  openConnection(onCreate?: () => Promise<void>): Promise<void>;
+  closeConnection(): Promise<void>;
+  runQuery<T>(operation: Operation<T>): Promise<T>;
+  runTransaction<T>(operation: Operation<T>): Promise<T>;
+}
+
+async function configureConnection(sql: SqlExecutor): Promise<void> {
+  // Android's connection survives a JavaScript reload, possibly inside a transaction.
+  await rollBackTransaction(sql);
+  await sql.runStatement('PRAGMA foreign_keys = ON');
+  await sql.runStatement('PRAGMA synchronous = FULL');
+  const [{ foreignKeys }] = await sql.selectRows<{ foreignKeys: number }>('PRAGMA foreign_keys');
+  const [{ synchronous }] = await sql.selectRows<{ synchronous: number }>('PRAGMA synchronous');
+  if (foreignKeys !== 1 || synchronous !== SYNCHRONOUS_FULL) {
+    throw new Error(`PRAGMA not applied: foreign_keys ${foreignKeys}, synchronous ${synchronous}`);
+  }
+}
+
+function toOpenError(error: unknown): StorageError {
+  const isSpecific = error instanceof StorageError && error.code !== 'statementFailed';
+  return isSpecific ? error : new StorageError('openFailed', String(error));
+}
+
+export function createLedgerDatabase(driver: DatabaseDriver): LedgerDatabase {
+  const mutex = new Mutex();
+  let connection: SqlConnection | null = null;
+
+  function getExecutor(): SqlExecutor {
+    if (!connection) {
+      throw new StorageError('openFailed', `${DATABASE_FILE_NAME} is not open`);
+    }
+    return createSqlExecutor(connection);
+  }
+
+  async function closeConnection(): Promise<void> {
+    const closingConnection = connection;
+    connection = null;
+    await closingConnection?.close();
+  }
+
+  async function openConnection(onCreate?: () => Promise<void>): Promise<void> {
+    if (connection) {
+      return;
+    }
+    try {
+      connection = await driver.openDatabase(DATABASE_FILE_NAME);
+      const sql = getExecutor();
+      await configureConnection(sql);
+      const storedVersion = await readDatabaseVersion(sql);
+      if (storedVersion === 0) {
+        await onCreate?.();
+      }
+      await migrateDatabase(sql, storedVersion);
+    } catch (error) {
+      await closeConnection().catch(() => undefined);
+      throw toOpenError(error);
+    }
+  }
+
+  return {
+    openConnection: onCreate => mutex.runExclusive(() => openConnection(onCreate)),
+    closeConnection: () => mutex.runExclusive(closeConnection),
+    runQuery: operation => mutex.runExclusive(() => operation(getExecutor())),
+    runTransaction: operation =>
+      mutex.runExclusive(() => runInTransaction(getExecutor(), operation)),
+  };
+}

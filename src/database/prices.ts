@@ -1,0 +1,60 @@
+import type { LedgerDate, Timestamp } from '../domain/dates';
+import { MILK_TYPES, type MilkType } from '../domain/milk';
+import type {
+  MilkPrices,
+  PriceBook,
+  PriceDefaults,
+  PriceDefaultsChange,
+  PriceSettings,
+} from '../domain/prices';
+import { selectEffectiveRateCharts } from './rateCharts';
+import type { SqlExecutor } from './sqlExecutor';
+
+const PRICE_SETTINGS_ID = 1;
+
+export async function insertEmptyPrices(sql: SqlExecutor, updatedAt: Timestamp): Promise<void> {
+  await sql.insertRows('price_settings', [{ id: PRICE_SETTINGS_ID, updatedAt }]);
+  await sql.insertRows(
+    'milk_prices',
+    MILK_TYPES.map(milkType => ({ milkType, updatedAt })),
+  );
+}
+
+export async function updatePriceDefaults(
+  sql: SqlExecutor,
+  { milkPrices = {}, ...settings }: PriceDefaultsChange,
+  updatedAt: Timestamp,
+): Promise<void> {
+  await sql.updateRows('price_settings', { id: PRICE_SETTINGS_ID }, { ...settings, updatedAt });
+  for (const [milkType, prices] of Object.entries(milkPrices)) {
+    await sql.updateRows('milk_prices', { milkType }, { ...prices, updatedAt });
+  }
+}
+
+export async function selectPriceDefaults(sql: SqlExecutor): Promise<PriceDefaults> {
+  async function selectMilkPrices(milkType: MilkType): Promise<MilkPrices> {
+    const [prices] = await sql.selectRows<MilkPrices>(
+      `SELECT buy_rate_paise, sell_rate_paise, fat_rate_ten_thousandths, snf_rate_ten_thousandths
+      FROM milk_prices WHERE milk_type = ?`,
+      [milkType],
+    );
+    return prices;
+  }
+
+  const [settings] = await sql.selectRows<PriceSettings>(
+    `SELECT buy_pricing_mode, sell_pricing_mode, has_milk_types, is_snf_from_clr,
+      fat_coefficient_hundredths, snf_offset_hundredths
+    FROM price_settings`,
+  );
+  const milkPrices = {
+    mixed: await selectMilkPrices('mixed'),
+    cow: await selectMilkPrices('cow'),
+    buffalo: await selectMilkPrices('buffalo'),
+  };
+  return { ...settings, milkPrices };
+}
+
+export async function selectPriceBook(sql: SqlExecutor, date: LedgerDate): Promise<PriceBook> {
+  const defaults = await selectPriceDefaults(sql);
+  return { ...defaults, rateCharts: await selectEffectiveRateCharts(sql, date) };
+}

@@ -1,0 +1,44 @@
+import type { LedgerDate } from '../domain/dates';
+import { LedgerError } from '../domain/errors';
+import { MILK_TYPES } from '../domain/milk';
+import type { PriceBook } from '../domain/prices';
+import type { StoredRateChart } from '../domain/rateChart';
+import type { SqlExecutor } from './sqlExecutor';
+
+type ChartGrid = Pick<StoredRateChart, 'fatStepsTenths' | 'columnStepsTenths' | 'ratesPaise'>;
+type RateChartRow = Omit<StoredRateChart, keyof ChartGrid> & { gridJson: string };
+
+const SELECT_CHARTS = 'SELECT id, milk_type, start_date, axes, grid_json FROM rate_charts';
+
+function toStoredRateChart({ gridJson, ...chart }: RateChartRow): StoredRateChart {
+  const grid: ChartGrid = JSON.parse(gridJson);
+  return { ...chart, ...grid };
+}
+
+/** Also selects a deleted chart, which saved entries may still refer to. */
+export async function selectRateChart(sql: SqlExecutor, chartId: string): Promise<StoredRateChart> {
+  const row = await sql.selectFirstRow<RateChartRow>(`${SELECT_CHARTS} WHERE id = ?`, [chartId]);
+  if (!row) {
+    throw new LedgerError('notFound', `rate chart ${chartId} is missing`);
+  }
+  return toStoredRateChart(row);
+}
+
+/** Selects, for each milk type, the chart with the latest start on or before `date`. */
+export async function selectEffectiveRateCharts(
+  sql: SqlExecutor,
+  date: LedgerDate,
+): Promise<PriceBook['rateCharts']> {
+  const charts: PriceBook['rateCharts'] = {};
+  for (const milkType of MILK_TYPES) {
+    const row = await sql.selectFirstRow<RateChartRow>(
+      `${SELECT_CHARTS} WHERE milk_type = ? AND start_date <= ? AND is_deleted = 0
+      ORDER BY start_date DESC, id DESC LIMIT 1`,
+      [milkType, date],
+    );
+    if (row) {
+      charts[milkType] = toStoredRateChart(row);
+    }
+  }
+  return charts;
+}

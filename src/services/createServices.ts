@@ -1,0 +1,24 @@
+import { createAccountServices } from './account';
+import { createBackupServices } from './backup';
+import { createBillServices } from './bills';
+import { createCustomerServices } from './customers';
+import { createRecordServices } from './records';
+import { createReportServices } from './reports';
+import { createRoundServices } from './rounds';
+import type { ServiceContext } from './serviceContext';
+import { createSettingsServices } from './settings';
+
+export function createServices(context: ServiceContext) {
+  return {
+    ...createAccountServices(context),
+    ...createBackupServices(context),
+    ...createBillServices(context),
+    ...createCustomerServices(context),
+    ...createRecordServices(context),
+    ...createReportServices(context),
+    ...createRoundServices(context),
+    ...createSettingsServices(context),
+  };
+}
+
+export type Services = ReturnType<typeof createServices>;

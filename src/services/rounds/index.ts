@@ -1,0 +1,5 @@
+import type { ServiceContext } from '../serviceContext';
+
+export function createRoundServices(_context: ServiceContext) {
+  return {};
+}

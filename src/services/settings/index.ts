@@ -1,0 +1,12 @@
+import type { ServiceContext } from '../serviceContext';
+import { createBusinessService } from './businessService';
+import { createPriceDefaultsService } from './priceDefaultsService';
+import { createRouteService } from './routeService';
+
+export function createSettingsServices(context: ServiceContext) {
+  return {
+    business: createBusinessService(context),
+    prices: createPriceDefaultsService(context),
+    routes: createRouteService(context),
+  };
+}
