@@ -1,0 +1,78 @@
+import { makeStyles } from '@rneui/themed';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '../styles/colors';
+import { CONTROL_RADIUS, GAP } from '../styles/metrics';
+import { AppText } from './AppText';
+import { IconBadge } from './Badges';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+
+type StatProps = PropsWithChildren<{ label: string }>;
+
+/** A band of `Stat`s side by side, which wrap when they do not fit. */
+export function StatStrip({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return <View style={styles.strip}>{children}</View>;
+}
+
+/** A figure, passed as `children`, centred over its label. */
+export function Stat({ label, children }: StatProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.stat}>
+      {children}
+      <AppText variant="caption" color="muted" align="center">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** A card of `IconStat`s in two columns. */
+export function StatGrid({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  return <Card style={styles.grid}>{children}</Card>;
+}
+
+export function IconStat({
+  icon,
+  tone,
+  label,
+  children,
+}: StatProps & { icon: IconName; tone: Tone }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View accessible style={styles.iconStat}>
+      <IconBadge icon={icon} tone={tone} />
+      <View style={styles.iconStatText}>
+        {children}
+        <AppText variant="caption" color="muted">
+          {label}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+    padding: 10,
+    borderRadius: CONTROL_RADIUS,
+    backgroundColor: colors.field,
+  },
+  stat: { flexGrow: 1, alignItems: 'center', maxWidth: '100%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP, columnGap: 0 },
+  iconStat: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minWidth: '50%',
+    maxWidth: '100%',
+  },
+  iconStatText: { flexShrink: 1, paddingRight: 4 },
+}));

@@ -1,0 +1,16 @@
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+/** Buttons that share a row, and wrap onto further rows when their labels do not fit. */
+export function ButtonRow({ children }: PropsWithChildren): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, button => button && <View style={styles.cell}>{button}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,45 @@
+import { makeStyles, Overlay } from '@rneui/themed';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { GAP, SCREEN_MARGIN, SHEET_RADIUS } from '../../styles/metrics';
+import { AppText } from '../AppText';
+
+type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
+
+/** Visible while mounted. It hides toasts and has no keypad, so forms use `Sheet` instead. */
+export function AppDialog({ title, onClose, children }: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Overlay
+      isVisible
+      aria-label={title}
+      backdropStyle={styles.backdrop}
+      onBackdropPress={onClose}
+      overlayStyle={styles.dialog}
+      pressableProps={{ accessible: false, tabIndex: -1 }}
+      statusBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {children}
+      </ScrollView>
+    </Overlay>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.scrim },
+  dialog: {
+    width: '92%',
+    maxWidth: 380,
+    maxHeight: '90%',
+    padding: 0,
+    borderRadius: SHEET_RADIUS,
+    backgroundColor: colors.surface,
+  },
+  content: { gap: GAP, padding: SCREEN_MARGIN, paddingTop: 20 },
+}));

@@ -1,0 +1,42 @@
+import type { TFunction } from 'i18next';
+
+import type { NullableReading } from '../domain/entryPricing';
+import { formatReading, formatRupees } from '../domain/numberFormat';
+import type { TypedRecord } from '../domain/records';
+import { formatLitres, joinDetails } from './formatters';
+
+const READING_KEYS = ['fatTenths', 'snfTenths', 'clrTenths'] as const;
+
+/** "Fat 6.5 · SNF 8.5", or an empty string without readings. */
+export function describeReadings(t: TFunction, reading: NullableReading): string {
+  const details = READING_KEYS.map(key => {
+    const tenths = reading[key];
+    return tenths !== null && `${t(`ledger.readings.${key}`)} ${formatReading(tenths)}`;
+  });
+  return joinDetails(...details);
+}
+
+/** For example "2.5 L × ₹60" with the details "Morning · Cow". */
+export function describeRecord(
+  t: TFunction,
+  record: TypedRecord,
+): { summary: string; details: string } {
+  switch (record.recordType) {
+    case 'milkEntry':
+      return {
+        summary: `${formatLitres(t, record.quantityCentilitres)} × ${formatRupees(record.ratePaise)}`,
+        details: joinDetails(
+          t(`ledger.shifts.${record.shift}`),
+          record.milkType !== 'mixed' && t(`ledger.milkTypes.${record.milkType}`),
+          describeReadings(t, record),
+        ),
+      };
+    case 'payment':
+      return {
+        summary: t(`ledger.paymentTitles.${record.direction}.${record.mode}`),
+        details: record.note ?? '',
+      };
+    case 'adjustment':
+      return { summary: record.label, details: t(`ledger.adjustmentKinds.${record.kind}`) };
+  }
+}

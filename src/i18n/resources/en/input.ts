@@ -1,0 +1,25 @@
+import type { InputErrorCode } from '../../../domain/inputParsers';
+
+export const input: Record<InputErrorCode, string> = {
+  required: 'Fill this in',
+  notANumber: 'Use only digits, such as 2.5',
+  negative: 'Remove the minus sign',
+  repeatedDecimalPoint: 'Use only one decimal point',
+  ambiguousComma: 'Remove the comma, or use a point for decimals',
+  noDecimals: 'Use a whole number',
+  maxOneDecimal: 'Use at most 1 digit after the point',
+  maxTwoDecimals: 'Use at most 2 digits after the point',
+  maxFourDecimals: 'Use at most 4 digits after the point',
+  quantityOutOfRange: 'Litres must be above 0 and at most 500',
+  fatOutOfRange: 'Fat must be 2 to 12',
+  snfOutOfRange: 'SNF must be 6 to 11',
+  clrOutOfRange: 'CLR must be 15 to 40',
+  rateOutOfRange: 'Rate must be above 0 and at most ₹10,000',
+  pointRateOutOfRange: 'Rate must be above 0 and at most ₹100',
+  amountOutOfRange: 'Amount must be above 0 and at most ₹1 crore',
+  customerNumberOutOfRange: 'Number must be 1 to 99999',
+  invalidPhone: 'Enter a 10-digit phone number',
+  invalidUpiId: 'Enter a UPI ID such as name@bank',
+  nameTooLong: 'Use at most 60 letters',
+  noteTooLong: 'Use at most 200 letters',
+};

@@ -1,0 +1,25 @@
+import type { Translation } from '..';
+
+export const input: Translation['input'] = {
+  required: 'इसे भरें',
+  notANumber: 'सिर्फ़ अंक लिखें, जैसे 2.5',
+  negative: 'माइनस का निशान हटाएँ',
+  repeatedDecimalPoint: 'बिंदु एक ही बार लगाएँ',
+  ambiguousComma: 'कॉमा हटाएँ, या दशमलव के लिए बिंदु लगाएँ',
+  noDecimals: 'पूरी संख्या लिखें',
+  maxOneDecimal: 'बिंदु के बाद 1 ही अंक लिखें',
+  maxTwoDecimals: 'बिंदु के बाद 2 अंक तक लिखें',
+  maxFourDecimals: 'बिंदु के बाद 4 अंक तक लिखें',
+  quantityOutOfRange: 'लीटर 0 से ज़्यादा और 500 तक लिखें',
+  fatOutOfRange: 'फैट 2 से 12 तक लिखें',
+  snfOutOfRange: 'SNF 6 से 11 तक लिखें',
+  clrOutOfRange: 'CLR 15 से 40 तक लिखें',
+  rateOutOfRange: 'भाव 0 से ज़्यादा और ₹10,000 तक लिखें',
+  pointRateOutOfRange: 'भाव 0 से ज़्यादा और ₹100 तक लिखें',
+  amountOutOfRange: 'रकम 0 से ज़्यादा और ₹1 करोड़ तक लिखें',
+  customerNumberOutOfRange: 'नंबर 1 से 99999 तक लिखें',
+  invalidPhone: '10 अंकों का फ़ोन नंबर लिखें',
+  invalidUpiId: 'UPI ID ऐसे लिखें: name@bank',
+  nameTooLong: '60 अक्षर तक ही लिखें',
+  noteTooLong: '200 अक्षर तक ही लिखें',
+};

@@ -1,0 +1,3 @@
+import type { Translation } from '..';
+
+export const payout: Translation['payout'] = {};

@@ -1,0 +1,3 @@
+import type { Translation } from '..';
+
+export const schedule: Translation['schedule'] = {};

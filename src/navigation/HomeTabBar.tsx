@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { makeStyles } from '@rneui/themed';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../components/AppText';
+import { Touchable } from '../components/buttons/Touchable';
+import { Icon } from '../components/Icon';
+import { MAX_CONTENT_WIDTH, PILL_RADIUS } from '../styles/metrics';
+
+const TABS = [
+  { routeName: 'Today', labelKey: 'today', icon: 'calendar-check-outline' },
+  { routeName: 'Customers', labelKey: 'customers', icon: 'account-group-outline' },
+  { routeName: 'Reports', labelKey: 'reports', icon: 'chart-box-outline' },
+  { routeName: 'Settings', labelKey: 'settings', icon: 'cog-outline' },
+] as const;
+
+export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ routeName, labelKey, icon }) => {
+          const isSelected = state.routes[state.index].name === routeName;
+          const color = isSelected ? 'primary' : 'muted';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(routeName)}
+              style={styles.tab}
+              testID={`tab-${labelKey}`}
+            >
+              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                <Icon name={icon} size={24} color={color} />
+              </View>
+              <AppText variant="tag" color={color} adjustsFontSizeToFit numberOfLines={1}>
+                {t(`common.tabs.${labelKey}`)}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 2,
+    minWidth: '20%',
+    paddingVertical: 8,
+  },
+  indicator: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 58,
+    height: 30,
+    borderRadius: PILL_RADIUS,
+    overflow: 'hidden',
+  },
+  selectedIndicator: { backgroundColor: colors.primarySoft },
+}));

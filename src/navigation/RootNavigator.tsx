@@ -1,0 +1,45 @@
+import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTheme } from '@rneui/themed';
+import type { ReactNode } from 'react';
+
+import { ScreenBoundary } from '../components/layout/ScreenBoundary';
+import { accountScreens } from '../screens/account/accountScreens';
+import { backupScreens } from '../screens/backup/backupScreens';
+import { billScreens } from '../screens/bills/billScreens';
+import { customerScreens } from '../screens/customers/customerScreens';
+import { entryScreens } from '../screens/entries/entryScreens';
+import { reportScreens } from '../screens/reports/reportScreens';
+import { settingsScreens } from '../screens/settings/settingsScreens';
+import { roundScreens } from '../screens/today/roundScreens';
+import { HomeTabs } from './HomeTabs';
+
+const LedgerStack = createNativeStackNavigator({
+  initialRouteName: 'Home',
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>,
+  screens: {
+    Home: HomeTabs,
+    ...accountScreens,
+    ...backupScreens,
+    ...billScreens,
+    ...customerScreens,
+    ...entryScreens,
+    ...reportScreens,
+    ...settingsScreens,
+    ...roundScreens,
+  },
+});
+
+const StaticNavigation = createStaticNavigation(LedgerStack);
+
+export function RootNavigator(): ReactNode {
+  const { mode, colors } = useTheme().theme;
+  const { primary, background, surface, text, border, error } = colors;
+  const theme = {
+    ...DefaultTheme,
+    dark: mode === 'dark',
+    colors: { primary, background, card: surface, text, border, notification: error },
+  };
+  return <StaticNavigation theme={theme} />;
+}

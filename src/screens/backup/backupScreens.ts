@@ -1,0 +1,6 @@
+export type BackupScreenParams = {
+  Backup: undefined;
+  DeleteData: undefined;
+};
+
+export const backupScreens = {};

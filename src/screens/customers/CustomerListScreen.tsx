@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TabHeader } from '../../components/layout/Headers';
+import { Screen } from '../../components/layout/Screen';
+
+export function CustomerListScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <TabHeader icon="account-group-outline" title={t('common.tabs.customers')} />
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+export type ReportScreenParams = {
+  History: { customerId?: string };
+};
+
+export const reportScreens = {};
