@@ -1,0 +1,51 @@
+import { clear as clearIndexedDb } from 'idb-keyval';
+
+import { DATABASE_FILE_NAME } from '../../../src/database/ledgerDatabase';
+import { toLedgerDate } from '../../../src/domain/dates';
+import { createServices, type Services } from '../../../src/services/createServices';
+import { createServiceContext } from '../../../src/services/serviceContext';
+import type { SampleName } from '../../samples/sampleContext';
+import { browserNetwork, browserPlatform } from './browserPlatform';
+import { setClockTime } from './offsetClock';
+import { setStorageFault } from './storageFault';
+import { saveDatabaseFile } from './wasmDatabaseDriver';
+
+async function resetStorage(): Promise<void> {
+  await clearIndexedDb();
+  await browserPlatform.secureStorage.clearItems();
+}
+
+async function loadSample(sampleName: SampleName): Promise<void> {
+  const today = toLedgerDate(browserPlatform.clock.getCurrentTime());
+  const response = await fetch(`/samples/${sampleName}/${today}`);
+  if (!response.ok) {
+    throw new Error(`sample ${sampleName} failed to build: ${await response.text()}`);
+  }
+  await resetStorage();
+  await saveDatabaseFile(DATABASE_FILE_NAME, await response.blob());
+}
+
+async function openServices(): Promise<Services> {
+  const services = createServices(createServiceContext(browserPlatform));
+  await services.business.openLedger();
+  return services;
+}
+
+/**
+ * For the workbench and for browser tests, as `window.preview`. The app sees the effect of
+ * `resetStorage`, `loadSample` and `openServices` after a reload.
+ */
+export const previewControls = {
+  resetStorage,
+  loadSample,
+  openServices,
+  setClockTime,
+  setStorageFault,
+  setOnline: browserNetwork.setOnline,
+};
+
+declare global {
+  interface Window {
+    preview: typeof previewControls;
+  }
+}

@@ -1,0 +1,69 @@
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { DATABASE_FILE_NAME } from '../../src/database/ledgerDatabase';
+import {
+  addMonths,
+  getMonth,
+  getMonthRange,
+  type LedgerDate,
+  listDates,
+} from '../../src/domain/dates';
+import { createServices } from '../../src/services/createServices';
+import { createServiceContext } from '../../src/services/serviceContext';
+import { createMemoryPlatform } from '../standIns/memoryPlatform';
+import { createNodeDatabaseDriver } from '../standIns/nodeDatabaseDriver';
+import { createCentreSample } from './centreSample';
+import { createMilkmanSample } from './milkmanSample';
+import type { DayRecorder, SampleContext, SampleName } from './sampleContext';
+import { createSeededRandom } from './seededRandom';
+
+const HISTORY_MONTH_COUNT = 3;
+const RANDOM_SEED = 1947;
+
+async function createEmptySample({ services }: SampleContext): Promise<DayRecorder> {
+  await services.business.createBusiness({
+    name: 'Shree Ganesh Dairy',
+    language: 'en',
+    prices: { milkPrices: { mixed: { sellRatePaise: 6000 } } },
+    routeNames: { morning: 'Morning', evening: 'Evening' },
+  });
+  return async () => undefined;
+}
+
+const SAMPLE_FACTORIES = {
+  milkman: createMilkmanSample,
+  centre: createCentreSample,
+  empty: createEmptySample,
+};
+
+/** Writes a sample business through the services, day by day, and returns its database file. */
+export async function buildSampleDatabase(
+  sampleName: SampleName,
+  today: LedgerDate,
+): Promise<Buffer> {
+  const directory = await mkdtemp(path.join(tmpdir(), 'doodh-bahi-sample-'));
+  try {
+    const platform = createMemoryPlatform(createNodeDatabaseDriver(directory));
+    const context = createServiceContext(platform);
+    const services = createServices(context);
+    const { fromDate } = getMonthRange(addMonths(getMonth(today), -HISTORY_MONTH_COUNT));
+
+    platform.clock.setTime(`${fromDate}T05:00`);
+    await services.business.openLedger();
+    // The file is temporary, so its thousands of commits need not wait for the disk.
+    await context.database.runQuery(sql => sql.runStatement('PRAGMA synchronous = OFF'));
+    const random = createSeededRandom(RANDOM_SEED);
+    const recordDay = await SAMPLE_FACTORIES[sampleName]({ services, random, today });
+    for (const date of listDates({ fromDate, toDate: today })) {
+      platform.clock.setTime(`${date}T06:00`);
+      await recordDay(date);
+    }
+
+    await context.database.closeConnection();
+    return await readFile(path.join(directory, DATABASE_FILE_NAME));
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
