@@ -13,7 +13,7 @@ const UI_LAYERS = ['screens', 'components', 'hooks', 'navigation', 'stores', 'st
 const TEST_FILES = ['**/__tests__/**', 'dev/testing/**', 'e2e/**'];
 
 const HERMES_MESSAGE = 'Hermes does not have this API.';
-const HERMES_MISSING_GLOBALS = ['structuredClone', 'TextDecoder', 'Buffer', 'window', 'document'];
+const HERMES_MISSING_GLOBALS = ['structuredClone', 'Buffer', 'window', 'document'];
 const HERMES_MISSING_PROPERTIES = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },

@@ -1,5 +1,6 @@
 export type ReportScreenParams = {
   History: { customerId?: string };
+  Dues: { direction: 'toGet' | 'toPay' };
 };
 
 export const reportScreens = {};
