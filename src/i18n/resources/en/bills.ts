@@ -1,1 +1,4 @@
-export const bills = {};
+export const bills = {
+  channels: { whatsApp: 'WhatsApp', sms: 'SMS', shareText: 'Share message' },
+  upi: { qrCode: 'QR code to pay {{upiId}}' },
+};
