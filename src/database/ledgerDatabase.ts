@@ -39,13 +39,16 @@ function toOpenError(error: unknown): StorageError {
   return isSpecific ? error : new StorageError('openFailed', String(error));
 }
 
-export function createLedgerDatabase(driver: DatabaseDriver): LedgerDatabase {
+export function createLedgerDatabase(
+  driver: DatabaseDriver,
+  fileName = DATABASE_FILE_NAME,
+): LedgerDatabase {
   const mutex = new Mutex();
   let connection: SqlConnection | null = null;
 
   function getExecutor(): SqlExecutor {
     if (!connection) {
-      throw new StorageError('openFailed', `${DATABASE_FILE_NAME} is not open`);
+      throw new StorageError('openFailed', `${fileName} is not open`);
     }
     return createSqlExecutor(connection);
   }
@@ -61,7 +64,7 @@ export function createLedgerDatabase(driver: DatabaseDriver): LedgerDatabase {
       return;
     }
     try {
-      connection = await driver.openDatabase(DATABASE_FILE_NAME);
+      connection = await driver.openDatabase(fileName);
       const sql = getExecutor();
       await configureConnection(sql);
       const storedVersion = await readDatabaseVersion(sql);

@@ -1,4 +1,5 @@
 import { StorageError } from '../domain/errors';
+import { CHANGE_TRACKING_STATEMENTS } from './schema/changeTracking';
 import { DERIVED_VALUE_STATEMENTS } from './schema/derivedValues';
 import { DEVICE_TABLE_STATEMENTS } from './schema/deviceTables';
 import { MASTER_TABLE_STATEMENTS } from './schema/masterTables';
@@ -13,6 +14,7 @@ export const MIGRATIONS: readonly string[][] = [
     ...RECORD_TABLE_STATEMENTS,
     ...DEVICE_TABLE_STATEMENTS,
     ...DERIVED_VALUE_STATEMENTS,
+    ...CHANGE_TRACKING_STATEMENTS,
   ],
 ];
 
