@@ -1,5 +1,13 @@
 import type { ServiceContext } from '../serviceContext';
+import { createAccountService } from './accountService';
+import { createAppLockService } from './appLockService';
+import { createSessionService } from './sessionService';
 
-export function createAccountServices(_context: ServiceContext) {
-  return {};
+export function createAccountServices(context: ServiceContext) {
+  const session = createSessionService(context);
+  return {
+    session,
+    account: createAccountService(context, session),
+    appLock: createAppLockService(context),
+  };
 }

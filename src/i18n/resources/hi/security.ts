@@ -1,3 +1,32 @@
 import type { Translation } from '..';
 
-export const security: Translation['security'] = {};
+export const security: Translation['security'] = {
+  errors: {
+    wrongPassword: 'पासवर्ड गलत है। बची कोशिशें: {{remainingAttemptCount}}',
+    lockedOut: 'बहुत बार गलत कोशिश हुई।',
+    accountMismatch: 'ऐप पासवर्ड इस नंबर के अकाउंट से नहीं लगाया गया था।',
+  },
+  title: 'सुरक्षा',
+  appPassword: 'ऐप पासवर्ड',
+  purpose: 'आपकी बही सिर्फ़ आप खोल सकेंगे',
+  isOn: 'ऐप पासवर्ड चालू है',
+  isOff: 'ऐप पासवर्ड बंद है',
+  whenAsked: 'ऐप खोलने पर, और 5 मिनट बाहर रहने के बाद, यह पूछा जाता है।',
+  resetHint: 'भूल जाएँ तो {{phone}} पर आए कोड से नया बना सकते हैं।',
+  set: 'ऐप पासवर्ड लगाएँ',
+  change: 'ऐप पासवर्ड बदलें',
+  remove: 'ऐप पासवर्ड बंद करें',
+  enter: 'ऐप पासवर्ड डालें',
+  choose: '4 से 8 अंक चुनें',
+  repeat: 'एक बार फिर डालें',
+  mismatch: 'दोनों एक जैसे नहीं थे। फिर से शुरू करें।',
+  typedDigits: 'डाले गए अंक: {{digitCount}}',
+  forgot: 'पासवर्ड भूल गए?',
+  resetTitle: 'नया ऐप पासवर्ड बनाएँ',
+  resetMessage: 'जिस अकाउंट से पासवर्ड लगाया था, उसके नंबर पर हम कोड भेजेंगे।',
+  premiumOnly: 'सुरक्षा प्रीमियम के साथ मिलती है',
+  premiumOnlyMessage: 'ऐप पर पासवर्ड लगाएँ, और क्लाउड बैकअप को SMS कोड से सुरक्षित रखें।',
+  seePremium: 'प्रीमियम देखें',
+  phoneCheck: 'बैकअप लाने से पहले नंबर की जाँच',
+  phoneCheckHint: 'नए फ़ोन में क्लाउड बैकअप खोलने के लिए SMS कोड लगेगा',
+};
