@@ -1,3 +1,5 @@
+import { groupBy, splitIntoChunks } from '../domain/collections';
+import type { CustomRateChange } from '../domain/customRates';
 import type { LedgerDate, Timestamp } from '../domain/dates';
 import { MILK_TYPES, type MilkType } from '../domain/milk';
 import type {
@@ -8,9 +10,11 @@ import type {
   PriceSettings,
 } from '../domain/prices';
 import { selectEffectiveRateCharts } from './rateCharts';
-import type { SqlExecutor } from './sqlExecutor';
+import { createPlaceholders, type SqlExecutor } from './sqlExecutor';
 
 const PRICE_SETTINGS_ID = 1;
+/** Keeps a statement under SQLite's limit of 999 parameters. */
+const MAX_IDS_PER_STATEMENT = 900;
 
 export async function insertEmptyPrices(sql: SqlExecutor, updatedAt: Timestamp): Promise<void> {
   await sql.insertRows('price_settings', [{ id: PRICE_SETTINGS_ID, updatedAt }]);
@@ -57,4 +61,21 @@ export async function selectPriceDefaults(sql: SqlExecutor): Promise<PriceDefaul
 export async function selectPriceBook(sql: SqlExecutor, date: LedgerDate): Promise<PriceBook> {
   const defaults = await selectPriceDefaults(sql);
   return { ...defaults, rateCharts: await selectEffectiveRateCharts(sql, date) };
+}
+
+/** Runs one statement for all the customers who get the same rate for the same milk type. */
+export async function updateCustomRates(
+  sql: SqlExecutor,
+  changes: CustomRateChange[],
+): Promise<void> {
+  const groups = groupBy(changes, ({ milkType, newRatePaise }) => `${milkType}:${newRatePaise}`);
+  for (const group of groups.values()) {
+    for (const chunk of splitIntoChunks(group, MAX_IDS_PER_STATEMENT)) {
+      await sql.runStatement(
+        `UPDATE customer_milks SET custom_rate_paise = ?
+        WHERE milk_type = ? AND customer_id IN (${createPlaceholders(chunk.length)})`,
+        [chunk[0].newRatePaise, chunk[0].milkType, ...chunk.map(change => change.customerId)],
+      );
+    }
+  }
 }

@@ -1,1 +1,19 @@
-export const onboarding = {};
+export const onboarding = {
+  tagline: 'Your milk register, right to the paisa.\nWorks without internet.',
+  chooseLanguage: 'Choose your language',
+  progress: 'Step {{step}} of {{stepCount}}',
+  skip: 'Skip',
+  finish: 'Start',
+  restore: 'Restore a backup',
+  name: {
+    title: 'What is your business called?',
+    message: 'This name is printed on your bills.',
+    placeholder: 'For example, Gokul Dairy',
+  },
+  prices: {
+    title: 'Your milk price',
+    message: 'You can change it later, or give any customer their own rate.',
+    isBuying: 'I buy milk from farmers',
+    chartHint: 'After this, add your chart in Settings, under Rate charts.',
+  },
+};

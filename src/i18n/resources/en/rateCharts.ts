@@ -1,1 +1,4 @@
-export const rateCharts = {};
+export const rateCharts = {
+  title: 'Rate charts',
+  subtitle: 'Your dairy’s rate for each fat reading',
+};

@@ -1,1 +1,31 @@
-export const routes = {};
+export const routes = {
+  title: 'Routes',
+  routeCount_one: '{{count}} route',
+  routeCount_other: '{{count}} routes',
+  add: 'Add route',
+  edit: 'Edit route',
+  editNamed: 'Edit {{name}}',
+  name: 'Route name',
+  namePlaceholder: 'A street, colony or village',
+  saved: 'Route saved',
+  deleted: 'Route deleted',
+  empty: {
+    title: 'No routes yet',
+    message: 'A route lists your customers in the order that you visit them.',
+  },
+  delete: {
+    title: 'Delete {{name}}?',
+    message_one: 'Its {{count}} customer moves to “No route”. Their records stay.',
+    message_other: 'Its {{count}} customers move to “No route”. Their records stay.',
+  },
+  order: {
+    title: 'Customer order',
+    hint: 'Drag the handles into the order that you visit. Each move is saved.',
+    position: '{{name}}, {{position}} of {{total}}',
+    moveUp: 'Move up',
+    moveDown: 'Move down',
+    emptyTitle: 'No customers here yet',
+    emptyMessage: 'Choose the route when you add or edit a customer.',
+    openCustomers: 'Go to customers',
+  },
+};

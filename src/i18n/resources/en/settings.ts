@@ -1,4 +1,7 @@
 export const settings = {
+  language: 'Language',
+  theme: 'Theme',
+  themes: { light: 'Light', dark: 'Dark', system: 'System' },
   business: {
     title: 'Business details',
     subtitle: 'Name, phone and UPI ID on bills',

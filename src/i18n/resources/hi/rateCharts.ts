@@ -1,3 +1,6 @@
 import type { Translation } from '..';
 
-export const rateCharts: Translation['rateCharts'] = {};
+export const rateCharts: Translation['rateCharts'] = {
+  title: 'रेट चार्ट',
+  subtitle: 'हर फैट के लिए डेयरी का भाव',
+};

@@ -1,6 +1,9 @@
 import type { Translation } from '..';
 
 export const settings: Translation['settings'] = {
+  language: 'भाषा',
+  theme: 'थीम',
+  themes: { light: 'हल्का', dark: 'गहरा', system: 'फ़ोन जैसा' },
   business: {
     title: 'डेयरी की जानकारी',
     subtitle: 'बिल पर नाम, फ़ोन और UPI ID',
