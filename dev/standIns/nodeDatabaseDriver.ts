@@ -3,9 +3,12 @@ import path from 'node:path';
 
 import Database from 'better-sqlite3';
 
-import type { DatabaseDriver, SqlRow, SqlValue } from '../../src/platform/database';
-
-const FILE_SUFFIXES = ['', '-journal', '-wal', '-shm'];
+import {
+  DATABASE_FILE_SUFFIXES,
+  type DatabaseDriver,
+  type SqlRow,
+  type SqlValue,
+} from '../../src/platform/database';
 
 /** better-sqlite3 binds every number as REAL, as the iOS native module does. */
 export function executeStatement(
@@ -36,7 +39,7 @@ export function createNodeDatabaseDriver(directory: string): DatabaseDriver {
     },
 
     async renameDatabase(fileName, newFileName) {
-      for (const suffix of FILE_SUFFIXES) {
+      for (const suffix of DATABASE_FILE_SUFFIXES) {
         const sourcePath = path.join(directory, fileName + suffix);
         if (existsSync(sourcePath)) {
           renameSync(sourcePath, path.join(directory, newFileName + suffix));
@@ -45,7 +48,7 @@ export function createNodeDatabaseDriver(directory: string): DatabaseDriver {
     },
 
     async deleteDatabase(fileName) {
-      for (const suffix of FILE_SUFFIXES) {
+      for (const suffix of DATABASE_FILE_SUFFIXES) {
         rmSync(path.join(directory, fileName + suffix), { force: true });
       }
     },

@@ -37,6 +37,13 @@ export class StorageError extends CodedError<StorageErrorCode> {
   readonly scope = 'storage';
 }
 
+export type DeviceErrorCode = 'linkUnsupported' | 'fileUnreadable' | 'fileNotSaved';
+
+/** A failure of another app or of a system dialog. */
+export class DeviceError extends CodedError<DeviceErrorCode> {
+  readonly scope = 'common';
+}
+
 /** Thrown when a change would outdate bills and the caller has not confirmed it. */
 export class BillChangeError extends Error {
   readonly billNumbers: string[];

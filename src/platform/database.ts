@@ -1,6 +1,9 @@
 export type SqlValue = string | number | null;
 export type SqlRow = Record<string, SqlValue>;
 
+/** Appended to a database's file name, these give the file itself and its journals. */
+export const DATABASE_FILE_SUFFIXES = ['', '-journal', '-wal', '-shm'];
+
 export interface SqlConnection {
   /** Runs one statement. Rejects with an Error that carries SQLite's message. */
   execute(sql: string, parameters?: readonly SqlValue[]): Promise<SqlRow[]>;
@@ -14,6 +17,6 @@ export interface DatabaseDriver {
   renameDatabase(fileName: string, newFileName: string): Promise<void>;
   /** Deletes a closed database together with its journal files. A missing file is no error. */
   deleteDatabase(fileName: string): Promise<void>;
-  /** Lists the file names of the stored databases, without their journal files. */
+  /** Lists the stored databases, whose file names end in `.db`. */
   listDatabases(): Promise<string[]>;
 }

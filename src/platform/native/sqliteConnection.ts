@@ -1,6 +1,7 @@
 import SQLite, { type SQLError, type SQLiteDatabase } from 'react-native-sqlite-storage';
 
 import type { SqlConnection, SqlRow } from '../database';
+import { rejectAfterTimeout } from './timeout';
 
 const OPEN_TIMEOUT_MS = 30_000;
 // Long enough for the slowest statement, a restore's DELETE of ten years of entries.
@@ -11,14 +12,10 @@ function callNative<T>(
   timeoutMs: number,
   startCall: (onSuccess: (result: T) => void, onError: (error: SQLError) => void) => void,
 ): Promise<T> {
-  let timeoutId: ReturnType<typeof setTimeout>;
-  return new Promise<T>((resolve, reject) => {
-    timeoutId = setTimeout(
-      () => reject(new Error(`SQLite call timed out after ${timeoutMs} ms`)),
-      timeoutMs,
-    );
-    startCall(resolve, error => reject(new Error(error.message)));
-  }).finally(() => clearTimeout(timeoutId));
+  const nativeCall = new Promise<T>((resolve, reject) =>
+    startCall(resolve, error => reject(new Error(error.message))),
+  );
+  return rejectAfterTimeout(nativeCall, timeoutMs);
 }
 
 /** Uses the callback API: in promise mode, a failed open resolves and later calls never settle. */

@@ -1,4 +1,13 @@
+import type { DeviceErrorCode } from '../../../domain/errors';
+
+const errors: Record<DeviceErrorCode, string> = {
+  linkUnsupported: 'This phone has no app that can open this.',
+  fileUnreadable: 'This file could not be opened. Download it to the phone and try again.',
+  fileNotSaved: 'The file could not be saved there. Choose another folder.',
+};
+
 export const common = {
+  errors,
   appName: 'Doodh Bahi',
   save: 'Save',
   cancel: 'Cancel',

@@ -1,6 +1,11 @@
 import type { Translation } from '..';
 
 export const common: Translation['common'] = {
+  errors: {
+    linkUnsupported: 'इसे खोलने वाला कोई ऐप इस फ़ोन में नहीं है।',
+    fileUnreadable: 'यह फ़ाइल खुल नहीं पाई। इसे फ़ोन में डाउनलोड करके फिर कोशिश करें।',
+    fileNotSaved: 'फ़ाइल वहाँ सेव नहीं हो पाई। कोई और फ़ोल्डर चुनें।',
+  },
   appName: 'दूध बही',
   save: 'सेव करें',
   cancel: 'रहने दें',
