@@ -187,7 +187,7 @@ export function allowEmpty<T>(parseText: InputParser<T>): InputParser<T | null> 
 /** Extends `parseText` to accept zero. */
 export function allowZero(parseText: InputParser<number>): InputParser<number> {
   return text => {
-    const result = parseMoney(text, 2);
+    const result = parseMoney(text.replace(',', '.'), 2);
     return result.success && result.value === 0 ? result : parseText(text);
   };
 }
