@@ -30,6 +30,13 @@ export default defineConfig({
   ],
   webServer: [
     {
+      command: 'node --require tsx/cjs dev/server/e2eMain.ts',
+      url: `http://127.0.0.1:${process.env.DEV_API_PORT}/health`,
+      reuseExistingServer: !process.env.CI,
+      // The default, SIGKILL, would leave the run's database behind.
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+    },
+    {
       command: 'npm run dev:preview',
       url: baseURL + BUNDLE_URL,
       reuseExistingServer: !process.env.CI,

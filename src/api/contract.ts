@@ -13,7 +13,7 @@ export const MAX_PASSWORD_LENGTH = 128;
 export const MAX_BACKUP_BODY_BYTE_COUNT = 8 * BYTES_PER_MEBIBYTE;
 export const MAX_BACKUP_PART_COUNT = 10_000;
 /** Of all revisions and parts of one account, gzipped. */
-export const MAX_ACCOUNT_STORAGE_BYTE_COUNT = 512 * BYTES_PER_MEBIBYTE;
+export const MAX_ACCOUNT_STORAGE_BYTE_COUNT = 1024 * BYTES_PER_MEBIBYTE;
 
 /** The HTTP status of each error code. Both 429 codes come with `Retry-After` in seconds. */
 export const ERROR_STATUSES = {
@@ -127,7 +127,7 @@ export type AdsConfigResponse = v.InferOutput<typeof adsConfigResponseSchema>;
 export const BACKUP_APP_ID = 'doodh-bahi';
 
 export const backupSummarySchema = v.object({
-  businessName: v.pipe(v.string(), v.maxLength(200)),
+  businessName: v.nullable(v.pipe(v.string(), v.maxLength(200))),
   customerCount: countSchema,
   entryCount: countSchema,
   paymentCount: countSchema,
