@@ -21,7 +21,8 @@ import { calculateAmountPaise, calculateSnfTenths, type SnfFormula } from './pri
 import type { MilkEntry, MilkEntryValues } from './records';
 
 export type ReadingField = 'fat' | 'snf' | 'clr';
-export type EntryField = 'quantity' | ReadingField | 'rate';
+export type MeasurementField = 'quantity' | ReadingField;
+export type EntryField = MeasurementField | 'rate';
 
 /** What the owner typed. An empty `rate` selects the calculated rate. */
 export type EntryText = Record<EntryField, string>;
@@ -147,6 +148,11 @@ export function evaluateEntryInput(text: EntryText, rules: EntryRules): EntryInp
     isTypedRateRequired: isReadingValid && calculatedRatePaise === null,
     measurements: isValid ? { ...reading, quantityCentilitres, typedRatePaise } : null,
   };
+}
+
+/** Whether one more digit can make `text` valid, as with a CLR of "2" on the way to "28". */
+export function canCompleteField(field: EntryField, text: string): boolean {
+  return [...'0123456789'].some(digit => FIELD_PARSERS[field](text + digit).success);
 }
 
 /** Prefills the fields for correcting `entry`. */

@@ -31,6 +31,20 @@ const REQUIRED_READINGS = {
   fatClr: ['fatTenths', 'clrTenths'],
 } as const;
 
+export const FLAT_RATE_KEYS = { sale: 'sellRatePaise', purchase: 'buyRatePaise' } as const;
+
+/** What decides which of a customer's prices apply. */
+type PriceKey = { kind: EntryKind; milkType: MilkType };
+
+/** A correction keeps the entry's stored prices, unless it changes which prices apply. */
+export function hasSamePriceKey(saved: PriceKey, corrected: PriceKey): boolean {
+  return saved.kind === corrected.kind && saved.milkType === corrected.milkType;
+}
+
+export function isFlatPriceMissing(basis: PriceBasis): boolean {
+  return basis.pricingMode === 'flat' && basis.flatRatePaise === null;
+}
+
 /**
  * Returns the prices for a new entry. The customer's own mode and rate apply to their usual
  * direction only: milk sold to a farmer has the default selling price. A cow or buffalo price that
@@ -39,7 +53,7 @@ const REQUIRED_READINGS = {
 export function resolvePriceBasis(
   priceBook: PriceBook,
   customer: Pick<Customer, 'type' | 'pricingMode' | 'milks'>,
-  { kind, milkType }: { kind: EntryKind; milkType: MilkType },
+  { kind, milkType }: PriceKey,
 ): PriceBasis {
   const terms = kind === getDefaultEntryKind(customer.type) ? customer : null;
   const defaultMode = kind === 'sale' ? priceBook.sellPricingMode : priceBook.buyPricingMode;
@@ -47,7 +61,7 @@ export function resolvePriceBasis(
 
   const prices = priceBook.milkPrices[milkType];
   const mixedPrices = priceBook.milkPrices.mixed;
-  const rateKey = kind === 'sale' ? 'sellRatePaise' : 'buyRatePaise';
+  const rateKey = FLAT_RATE_KEYS[kind];
   const customRatePaise = terms?.milks.find(milk => milk.milkType === milkType)?.customRatePaise;
   const flatRatePaise = customRatePaise ?? prices[rateKey] ?? mixedPrices[rateKey];
   const fatRate = prices.fatRateTenThousandths ?? mixedPrices.fatRateTenThousandths;

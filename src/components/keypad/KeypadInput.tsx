@@ -45,7 +45,8 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
   const focusField = useKeypad(keypad => keypad.focusField);
   const setTarget = useKeypad(keypad => keypad.setTarget);
   const inputRef = useRef<TextInput>(null);
-  const isTextSelectedRef = useRef(true);
+  // A value that differs from the last typed text was prefilled, and the next key replaces it.
+  const typedTextRef = useRef<string | null>(null);
   // The keypad calls the latest props through this ref, so that typing does not re-render it.
   const propsRef = useRef(props);
   propsRef.current = props;
@@ -59,7 +60,7 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
 
   useEffect(() => {
     if (isActive) {
-      isTextSelectedRef.current = true;
+      typedTextRef.current = null;
       // Android leaves the system keyboard open when focus moves here from a text field.
       if (Keyboard.isVisible()) {
         Keyboard.dismiss();
@@ -73,16 +74,16 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
       return undefined;
     }
     function pressKey(key: KeypadKey): void {
-      const text = applyKeypadKey(propsRef.current.value, key, isTextSelectedRef.current);
-      isTextSelectedRef.current = false;
-      propsRef.current.onChangeText(text);
+      const { value: text, onChangeText } = propsRef.current;
+      typedTextRef.current = applyKeypadKey(text, key, text !== typedTextRef.current);
+      onChangeText(typedTextRef.current);
     }
     setTarget({ inputRef, hasNext, pressKey, pressNext: () => propsRef.current.onNext?.() });
     return () => setTarget(null);
   }, [isActive, hasNext, setTarget]);
 
   function handleChangeText(text: string): void {
-    isTextSelectedRef.current = false;
+    typedTextRef.current = text;
     props.onChangeText(text);
   }
 

@@ -1,6 +1,11 @@
 import type { LedgerDate } from '../../domain/dates';
 import type { MilkType, Shift } from '../../domain/milk';
 import type { RouteFilter } from '../../domain/route';
+import { SHEET_OPTIONS } from '../../navigation/sheetOptions';
+import { AdjustmentSheet } from './AdjustmentSheet';
+import { CustomerDaySheet } from './CustomerDaySheet';
+import { MilkEntrySheet } from './MilkEntrySheet';
+import { PaymentSheet } from './PaymentSheet';
 
 export type EntryScreenParams = {
   MilkEntry: {
@@ -16,4 +21,9 @@ export type EntryScreenParams = {
   Queue: { date: LedgerDate; shift: Shift; routeFilter: RouteFilter };
 };
 
-export const entryScreens = {};
+export const entryScreens = {
+  MilkEntry: { screen: MilkEntrySheet, options: SHEET_OPTIONS },
+  Payment: { screen: PaymentSheet, options: SHEET_OPTIONS },
+  Adjustment: { screen: AdjustmentSheet, options: SHEET_OPTIONS },
+  CustomerDay: { screen: CustomerDaySheet, options: SHEET_OPTIONS },
+};

@@ -1,3 +1,4 @@
+import { selectRecentAdjustments } from '../../database/adjustments';
 import { findRecord, selectRecord } from '../../database/records';
 import { type Adjustment, type AdjustmentDraft, adjustmentDraftSchema } from '../../domain/records';
 import { validateInput } from '../../domain/schemas';
@@ -5,10 +6,19 @@ import type { BillChangeOptions } from '../bills/billInvalidation';
 import { runLedgerTransaction, type ServiceContext } from '../serviceContext';
 import { toSaveWrites, writeRecords } from './recordWrites';
 
+const RECENT_ADJUSTMENT_COUNT = 100;
+
 export function createAdjustmentService(context: ServiceContext) {
   return {
     getAdjustment(adjustmentId: string): Promise<Adjustment> {
       return context.database.runQuery(sql => selectRecord(sql, 'adjustment', adjustmentId));
+    },
+
+    /** Lists every customer's latest adjustments, newest first. */
+    listRecentAdjustments(): Promise<Adjustment[]> {
+      return context.database.runQuery(sql =>
+        selectRecentAdjustments(sql, RECENT_ADJUSTMENT_COUNT),
+      );
     },
 
     /** Adds the adjustment, or corrects it if `draft.id` is stored already. */

@@ -1,5 +1,6 @@
-import { selectRecord, updateRecord } from '../../database/records';
-import type { RecordType } from '../../domain/records';
+import { selectCustomerRecords, selectRecord, updateRecord } from '../../database/records';
+import type { LedgerDate } from '../../domain/dates';
+import { mergeRecords, type RecordType, type TypedRecord } from '../../domain/records';
 import { type BillChangeOptions, revalidateBills } from '../bills/billInvalidation';
 import { runLedgerTransaction, type ServiceContext } from '../serviceContext';
 import { type UndoToken, writeRecords } from './recordWrites';
@@ -7,6 +8,14 @@ import { type UndoToken, writeRecords } from './recordWrites';
 /** What milk entries, payments and adjustments have in common. */
 export function createRecordService(context: ServiceContext) {
   return {
+    listDayRecords(customerId: string, date: LedgerDate): Promise<TypedRecord[]> {
+      return context.database.runQuery(async sql =>
+        mergeRecords(
+          await selectCustomerRecords(sql, customerId, { fromDate: date, toDate: date }),
+        ),
+      );
+    },
+
     deleteRecord(
       recordType: RecordType,
       recordId: string,

@@ -1,1 +1,53 @@
-export const entries = {};
+export const entries = {
+  date: 'Date',
+  balanceAfter: 'Balance after this',
+  milk: {
+    kind: 'Sale or purchase',
+    saved: '{{litres}} saved for {{name}}',
+    sendSlip: 'Send slip',
+  },
+  rate: {
+    label: 'Rate a litre',
+    typed: 'Typed, in place of {{rate}}',
+    reset: 'Use the calculated rate',
+    chartCell: 'Chart at {{cell}}',
+    outsideChart: 'The chart has no rate for this milk. Enter one.',
+    firstPrice: 'Enter your rate a litre. It is kept for next time.',
+  },
+  duplicate: {
+    message: 'This shift already has {{litres}} for {{amount}}.',
+    replace: 'Replace it',
+    add: 'Add as another entry',
+    replaced: 'Entry replaced',
+  },
+  payment: {
+    title: 'Payment',
+    directions: { received: 'You received', paid: 'You paid' },
+    fullDue: 'Full due {{amount}}',
+    mode: 'Paid by',
+    note: 'Note',
+    showQr: 'UPI QR',
+    scanToPay: 'Scan with any UPI app',
+    saveAfterScan: 'Save the payment once the money has arrived.',
+    upiIdMissing: 'Add your UPI ID in Settings to show a QR code here.',
+    saved: { received: '{{amount}} received from {{name}}', paid: '{{amount}} paid to {{name}}' },
+  },
+  adjustment: {
+    title: 'Other item',
+    kinds: {
+      buyer: { charge: 'Add to bill', credit: 'Take off bill' },
+      seller: { charge: 'Cut from pay', credit: 'Add to pay' },
+    },
+    label: 'What is it for?',
+    labels: {
+      ghee: 'Ghee',
+      paneer: 'Paneer',
+      curd: 'Curd',
+      cattleFeed: 'Cattle feed',
+      bonus: 'Bonus',
+      discount: 'Discount',
+    },
+    saved: '{{label}}, {{amount}} saved',
+  },
+  day: { empty: 'Nothing on this day', addMilk: 'Add milk', addPayment: 'Add payment' },
+};
