@@ -2,6 +2,7 @@ import type { LedgerDate } from '../../domain/dates';
 import type { MilkType, Shift } from '../../domain/milk';
 import type { RouteFilter } from '../../domain/route';
 import { SHEET_OPTIONS } from '../../navigation/sheetOptions';
+import { QueueScreen } from '../queue/QueueScreen';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { CustomerDaySheet } from './CustomerDaySheet';
 import { MilkEntrySheet } from './MilkEntrySheet';
@@ -26,4 +27,5 @@ export const entryScreens = {
   Payment: { screen: PaymentSheet, options: SHEET_OPTIONS },
   Adjustment: { screen: AdjustmentSheet, options: SHEET_OPTIONS },
   CustomerDay: { screen: CustomerDaySheet, options: SHEET_OPTIONS },
+  Queue: QueueScreen,
 };

@@ -2,6 +2,7 @@ import type { ServiceContext } from '../serviceContext';
 import { createAdjustmentService } from './adjustmentService';
 import { createMilkEntryService } from './milkEntryService';
 import { createPaymentService } from './paymentService';
+import { createQueueService } from './queueService';
 import { createRecordService } from './recordService';
 
 export function createRecordServices(context: ServiceContext) {
@@ -9,6 +10,7 @@ export function createRecordServices(context: ServiceContext) {
     adjustments: createAdjustmentService(context),
     milkEntries: createMilkEntryService(context),
     payments: createPaymentService(context),
+    queue: createQueueService(context),
     records: createRecordService(context),
   };
 }

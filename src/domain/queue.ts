@@ -1,0 +1,84 @@
+import { divideHalfUp, sumBy } from './arithmetic';
+import { type Customer, isOnRoute, listCustomerMilkTypes } from './customer';
+import type { LedgerDate } from './dates';
+import { parseCustomerNumber } from './inputParsers';
+import type { MilkType, Shift } from './milk';
+import type { PriceBook } from './prices';
+import type { MilkEntry } from './records';
+import type { RouteFilter } from './route';
+
+export type QueueKey = { date: LedgerDate; shift: Shift; routeFilter: RouteFilter };
+
+export type QueueTotals = {
+  farmerCount: number;
+  quantityCentilitres: number;
+  amountPaise: number;
+  /** Weighted by litres, over the entries that have a fat reading. */
+  averageFatTenths: number | null;
+};
+
+/** One shift at a collection centre. */
+export type FarmerQueue = QueueKey & {
+  priceBook: PriceBook;
+  /** Every active seller, by number: a farmer of another route or shift can come too. */
+  farmers: Customer[];
+  /** The farmers of the route and shift who have no entry yet. */
+  pendingFarmers: Customer[];
+  /** All of the shift's purchases, newest first. */
+  entries: MilkEntry[];
+  totals: QueueTotals;
+};
+
+function sumCentilitres(entries: MilkEntry[]): number {
+  return sumBy(entries, entry => entry.quantityCentilitres);
+}
+
+function calculateQueueTotals(entries: MilkEntry[]): QueueTotals {
+  const testedCentilitres = sumCentilitres(entries.filter(entry => entry.fatTenths !== null));
+  const weightedFat = sumBy(entries, entry => entry.quantityCentilitres * (entry.fatTenths ?? 0));
+  return {
+    farmerCount: new Set(entries.map(entry => entry.customerId)).size,
+    quantityCentilitres: sumCentilitres(entries),
+    amountPaise: sumBy(entries, entry => entry.amountPaise),
+    averageFatTenths: testedCentilitres > 0 ? divideHalfUp(weightedFat, testedCentilitres) : null,
+  };
+}
+
+export function buildFarmerQueue(
+  key: QueueKey,
+  priceBook: PriceBook,
+  customers: Customer[],
+  entries: MilkEntry[],
+): FarmerQueue {
+  const farmers = customers
+    .filter(customer => customer.type === 'seller' && customer.status === 'active')
+    .sort((first, second) => first.number - second.number);
+  const recordedIds = new Set(entries.map(entry => entry.customerId));
+  const pendingFarmers = farmers.filter(
+    farmer => isOnRoute(farmer, key.routeFilter, key.shift) && !recordedIds.has(farmer.id),
+  );
+  const totals = calculateQueueTotals(entries);
+  return { ...key, priceBook, farmers, pendingFarmers, entries, totals };
+}
+
+export function findFarmerByNumber({ farmers }: FarmerQueue, numberText: string): Customer | null {
+  const number = parseCustomerNumber(numberText);
+  return number.success ? (farmers.find(farmer => farmer.number === number.value) ?? null) : null;
+}
+
+/** Sums what `farmer` has brought this shift: of `milkType`, or else of every type. */
+export function sumRecordedCentilitres(
+  { entries }: FarmerQueue,
+  farmer: Customer,
+  milkType?: MilkType,
+): number {
+  const farmerEntries = entries.filter(entry => entry.customerId === farmer.id);
+  return sumCentilitres(farmerEntries.filter(entry => !milkType || entry.milkType === milkType));
+}
+
+/** Returns the first of the farmer's milk types that has no entry yet, or else their first. */
+export function getNextMilkType(queue: FarmerQueue, farmer: Customer): MilkType {
+  const milkTypes = listCustomerMilkTypes(farmer, queue.priceBook.hasMilkTypes);
+  const pendingType = milkTypes.find(type => sumRecordedCentilitres(queue, farmer, type) === 0);
+  return pendingType ?? milkTypes[0];
+}
