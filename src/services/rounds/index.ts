@@ -1,5 +1,10 @@
 import type { ServiceContext } from '../serviceContext';
+import { createScheduleService } from './scheduleService';
+import { createTodayService } from './todayService';
 
-export function createRoundServices(_context: ServiceContext) {
-  return {};
+export function createRoundServices(context: ServiceContext) {
+  return {
+    schedules: createScheduleService(context),
+    today: createTodayService(context),
+  };
 }

@@ -1,1 +1,26 @@
-export const schedule = {};
+export const schedule = {
+  title: 'Usual milk and days away',
+  notSet: 'Not set',
+  saved: 'Usual milk saved',
+  usual: {
+    title: 'Usual milk',
+    hint: 'Bulk entry starts with this quantity. Without one, it repeats the last entry.',
+    frequency: 'Which days',
+    frequencies: { daily: 'Every day', alternateDays: 'Alternate days', weekdays: 'Some days' },
+    nextDelivery: 'Next milk day',
+    tomorrow: 'Tomorrow',
+    weekdayRequired: 'Choose at least one day',
+  },
+  away: {
+    title: 'Days away',
+    hint: 'On these days the customer is at zero in bulk entry.',
+    add: 'Add days away',
+    dayCount_one: '{{count}} day without milk',
+    dayCount_other: '{{count}} days without milk',
+    resumeDate: 'Milk starts again on {{date}}',
+    current: 'Away now',
+    upcoming: 'Away from {{date}}',
+    remove: 'Remove {{dates}}',
+    removed: 'Days away removed',
+  },
+};

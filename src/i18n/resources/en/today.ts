@@ -1,1 +1,30 @@
-export const today = {};
+export const today = {
+  history: 'History',
+  returnToToday: 'Back to today',
+  // Follows the number of customers done, which is drawn larger.
+  progress_one: 'of {{count}} customer done',
+  progress_other: 'of {{count}} customers done',
+  litresNeeded: 'This round needs {{litres}}',
+  litresRemaining: '{{litres}} to go',
+  bulkEntry: 'Bulk entry',
+  queue: 'Queue',
+  onRoute: 'On this route',
+  changeOrder: 'Change order',
+  addCustomer: 'Add customer',
+  unsaved: 'Not saved',
+  status: {
+    pending: 'Not entered yet',
+    skipped: 'No milk',
+    away: 'Away until {{date}}',
+    notScheduled: 'Not a milk day',
+  },
+  noCustomers: {
+    title: 'Add your first customer',
+    message: 'Someone you sell milk to, or buy milk from. A name is enough to start.',
+    restore: 'Restore a backup',
+  },
+  emptyRoute: {
+    title: 'No one on this route',
+    message: 'Add a customer here, or choose another route or shift.',
+  },
+};

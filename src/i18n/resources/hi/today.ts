@@ -1,3 +1,31 @@
 import type { Translation } from '..';
 
-export const today: Translation['today'] = {};
+export const today: Translation['today'] = {
+  history: 'पिछला हिसाब',
+  returnToToday: 'आज पर लौटें',
+  progress_one: '/ {{count}} ग्राहक हो गया',
+  progress_other: '/ {{count}} ग्राहक हो गए',
+  litresNeeded: 'इस फेरे में {{litres}} लगेगा',
+  litresRemaining: '{{litres}} देना बाकी',
+  bulkEntry: 'सबकी एंट्री करें',
+  queue: 'लाइन',
+  onRoute: 'इस रूट पर',
+  changeOrder: 'क्रम बदलें',
+  addCustomer: 'ग्राहक जोड़ें',
+  unsaved: 'सेव नहीं हुआ',
+  status: {
+    pending: 'एंट्री बाकी है',
+    skipped: 'दूध नहीं',
+    away: '{{date}} तक बाहर',
+    notScheduled: 'दूध का दिन नहीं',
+  },
+  noCustomers: {
+    title: 'पहला ग्राहक जोड़ें',
+    message: 'जिसे आप दूध बेचते हैं या जिससे ख़रीदते हैं। शुरू करने के लिए नाम ही काफ़ी है।',
+    restore: 'बैकअप वापस लाएँ',
+  },
+  emptyRoute: {
+    title: 'इस रूट पर कोई नहीं है',
+    message: 'यहाँ ग्राहक जोड़ें, या दूसरा रूट या समय चुनें।',
+  },
+};

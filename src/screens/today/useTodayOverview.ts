@@ -1,0 +1,46 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { LedgerDate } from '../../domain/dates';
+import type { Shift } from '../../domain/milk';
+import type { RoundKey } from '../../domain/round';
+import { useLedgerMutation } from '../../hooks/useLedgerMutation';
+import { useLedgerQuery } from '../../hooks/useLedgerQuery';
+import type { TodayOverview, TodaySelection } from '../../services/rounds/todayService';
+
+export type TodayActions = {
+  selectDate: (date: LedgerDate) => void;
+  selectShift: (shift: Shift) => void;
+  selectRoute: (round: RoundKey) => void;
+};
+
+type TodayState = { date: LedgerDate; query: UseQueryResult<TodayOverview>; actions: TodayActions };
+
+export function useTodayOverview(initialSelection: TodaySelection): TodayState {
+  const [selection, setSelection] = useState(initialSelection);
+  const query = useLedgerQuery(
+    ['today', selection],
+    services => services.today.getOverview(selection),
+    { keepsPreviousData: true },
+  );
+  const lastRouteMutation = useLedgerMutation((services, { shift, routeFilter }: RoundKey) =>
+    services.today.saveLastRoute(shift, routeFilter),
+  );
+
+  // The route is also held in state, so that it can be changed while the disk is full.
+  function selectRoute(round: RoundKey): void {
+    const routeFilters = { ...selection.routeFilters, [round.shift]: round.routeFilter };
+    setSelection({ ...selection, routeFilters });
+    lastRouteMutation.mutate(round);
+  }
+
+  return {
+    date: selection.date,
+    query,
+    actions: {
+      selectDate: date => setSelection({ ...selection, date }),
+      selectShift: shift => setSelection({ ...selection, shift }),
+      selectRoute,
+    },
+  };
+}
