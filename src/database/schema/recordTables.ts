@@ -30,6 +30,7 @@ export const RECORD_TABLE_STATEMENTS = [
     payout_recovered_paise INTEGER CHECK (payout_recovered_paise >= 0),
     payout_paid_paise INTEGER CHECK (payout_paid_paise >= 0),
     payout_remaining_advance_paise INTEGER CHECK (payout_remaining_advance_paise >= 0),
+    payout_payment_id TEXT,
     is_outdated INTEGER NOT NULL CHECK (is_outdated IN (0, 1)),
     is_cancelled INTEGER NOT NULL CHECK (is_cancelled IN (0, 1)),
     sent_at TEXT,
