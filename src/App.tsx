@@ -3,14 +3,18 @@ import type { ReactNode } from 'react';
 import { AppProviders } from './AppProviders';
 import { ScreenBoundary } from './components/layout/ScreenBoundary';
 import { ToastHost } from './components/toasts/ToastHost';
+import { useSessionSync } from './hooks/useSessionSync';
+import { useStoredPreferences } from './hooks/useStoredPreferences';
 import { RootNavigator } from './navigation/RootNavigator';
 import type { AppPlatform } from './platform/platform';
 import { OnboardingGate } from './screens/onboarding/OnboardingGate';
+import { LockGate } from './screens/security/LockGate';
 import { StartupGate } from './screens/startup/StartupGate';
 
-export function App({ platform }: { platform: AppPlatform }): ReactNode {
+function UnlockedApp(): ReactNode {
+  useSessionSync();
   return (
-    <AppProviders platform={platform}>
+    <>
       <ScreenBoundary>
         <StartupGate>
           <OnboardingGate>
@@ -19,6 +23,23 @@ export function App({ platform }: { platform: AppPlatform }): ReactNode {
         </StartupGate>
       </ScreenBoundary>
       <ToastHost />
+    </>
+  );
+}
+
+function GuardedApp(): ReactNode {
+  useStoredPreferences();
+  return (
+    <LockGate>
+      <UnlockedApp />
+    </LockGate>
+  );
+}
+
+export function App({ platform }: { platform: AppPlatform }): ReactNode {
+  return (
+    <AppProviders platform={platform}>
+      <GuardedApp />
     </AppProviders>
   );
 }

@@ -30,7 +30,8 @@ export function useServerQuery<Data>(
     queryFn: () => fetchData(services),
     enabled: isEnabled,
     staleTime: staleTimeMs,
-    gcTime: staleTimeMs,
+    // Data that is stale at once is dropped with its screen, as ledger data is.
+    gcTime: staleTimeMs > 0 ? Infinity : 0,
     // A retry would multiply the timeout before the owner sees any message.
     retry: false,
   });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AdBanner } from '../components/ads/AdBanner';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/buttons/Touchable';
 import { Icon } from '../components/Icon';
@@ -20,31 +21,34 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): Re
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ routeName, labelKey, icon }) => {
-          const isSelected = state.routes[state.index].name === routeName;
-          const color = isSelected ? 'primary' : 'muted';
-          return (
-            <Touchable
-              key={routeName}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => navigation.navigate(routeName)}
-              style={styles.tab}
-              testID={`tab-${labelKey}`}
-            >
-              <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-                <Icon name={icon} size={24} color={color} />
-              </View>
-              <AppText variant="tag" color={color} adjustsFontSizeToFit numberOfLines={1}>
-                {t(`common.tabs.${labelKey}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
+    <>
+      <AdBanner />
+      <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <View role="tablist" style={styles.tabs}>
+          {TABS.map(({ routeName, labelKey, icon }) => {
+            const isSelected = state.routes[state.index].name === routeName;
+            const color = isSelected ? 'primary' : 'muted';
+            return (
+              <Touchable
+                key={routeName}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => navigation.navigate(routeName)}
+                style={styles.tab}
+                testID={`tab-${labelKey}`}
+              >
+                <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                  <Icon name={icon} size={24} color={color} />
+                </View>
+                <AppText variant="tag" color={color} adjustsFontSizeToFit numberOfLines={1}>
+                  {t(`common.tabs.${labelKey}`)}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 

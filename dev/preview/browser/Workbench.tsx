@@ -1,5 +1,6 @@
 import { type ReactNode, useRef, useState, useTransition } from 'react';
 
+import { AccountPanel } from './AccountPanel';
 import { previewControls } from './previewControls';
 
 const DATA_ACTIONS = [
@@ -46,6 +47,7 @@ export function Workbench(): ReactNode {
         <button onClick={() => applyOffline(!isOffline)}>
           {isOffline ? 'Go online' : 'Go offline'}
         </button>
+        <AccountPanel />
       </aside>
     </div>
   );

@@ -1,6 +1,8 @@
 import type { PdfRenderer } from '../../../src/platform/files';
 import type { AppPlatform, SecureStorage } from '../../../src/platform/platform';
 import { createBlobFileStore } from '../../standIns/blobFileStore';
+import { FakeAdSlot } from '../../standIns/FakeAdSlot';
+import { createFakeBilling } from '../../standIns/fakeBilling';
 import { createPhoneFetch } from '../../standIns/phoneFetch';
 import { createSwitchableNetwork } from '../../standIns/switchableNetwork';
 import { indexedDbStorage } from './indexedDbStorage';
@@ -29,6 +31,7 @@ const localSecureStorage: SecureStorage = {
   clearItems: async () => localStorage.clear(),
 };
 
+export const browserBilling = createFakeBilling();
 export const browserNetwork = createSwitchableNetwork();
 window.addEventListener('online', () => browserNetwork.setOnline(true));
 window.addEventListener('offline', () => browserNetwork.setOnline(false));
@@ -45,7 +48,7 @@ export const browserPlatform: AppPlatform = {
   fetch: createPhoneFetch(browserNetwork),
   locale: { getLanguageCodes: () => navigator.languages.map(tag => tag.split('-')[0]) },
   clock: offsetClock,
-  billing: null,
-  AdSlot: () => null,
+  billing: browserBilling,
+  AdSlot: FakeAdSlot,
   apiUrl: `${window.location.origin}/api`,
 };

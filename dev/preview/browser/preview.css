@@ -56,6 +56,14 @@ input {
 .workbench p {
   margin: 0;
 }
+.workbench code {
+  padding: 2px 6px;
+  border-radius: 6px;
+  background: #fff;
+  font-size: 13px;
+  user-select: all;
+}
+
 .workbench button {
   padding: 10px;
   border: 0;

@@ -2,6 +2,7 @@ import { makeStyles, Overlay } from '@rneui/themed';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { useLockStore } from '../../stores/lockStore';
 import { GAP, SCREEN_MARGIN, SHEET_RADIUS } from '../../styles/metrics';
 import { AppText } from '../AppText';
 
@@ -10,6 +11,11 @@ type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
 /** Visible while mounted. It hides toasts and has no keypad, so forms use `Sheet` instead. */
 export function AppDialog({ title, onClose, children }: Props): ReactNode {
   const styles = useStyles();
+  const isLocked = useLockStore(lock => lock.isLocked);
+  // A dialog is a window of its own, and would be drawn above the lock screen.
+  if (isLocked) {
+    return null;
+  }
   return (
     <Overlay
       isVisible

@@ -64,21 +64,6 @@ export function createAccountService({ platform }: ServiceContext, sessions: Ses
       });
     },
 
-    async redeemReceipt(receipt: string): Promise<void> {
-      const { data } = await sessions.sendRequest({
-        method: 'POST',
-        path: '/premium/purchase',
-        body: { receipt },
-        responseSchema: tokenResponseSchema,
-      });
-      const { sessionId, isPremium } = decodeTokenClaims(data.token);
-      await sessions.updateSession(sessionId, {
-        token: data.token,
-        isPremium,
-        premiumExpiresAt: null,
-      });
-    },
-
     async fetchAdBanner(): Promise<AdBannerContent | null> {
       const { data } = await sendApiRequest(platform, {
         method: 'GET',

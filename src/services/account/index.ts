@@ -1,6 +1,7 @@
 import type { ServiceContext } from '../serviceContext';
 import { createAccountService } from './accountService';
 import { createAppLockService } from './appLockService';
+import { createPremiumService } from './premiumService';
 import { createSessionService } from './sessionService';
 
 export function createAccountServices(context: ServiceContext) {
@@ -8,6 +9,7 @@ export function createAccountServices(context: ServiceContext) {
   return {
     session,
     account: createAccountService(context, session),
+    premium: createPremiumService(session),
     appLock: createAppLockService(context),
   };
 }

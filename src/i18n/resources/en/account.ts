@@ -1,4 +1,5 @@
 import type { ApiErrorCode } from '../../../api/apiError';
+import type { PremiumErrorCode } from '../../../domain/premium';
 
 /** Only a defect causes these, so they show the general failure message. */
 type DefectCode = 'invalidRequest' | 'notFound' | 'bodyTooLarge' | 'backupPartMissing';
@@ -27,6 +28,13 @@ const errors: Record<Exclude<ApiErrorCode, DefectCode>, string> = {
   databaseUnavailable: serverError,
 };
 
+const premiumErrors: Record<PremiumErrorCode, string> = {
+    cancelled: 'Purchase cancelled. You were not charged.',
+    failed: 'The purchase did not go through. Please try again.',
+    unavailable: 'The app store is not available on this phone right now.',
+    noPurchase: 'No earlier purchase was found.',
+};
+
 export const account = {
   errors,
   title: 'Account',
@@ -36,7 +44,7 @@ export const account = {
   signInReason: 'An account is only for Premium and cloud backup. Your register works without one.',
   phone: 'Mobile number',
   retriesOnline: 'The app tries again when you are connected.',
-  retryIn: 'Try again in {{time}}',
+  retryIn: '{{reason}} Try again in {{time}}.',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
@@ -71,7 +79,6 @@ export const account = {
   },
   premium: {
     title: 'Premium',
-    free: 'Free',
     summary: 'Cloud backup, app password, no ads',
     pitch: 'Keep your register safe',
     active: 'Premium is on',
@@ -85,10 +92,8 @@ export const account = {
     price_other: '{{price}} for {{count}} months',
     buy: 'Buy Premium',
     restore: 'Restore my purchase',
-    cancelled: 'Purchase cancelled. You were not charged.',
-    failed: 'The purchase did not go through. Please try again.',
-    unavailable: 'The app store is not available on this phone right now.',
-    noPurchase: 'No earlier purchase was found.',
+    errors: premiumErrors,
+    signInFirst: 'Sign in to get Premium',
     askOperator: 'To get or extend Premium, give your Doodh Bahi provider your number, {{phone}}.',
     checkAgain: 'Check again',
     notGranted: 'Premium is not on for this number yet.',

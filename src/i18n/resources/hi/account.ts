@@ -31,7 +31,7 @@ export const account: Translation['account'] = {
   signInReason: 'अकाउंट सिर्फ़ प्रीमियम और क्लाउड बैकअप के लिए है। बही इसके बिना भी चलती है।',
   phone: 'मोबाइल नंबर',
   retriesOnline: 'इंटरनेट आते ही ऐप फिर कोशिश करेगा।',
-  retryIn: '{{time}} बाद फिर कोशिश करें',
+  retryIn: '{{reason}} {{time}} बाद फिर कोशिश करें।',
   signOut: {
     action: 'साइन आउट करें',
     title: 'साइन आउट करें?',
@@ -66,7 +66,6 @@ export const account: Translation['account'] = {
   },
   premium: {
     title: 'प्रीमियम',
-    free: 'मुफ़्त',
     summary: 'क्लाउड बैकअप, ऐप पासवर्ड, कोई विज्ञापन नहीं',
     pitch: 'अपनी बही सुरक्षित रखें',
     active: 'प्रीमियम चालू है',
@@ -80,10 +79,13 @@ export const account: Translation['account'] = {
     price_other: '{{count}} महीनों के लिए {{price}}',
     buy: 'प्रीमियम खरीदें',
     restore: 'पिछली खरीद वापस लाएँ',
+    errors: {
     cancelled: 'खरीद रद्द हो गई। पैसे नहीं कटे।',
     failed: 'खरीद पूरी नहीं हुई। फिर कोशिश करें।',
     unavailable: 'इस फ़ोन पर अभी ऐप स्टोर नहीं चल रहा है।',
     noPurchase: 'कोई पिछली खरीद नहीं मिली।',
+},
+    signInFirst: 'प्रीमियम के लिए साइन इन करें',
     askOperator: 'प्रीमियम लेने या बढ़ाने के लिए दूध बही देने वाले को अपना नंबर {{phone}} बताएँ।',
     checkAgain: 'फिर जाँचें',
     notGranted: 'इस नंबर पर अभी प्रीमियम चालू नहीं हुआ है।',

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconBadge } from '../../components/Badges';
+import { RowCard } from '../../components/Card';
+import { HeroCard } from '../../components/HeroCard';
+import { Icon } from '../../components/Icon';
+import { StackHeader } from '../../components/layout/Headers';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { ListRow } from '../../components/ListRow';
+import { QueryFallback } from '../../components/states/QueryContent';
+import { useAccount, useSession } from '../../hooks/accountQueries';
+import { usePlatform } from '../../hooks/useServices';
+import type { Billing } from '../../platform/platform';
+import type { Session } from '../../services/account/sessionService';
+import { HeroHeading } from './HeroHeading';
+import { OperatorActions, SignInAction, StoreActions } from './PremiumActions';
+import { describePremiumStatus } from './premiumStatus';
+
+const BENEFITS = [
+  {
+    icon: 'cloud-upload-outline',
+    titleKey: 'account.premium.backupTitle',
+    textKey: 'account.premium.backupText',
+  },
+  { icon: 'lock-outline', titleKey: 'security.appPassword', textKey: 'security.purpose' },
+  { icon: 'cellphone-check', titleKey: 'security.phoneCheck', textKey: 'security.phoneCheckHint' },
+  {
+    icon: 'advertisements-off',
+    titleKey: 'account.premium.noAdsTitle',
+    textKey: 'account.premium.noAdsText',
+  },
+] as const;
+
+function BenefitList({ isPremium }: { isPremium: boolean }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <RowCard>
+      {BENEFITS.map(({ icon, titleKey, textKey }) => (
+        <ListRow
+          key={titleKey}
+          title={t(titleKey)}
+          subtitle={t(textKey)}
+          leading={<IconBadge icon={icon} />}
+          trailing={isPremium && <Icon name="check-circle" color="moneyIn" />}
+        />
+      ))}
+    </RowCard>
+  );
+}
+
+function renderActions(session: Session | null, billing: Billing | null): ReactNode {
+  if (!session) {
+    return <SignInAction />;
+  }
+  if (!billing) {
+    return <OperatorActions session={session} />;
+  }
+  return session.isPremium ? null : <StoreActions billing={billing} />;
+}
+
+export function PremiumScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { billing } = usePlatform();
+  const sessionQuery = useSession();
+  // Fetching the account updates the session's premium status.
+  useAccount();
+  const session = sessionQuery.data;
+  const isPremium = session?.isPremium ?? false;
+
+  if (session === undefined) {
+    return (
+      <Screen>
+        <StackHeader title={t('account.premium.title')} />
+        <QueryFallback query={sessionQuery} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen footer={renderActions(session, billing)}>
+      <StackHeader title={t('account.premium.title')} />
+      <ScrollContent>
+        <HeroCard>
+          <HeroHeading
+            icon="crown"
+            title={t(isPremium ? 'account.premium.active' : 'account.premium.pitch')}
+            caption={describePremiumStatus(t, session)}
+          />
+        </HeroCard>
+        <BenefitList isPremium={isPremium} />
+      </ScrollContent>
+    </Screen>
+  );
+}

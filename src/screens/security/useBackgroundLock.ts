@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { AppState, type AppStateStatus, Keyboard } from 'react-native';
+
+import { type ClockReading, hasBackgroundTimedOut } from '../../domain/appLock';
+import { usePlatform } from '../../hooks/useServices';
+import type { Clock } from '../../platform/platform';
+import { lockApp } from '../../stores/lockStore';
+
+function readClock(clock: Clock): ClockReading {
+  return { epochMs: clock.getCurrentTime().getTime(), monotonicMs: clock.getMonotonicMs() };
+}
+
+/** Locks the app when it returns from too long in the background. */
+export function useBackgroundLock(): { isInBackground: boolean } {
+  const { clock } = usePlatform();
+  const [isInBackground, setIsInBackground] = useState(false);
+
+  useEffect(() => {
+    let backgroundStart: ClockReading | null = null;
+
+    function handleAppStateChange(appState: AppStateStatus): void {
+      if (appState === 'background') {
+        backgroundStart ??= readClock(clock);
+      } else if (backgroundStart) {
+        if (hasBackgroundTimedOut(backgroundStart, readClock(clock))) {
+          Keyboard.dismiss();
+          lockApp();
+        }
+        backgroundStart = null;
+      }
+      setIsInBackground(appState === 'background');
+    }
+
+    const subscription = AppState.addEventListener('change', handleAppStateChange);
+    return () => subscription.remove();
+  }, [clock]);
+
+  return { isInBackground };
+}
