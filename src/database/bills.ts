@@ -1,28 +1,90 @@
 import type { Bill } from '../domain/bill';
-import { splitIntoChunks } from '../domain/collections';
-import type { LedgerDate } from '../domain/dates';
+import { addDays, type DateRange, type LedgerDate, type Timestamp } from '../domain/dates';
+import { LedgerError } from '../domain/errors';
+import { selectByIds, splitIds } from './selectByIds';
 import { createPlaceholders, type SqlExecutor } from './sqlExecutor';
 
-const CUSTOMER_IDS_PER_STATEMENT = 900;
+export async function selectBill(sql: SqlExecutor, billId: string): Promise<Bill> {
+  const bill = await sql.selectFirstRow<Bill>('SELECT * FROM bills WHERE id = ?', [billId]);
+  if (!bill) {
+    throw new LedgerError('notFound', `bill ${billId} is missing`);
+  }
+  return bill;
+}
 
 /** Selects the bills whose figures depend on these customers' records dated `date`. */
-export async function selectAffectedBills(
+export function selectAffectedBills(
   sql: SqlExecutor,
   customerIds: string[],
   date: LedgerDate,
 ): Promise<Bill[]> {
-  const bills: Bill[] = [];
-  for (const idChunk of splitIntoChunks(customerIds, CUSTOMER_IDS_PER_STATEMENT)) {
-    const billChunk = await sql.selectRows<Bill>(
+  return selectByIds(customerIds, ids =>
+    sql.selectRows<Bill>(
       `SELECT * FROM bills
-      WHERE customer_id IN (${createPlaceholders(idChunk.length)})
+      WHERE customer_id IN (${createPlaceholders(ids.length)})
         AND to_date >= ? AND is_cancelled = 0
       ORDER BY customer_id, to_date`,
-      [...idChunk, date],
-    );
-    bills.push(...billChunk);
-  }
-  return bills;
+      [...ids, date],
+    ),
+  );
+}
+
+/** Selects every customer's uncancelled bills that overlap `period`, in chronological order. */
+export function selectPeriodBills(sql: SqlExecutor, period: DateRange): Promise<Bill[]> {
+  return sql.selectRows(
+    `SELECT * FROM bills WHERE to_date >= ? AND from_date <= ? AND is_cancelled = 0
+    ORDER BY to_date, number_year, number_sequence`,
+    [period.fromDate, period.toDate],
+  );
+}
+
+/** Selects the bills that overlap `period`, cancelled ones included, in chronological order. */
+export function selectCustomerBills(
+  sql: SqlExecutor,
+  customerId: string,
+  period: DateRange,
+): Promise<Bill[]> {
+  return sql.selectRows(
+    `SELECT * FROM bills WHERE customer_id = ? AND to_date >= ? AND from_date <= ?
+    ORDER BY to_date, number_year, number_sequence`,
+    [customerId, period.fromDate, period.toDate],
+  );
+}
+
+/** Cancelled bills count too, because they keep their numbers. */
+export async function hasCustomerBills(sql: SqlExecutor, customerId: string): Promise<boolean> {
+  const statement = 'SELECT id FROM bills WHERE customer_id = ? LIMIT 1';
+  return (await sql.selectFirstRow(statement, [customerId])) !== null;
+}
+
+/** Resolves 0 for a year without bills. */
+export async function selectLastBillSequence(sql: SqlExecutor, year: number): Promise<number> {
+  const [{ sequence }] = await sql.selectRows<{ sequence: number }>(
+    'SELECT IFNULL(MAX(number_sequence), 0) AS sequence FROM bills WHERE number_year = ?',
+    [year],
+  );
+  return sequence;
+}
+
+/** Counts the customers with milk in `period` after their last bill, in two index seeks each. */
+export async function countUnbilledCustomers(sql: SqlExecutor, period: DateRange): Promise<number> {
+  const [{ customerCount }] = await sql.selectRows<{ customerCount: number }>(
+    `SELECT COUNT(*) AS customer_count FROM customers
+    WHERE (status = 'active' OR receivable_paise <> 0) AND EXISTS (
+      SELECT 1 FROM milk_entries
+      WHERE customer_id = customers.id AND is_deleted = 0 AND date <= ? AND date > MAX(?, IFNULL((
+        SELECT to_date FROM bills
+        WHERE customer_id = customers.id AND from_date <= ? AND is_cancelled = 0
+        ORDER BY to_date DESC LIMIT 1
+      ), ''))
+    )`,
+    [period.toDate, addDays(period.fromDate, -1), period.toDate],
+  );
+  return customerCount;
+}
+
+export function insertBills(sql: SqlExecutor, bills: Bill[]): Promise<void> {
+  return sql.insertRows('bills', bills);
 }
 
 export function updateBill(
@@ -33,8 +95,32 @@ export function updateBill(
   return sql.updateRows('bills', { id: billId }, changes);
 }
 
-/** Cancelled bills count too, because they keep their numbers. */
-export async function hasCustomerBills(sql: SqlExecutor, customerId: string): Promise<boolean> {
-  const statement = 'SELECT id FROM bills WHERE customer_id = ? LIMIT 1';
-  return (await sql.selectFirstRow(statement, [customerId])) !== null;
+/** Links each customer's entries in `period` to their bill for that period. */
+export async function linkBillEntries(
+  sql: SqlExecutor,
+  customerIds: string[],
+  { fromDate, toDate }: DateRange,
+  timestamp: Timestamp,
+): Promise<void> {
+  for (const ids of splitIds(customerIds)) {
+    await sql.runStatement(
+      `UPDATE milk_entries SET updated_at = ?, bill_id = (
+        SELECT id FROM bills
+        WHERE customer_id = milk_entries.customer_id AND to_date = ? AND is_cancelled = 0
+      )
+      WHERE customer_id IN (${createPlaceholders(ids.length)})
+        AND date BETWEEN ? AND ? AND is_deleted = 0`,
+      [timestamp, toDate, ...ids, fromDate, toDate],
+    );
+  }
+}
+
+/** Has no date condition, because an edit can have moved a linked entry out of the period. */
+export function unlinkBillEntries(
+  sql: SqlExecutor,
+  bill: Bill,
+  timestamp: Timestamp,
+): Promise<void> {
+  const filter = { customerId: bill.customerId, billId: bill.id };
+  return sql.updateRows('milk_entries', filter, { billId: null, updatedAt: timestamp });
 }

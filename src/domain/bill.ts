@@ -2,6 +2,13 @@ import { clampValue } from './arithmetic';
 import { type MovementTotals, sumReceivableChangePaise, toBalancePaise } from './balance';
 import type { Customer, CustomerType } from './customer';
 import type { DateRange, LedgerDate, Timestamp } from './dates';
+import { CodedError } from './errors';
+
+export type BillErrorCode = 'emptyPeriod' | 'periodOverlap' | 'cancelled' | 'payoutChanged';
+
+export class BillError extends CodedError<BillErrorCode> {
+  readonly scope = 'bills';
+}
 
 /**
  * In the customer's direction: closingBalance = previousBalance + milkTotal + adjustmentsTotal −
@@ -19,9 +26,26 @@ export type BillFigures = {
 
 export type BillNumber = { numberYear: number; numberSequence: number };
 
+/** All null, except on a statement issued by a payout. */
+export type BillPayout = {
+  payoutRecoveredPaise: number | null;
+  payoutPaidPaise: number | null;
+  payoutRemainingAdvancePaise: number | null;
+  /** No payment has this id when `payoutPaidPaise` is 0. */
+  payoutPaymentId: string | null;
+};
+
+export const NO_PAYOUT: BillPayout = {
+  payoutRecoveredPaise: null,
+  payoutPaidPaise: null,
+  payoutRemainingAdvancePaise: null,
+  payoutPaymentId: null,
+};
+
 /** The figures are those of the last issue or regeneration. Paid is calculated, never stored. */
 export type Bill = BillFigures &
   BillNumber &
+  BillPayout &
   DateRange & {
     id: string;
     customerId: string;
@@ -34,20 +58,46 @@ export type Bill = BillFigures &
     sentAt: Timestamp | null;
     /** Relative to the documents directory. Null until a PDF of these figures exists. */
     pdfPath: string | null;
-    /** The three payout figures are set only on a statement issued by a payout. */
-    payoutRecoveredPaise: number | null;
-    payoutPaidPaise: number | null;
-    payoutRemainingAdvancePaise: number | null;
     createdAt: Timestamp;
     updatedAt: Timestamp;
   };
+
+export type BillStatus = 'unpaid' | 'paid' | 'outdated' | 'cancelled';
+
+export type BillSummary = Bill & {
+  status: BillStatus;
+  /** The due calculated now, whereas `duePaise` is the due at issue. */
+  currentDuePaise: number;
+  customerName: string;
+};
+
+export function getBillStatus(
+  { isCancelled, isOutdated }: Pick<Bill, 'isCancelled' | 'isOutdated'>,
+  currentDuePaise: number,
+): BillStatus {
+  if (isCancelled) {
+    return 'cancelled';
+  }
+  if (isOutdated) {
+    return 'outdated';
+  }
+  return currentDuePaise > 0 ? 'unpaid' : 'paid';
+}
+
+/** What a list shows for a bill: its open due, or else what the period itself came to. */
+export function getListedAmountPaise(bill: BillSummary): number {
+  if (bill.currentDuePaise > 0) {
+    return bill.currentDuePaise;
+  }
+  return bill.payoutPaidPaise ?? bill.milkTotalPaise + bill.adjustmentsTotalPaise;
+}
 
 export function formatBillNumber({ numberYear, numberSequence }: BillNumber): string {
   return `B-${numberYear}-${String(numberSequence).padStart(4, '0')}`;
 }
 
 /** `laterTotals` covers the records dated after the bill's `toDate`. */
-export function calculatePostPeriodCreditPaise(
+function calculatePostPeriodCreditPaise(
   customerType: CustomerType,
   closingBalancePaise: number,
   laterTotals: MovementTotals,
@@ -60,23 +110,36 @@ export function calculatePostPeriodCreditPaise(
   return clampValue(creditPaise, 0, Math.max(closingBalancePaise, 0));
 }
 
+type CustomerBalance = Pick<Customer, 'type' | 'receivablePaise'>;
+
 /** Works back from the current balance, so that the cost does not grow with the ledger's age. */
-export function calculateBillFigures(
-  { type, receivablePaise }: Pick<Customer, 'type' | 'receivablePaise'>,
-  periodTotals: MovementTotals,
+export function calculateDueFigures(
+  { type, receivablePaise }: CustomerBalance,
   laterTotals: MovementTotals,
-): BillFigures {
+): Pick<BillFigures, 'closingBalancePaise' | 'postPeriodCreditPaise' | 'duePaise'> {
   const closingReceivablePaise = receivablePaise - sumReceivableChangePaise(laterTotals);
-  const previousReceivablePaise = closingReceivablePaise - sumReceivableChangePaise(periodTotals);
   const closingBalancePaise = toBalancePaise(type, closingReceivablePaise);
   const creditPaise = calculatePostPeriodCreditPaise(type, closingBalancePaise, laterTotals);
   return {
-    previousBalancePaise: toBalancePaise(type, previousReceivablePaise),
-    milkTotalPaise: toBalancePaise(type, periodTotals.sale - periodTotals.purchase),
-    adjustmentsTotalPaise: toBalancePaise(type, periodTotals.charge - periodTotals.credit),
-    paymentsTotalPaise: toBalancePaise(type, periodTotals.received - periodTotals.paid),
     closingBalancePaise,
     postPeriodCreditPaise: creditPaise,
     duePaise: closingBalancePaise - creditPaise,
+  };
+}
+
+export function calculateBillFigures(
+  customer: CustomerBalance,
+  periodTotals: MovementTotals,
+  laterTotals: MovementTotals,
+): BillFigures {
+  const { type } = customer;
+  const dueFigures = calculateDueFigures(customer, laterTotals);
+  const periodChangePaise = toBalancePaise(type, sumReceivableChangePaise(periodTotals));
+  return {
+    ...dueFigures,
+    previousBalancePaise: dueFigures.closingBalancePaise - periodChangePaise,
+    milkTotalPaise: toBalancePaise(type, periodTotals.sale - periodTotals.purchase),
+    adjustmentsTotalPaise: toBalancePaise(type, periodTotals.charge - periodTotals.credit),
+    paymentsTotalPaise: toBalancePaise(type, periodTotals.received - periodTotals.paid),
   };
 }

@@ -50,10 +50,9 @@ export async function applyNewPaymentToBills(
   const earlierBills = bills.filter(bill => bill.toDate !== today);
   await markBillsOutdated(transaction, earlierBills, options);
 
-  const billEndingToday = bills.find(bill => bill.toDate === today && !bill.isOutdated);
-  if (billEndingToday) {
-    const figures = await loadCurrentBillFigures(sql, billEndingToday);
-    await updateBill(sql, billEndingToday.id, { ...figures, pdfPath: null, updatedAt: timestamp });
+  for (const bill of bills.filter(({ toDate, isOutdated }) => toDate === today && !isOutdated)) {
+    const figures = await loadCurrentBillFigures(sql, bill);
+    await updateBill(sql, bill.id, { ...figures, pdfPath: null, updatedAt: timestamp });
   }
 }
 

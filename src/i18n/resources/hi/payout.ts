@@ -1,3 +1,37 @@
 import type { Translation } from '..';
 
-export const payout: Translation['payout'] = {};
+export const payout: Translation['payout'] = {
+  title: 'किसानों का भुगतान',
+  cycle: 'भुगतान की अवधि',
+  cycleLengths: { tenDays: '10 दिन', halfMonth: '15 दिन', month: 'महीना' },
+  previousCycle: 'पिछली अवधि',
+  nextCycle: 'अगली अवधि',
+  farmerCount_one: '{{count}} किसान',
+  farmerCount_other: '{{count}} किसान',
+  toPay: 'देना है',
+  milkAmount: 'दूध की रकम',
+  deductions: 'कटौती',
+  bonus: 'बोनस',
+  advance: 'एडवांस {{amount}}',
+  remaining: '{{amount}} बाकी रहेंगे',
+  recover: 'अभी काटें',
+  recoverFrom: '{{name}} के एडवांस से काटने की रकम',
+  recoveryTooHigh: 'ज़्यादा से ज़्यादा {{amount}} काटें',
+  includesToday: 'इस अवधि में आज का दिन भी है। भुगतान से पहले आज का सारा दूध लिख लें।',
+  excluded: 'इनका बिल इन तारीख़ों से आगे तक बना है, इसलिए ये शामिल नहीं: {{names}}',
+  pay: 'भुगतान करें',
+  confirmTitle_one: '{{count}} किसान को {{amount}} दें?',
+  confirmTitle_other: '{{count}} किसानों को {{amount}} दें?',
+  confirmMessage: 'हर किसान का भुगतान आज की तारीख़ में लिखा जाएगा और उनका हिसाब बनेगा।',
+  saved: 'भुगतान और हिसाब सेव हो गए',
+  sendStatements: 'हिसाब भेजें',
+  emptyTitle: 'किसी का भुगतान बाकी नहीं',
+  emptyMessage: 'इन तारीख़ों में दूध नहीं ख़रीदा। दूसरी अवधि देखें।',
+  register: {
+    title: 'भुगतान रजिस्टर',
+    farmer: 'किसान',
+    carryOver: 'पिछला बाकी या दिया',
+    payment: 'भुगतान',
+    signature: 'दस्तख़त',
+  },
+};

@@ -1,0 +1,119 @@
+import { findDeviceValue, saveDeviceValue } from '../../database/deviceState';
+import { BillError } from '../../domain/bill';
+import { assertValidPeriod, CYCLE_LENGTHS, type CycleLength } from '../../domain/billPeriods';
+import type { DateRange } from '../../domain/dates';
+import { createId } from '../../domain/ids';
+import {
+  calculateAmountsForRecovery,
+  type PayoutAmounts,
+  type PayoutSheet,
+  type PendingPayout,
+  toBillPayout,
+} from '../../domain/payout';
+import { paymentDraftSchema, type PaymentMode } from '../../domain/records';
+import { validateInput } from '../../domain/schemas';
+import { insertNewRecords } from '../records/recordWrites';
+import {
+  type LedgerTransaction,
+  runLedgerTransaction,
+  type ServiceContext,
+} from '../serviceContext';
+import { loadBillDrafts } from './billDrafts';
+import { applyNewPaymentToBills } from './billInvalidation';
+import { regenerateBill, writeNewBills } from './billWrites';
+import { loadPayoutSheet } from './payoutSheet';
+
+const CYCLE_LENGTH_KEY = 'payoutCycleLength';
+
+/** The amounts that the owner confirmed for one farmer. */
+type ConfirmedPayout = { customerId: string; recoveredPaise: number; paidPaise: number };
+
+export type PayoutRequest = { cycle: DateRange; mode: PaymentMode; payouts: ConfirmedPayout[] };
+
+type VerifiedPayout = PendingPayout & { amounts: PayoutAmounts; paymentId: string };
+
+/** Refuses amounts that the ledger no longer gives, as when a farmer has been paid already. */
+function verifyPayout(sheet: PayoutSheet, confirmed: ConfirmedPayout): VerifiedPayout {
+  const { customerId, recoveredPaise, paidPaise } = confirmed;
+  const payout = sheet.pendingPayouts.find(({ customer }) => customer.id === customerId);
+  const amounts = payout && calculateAmountsForRecovery(payout.basis, recoveredPaise);
+  if (!payout || amounts?.paidPaise !== paidPaise || amounts.recoveredPaise !== recoveredPaise) {
+    throw new BillError(
+      'payoutChanged',
+      `customer ${customerId} has no pending payout with paidPaise ${paidPaise} and recoveredPaise ${recoveredPaise}`,
+    );
+  }
+  return { ...payout, amounts, paymentId: createId() };
+}
+
+async function writePayments(
+  transaction: LedgerTransaction,
+  payouts: VerifiedPayout[],
+  mode: PaymentMode,
+): Promise<void> {
+  const date = transaction.today;
+  const payments = payouts
+    .filter(payout => payout.amounts.paidPaise > 0)
+    .map(({ paymentId, customer, amounts }) =>
+      validateInput(paymentDraftSchema, {
+        id: paymentId,
+        customerId: customer.id,
+        date,
+        direction: 'paid',
+        amountPaise: amounts.paidPaise,
+        mode,
+      }),
+    );
+  await insertNewRecords(transaction, 'payment', payments);
+  const customerIds = payments.map(payment => payment.customerId);
+  await applyNewPaymentToBills(transaction, { customerIds, date }, {});
+}
+
+async function writeStatements(
+  transaction: LedgerTransaction,
+  payouts: VerifiedPayout[],
+): Promise<void> {
+  const targets = payouts.map(({ customer, period, bill, amounts, paymentId }) => ({
+    customer,
+    period,
+    bill,
+    payout: toBillPayout(amounts, paymentId),
+  }));
+  for (const { bill, payout } of targets) {
+    if (bill) {
+      await regenerateBill(transaction, bill, payout);
+    }
+  }
+  // The figures are loaded again, so that they include the payments.
+  const unbilledTargets = targets.filter(target => target.bill === null);
+  await writeNewBills(transaction, await loadBillDrafts(transaction.sql, unbilledTargets));
+}
+
+export function createPayoutService(context: ServiceContext) {
+  const { database } = context;
+  return {
+    async getCycleLength(): Promise<CycleLength> {
+      const storedValue = await database.runQuery(sql => findDeviceValue(sql, CYCLE_LENGTH_KEY));
+      return CYCLE_LENGTHS.find(cycleLength => cycleLength === storedValue) ?? 'tenDays';
+    },
+
+    saveCycleLength(cycleLength: CycleLength): Promise<void> {
+      return database.runTransaction(sql => saveDeviceValue(sql, CYCLE_LENGTH_KEY, cycleLength));
+    },
+
+    getSheet(cycle: DateRange): Promise<PayoutSheet> {
+      return database.runQuery(sql => loadPayoutSheet(sql, cycle));
+    },
+
+    /** Records every payment, dated today, and every statement, or none of them. */
+    recordPayout({ cycle, mode, payouts }: PayoutRequest): Promise<void> {
+      return runLedgerTransaction(context, async transaction => {
+        assertValidPeriod(cycle, transaction.today);
+        const sheet = await loadPayoutSheet(transaction.sql, cycle);
+        const verifiedPayouts = payouts.map(payout => verifyPayout(sheet, payout));
+        await writePayments(transaction, verifiedPayouts, mode);
+        await writeStatements(transaction, verifiedPayouts);
+      });
+    },
+  };
+}

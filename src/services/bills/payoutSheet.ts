@@ -1,0 +1,113 @@
+import { selectPeriodBills } from '../../database/bills';
+import { selectPaymentsAfter, selectReferencesByBill } from '../../database/billTotals';
+import { selectCustomers } from '../../database/customers';
+import type { SqlExecutor } from '../../database/sqlExecutor';
+import type { Bill } from '../../domain/bill';
+import { type BillDraft, type BillTarget, isBillable } from '../../domain/billDraft';
+import { toPeriod } from '../../domain/billPeriods';
+import { groupBy } from '../../domain/collections';
+import type { Customer } from '../../domain/customer';
+import { addDays, type DateRange } from '../../domain/dates';
+import {
+  calculatePayoutBasis,
+  findPayoutAmounts,
+  getMaxRecoveryPaise,
+  type PayoutSheet,
+  type PendingPayout,
+  type RecordedPayout,
+} from '../../domain/payout';
+import { loadBillDrafts } from './billDrafts';
+
+/** A part of one farmer's cycle: an existing bill, or the days after their last bill. */
+type Segment = BillTarget & { bill: Bill | null };
+type SegmentDraft = Segment & BillDraft;
+
+function listSegments(customer: Customer, bills: Bill[], cycle: DateRange): Segment[] {
+  const billedSegments = bills
+    .filter(bill => bill.toDate >= cycle.fromDate && bill.toDate <= cycle.toDate)
+    .map(bill => ({ customer, period: toPeriod(bill), bill }));
+  const lastBill = bills.at(-1);
+  const fromDate = lastBill ? addDays(lastBill.toDate, 1) : cycle.fromDate;
+  if (fromDate > cycle.toDate) {
+    return billedSegments;
+  }
+  return [...billedSegments, { customer, period: { fromDate, toDate: cycle.toDate }, bill: null }];
+}
+
+/** A payout whose payment was deleted is not recorded, so the farmer can be paid again. */
+async function loadRecordedPayouts(
+  sql: SqlExecutor,
+  drafts: SegmentDraft[],
+): Promise<RecordedPayout[]> {
+  const payouts = drafts.flatMap(({ bill, ...draft }) => {
+    const amounts = bill && findPayoutAmounts(bill);
+    return bill && amounts ? [{ ...draft, bill, amounts }] : [];
+  });
+  const referencesByBill = await selectReferencesByBill(
+    sql,
+    payouts.map(payout => payout.bill.id),
+  );
+  return payouts.filter(
+    ({ bill, amounts }) =>
+      amounts.paidPaise === 0 || referencesByBill[bill.id].payoutPaymentPaise > 0,
+  );
+}
+
+/** Repeats the last instalment of an advance that is still being recovered. */
+function getLastInstalmentPaise(bills: Bill[]): number {
+  const amounts = bills.map(findPayoutAmounts).filter(Boolean).at(-1);
+  return amounts && amounts.remainingAdvancePaise > 0 ? amounts.recoveredPaise : 0;
+}
+
+async function loadPendingPayouts(
+  sql: SqlExecutor,
+  drafts: SegmentDraft[],
+  billsByCustomer: Map<string, Bill[]>,
+): Promise<PendingPayout[]> {
+  const payouts: PendingPayout[] = [];
+  for (const [toDate, dateDrafts] of groupBy(drafts, draft => draft.period.toDate)) {
+    const customerIds = dateDrafts.map(draft => draft.customer.id);
+    const payments = await selectPaymentsAfter(sql, customerIds, toDate);
+    const paymentsByCustomer = groupBy(payments, payment => payment.customerId);
+    for (const draft of dateDrafts) {
+      const customerId = draft.customer.id;
+      const basis = calculatePayoutBasis(draft.figures, paymentsByCustomer.get(customerId) ?? []);
+      const instalmentPaise = getLastInstalmentPaise(billsByCustomer.get(customerId) ?? []);
+      const suggestedRecoveryPaise = Math.min(instalmentPaise, getMaxRecoveryPaise(basis));
+      payouts.push({ ...draft, basis, suggestedRecoveryPaise });
+    }
+  }
+  return payouts;
+}
+
+export function sortByCustomerNumber<Target extends BillTarget>(targets: Target[]): Target[] {
+  return [...targets].sort((first, second) => first.customer.number - second.customer.number);
+}
+
+export async function loadPayoutSheet(sql: SqlExecutor, cycle: DateRange): Promise<PayoutSheet> {
+  const sellers = (await selectCustomers(sql)).filter(customer => customer.type === 'seller');
+  // The extra day brings in the previous cycle's statements, for their instalments.
+  const bills = await selectPeriodBills(sql, { ...cycle, fromDate: addDays(cycle.fromDate, -1) });
+  const billsByCustomer = groupBy(bills, bill => bill.customerId);
+  const segments = sellers.flatMap(seller =>
+    listSegments(seller, billsByCustomer.get(seller.id) ?? [], cycle),
+  );
+  const allDrafts = await loadBillDrafts(sql, segments);
+  const drafts = allDrafts.filter(draft => draft.bill !== null || isBillable(draft));
+  const recordedPayouts = await loadRecordedPayouts(sql, drafts);
+
+  // Only a farmer's last segment can be paid, because its balance includes the earlier ones.
+  const lastDrafts = new Map(drafts.map(draft => [draft.customer.id, draft]));
+  const recordedBills = new Set<Bill | null>(recordedPayouts.map(payout => payout.bill));
+  const pendingDrafts = [...lastDrafts.values()].filter(draft => !recordedBills.has(draft.bill));
+  const pendingPayouts = await loadPendingPayouts(sql, pendingDrafts, billsByCustomer);
+  return {
+    pendingPayouts: sortByCustomerNumber(pendingPayouts),
+    recordedPayouts: sortByCustomerNumber(recordedPayouts),
+    excludedCustomers: sellers.filter(
+      seller =>
+        !lastDrafts.has(seller.id) &&
+        billsByCustomer.get(seller.id)?.some(bill => bill.toDate > cycle.toDate),
+    ),
+  };
+}
