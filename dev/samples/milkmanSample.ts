@@ -1,6 +1,7 @@
 import { type Customer, listCustomerShifts } from '../../src/domain/customer';
-import { getDayOfMonth, type LedgerDate } from '../../src/domain/dates';
+import { addDays, getDayOfMonth, type LedgerDate } from '../../src/domain/dates';
 import { createId } from '../../src/domain/ids';
+import { ALL_WEEKDAYS_MASK } from '../../src/domain/schedule';
 import { createSamplePhone, type DayRecorder, type SampleContext } from './sampleContext';
 
 // prettier-ignore
@@ -15,6 +16,8 @@ const HOUSEHOLD_NAMES = [
 const WHOLESALE_NAMES = ['Hotel Annapurna', 'Sai Tea Stall'];
 const FIRST_ROUTE_CUSTOMER_COUNT = 24;
 const DELIVERED_TODAY_COUNT = 14;
+const AWAY_CUSTOMER_NAME = 'Harish Mehta';
+const AWAY_DAY_COUNT = 5;
 
 type Household = {
   customer: Customer;
@@ -48,6 +51,27 @@ async function addHouseholds({ services, random }: SampleContext): Promise<House
     });
   }
   return households;
+}
+
+async function saveSchedule(
+  { services, today }: SampleContext,
+  { customer, usualCentilitres }: Household,
+): Promise<void> {
+  await services.schedules.saveUsualQuantities(
+    customer.id,
+    listCustomerShifts(customer).map(shift => ({
+      shift,
+      milkType: 'mixed',
+      quantityCentilitres: usualCentilitres,
+      frequency: 'daily',
+      weekdayMask: ALL_WEEKDAYS_MASK,
+      startDate: today,
+    })),
+  );
+  if (customer.name === AWAY_CUSTOMER_NAME) {
+    const toDate = addDays(today, AWAY_DAY_COUNT - 1);
+    await services.schedules.addAwayPeriod(customer.id, { fromDate: today, toDate });
+  }
 }
 
 async function recordDeliveries(
@@ -121,6 +145,9 @@ export async function createMilkmanSample(context: SampleContext): Promise<DayRe
     upiId: 'ganeshdairy@example',
   });
   const households = await addHouseholds(context);
+  for (const household of households) {
+    await saveSchedule(context, household);
+  }
 
   return async date => {
     for (const household of households) {

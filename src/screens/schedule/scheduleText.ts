@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { LedgerDate } from '../../domain/dates';
+import { countDaysBetween, type DateRange, type LedgerDate } from '../../domain/dates';
 import { type AwayPeriod, hasWeekday, type UsualQuantity } from '../../domain/schedule';
 import { formatLitres, formatShortDate, joinDetails, WEEKDAY_KEYS } from '../../i18n/formatters';
 import type { ScheduleSlot } from '../../services/rounds/scheduleService';
@@ -41,4 +41,8 @@ export function describeAwayPeriod(t: TFunction, period: AwayPeriod, today: Ledg
   return period.fromDate <= today
     ? t('today.status.away', { date: formatShortDate(t, period.toDate) })
     : t('schedule.away.upcoming', { date: formatShortDate(t, period.fromDate) });
+}
+
+export function describeAwayDuration(t: TFunction, { fromDate, toDate }: DateRange): string {
+  return t('schedule.away.dayCount', { count: countDaysBetween(fromDate, toDate) + 1 });
 }

@@ -1,10 +1,17 @@
-import type { LedgerDate } from '../../domain/dates';
-import type { Shift } from '../../domain/milk';
-import type { RouteFilter } from '../../domain/route';
+import type { RoundKey } from '../../domain/round';
+import { SHEET_OPTIONS } from '../../navigation/sheetOptions';
+import { BulkEntryScreen } from '../bulkEntry/BulkEntryScreen';
+import { AwayPeriodSheet } from '../schedule/AwayPeriodSheet';
+import { DeliveryScheduleScreen } from '../schedule/DeliveryScheduleScreen';
 
 export type RoundScreenParams = {
-  BulkEntry: { date: LedgerDate; shift: Shift; routeFilter: RouteFilter };
+  BulkEntry: RoundKey;
   DeliverySchedule: { customerId: string };
+  AwayPeriod: { customerId: string };
 };
 
-export const roundScreens = {};
+export const roundScreens = {
+  BulkEntry: BulkEntryScreen,
+  DeliverySchedule: DeliveryScheduleScreen,
+  AwayPeriod: { screen: AwayPeriodSheet, options: SHEET_OPTIONS },
+};

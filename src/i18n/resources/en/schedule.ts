@@ -1,11 +1,12 @@
 export const schedule = {
   title: 'Usual milk and days away',
   notSet: 'Not set',
-  saved: 'Usual milk saved',
+  saved: 'Saved',
   usual: {
     title: 'Usual milk',
     hint: 'Bulk entry starts with this quantity. Without one, it repeats the last entry.',
-    frequency: 'Which days',
+    frequency: 'How often',
+    weekdays: 'Milk days',
     frequencies: { daily: 'Every day', alternateDays: 'Alternate days', weekdays: 'Some days' },
     nextDelivery: 'Next milk day',
     tomorrow: 'Tomorrow',
@@ -13,7 +14,7 @@ export const schedule = {
   },
   away: {
     title: 'Days away',
-    hint: 'On these days the customer is at zero in bulk entry.',
+    hint: 'Going out of town? Add the dates, and bulk entry shows zero on those days.',
     add: 'Add days away',
     dayCount_one: '{{count}} day without milk',
     dayCount_other: '{{count}} days without milk',

@@ -1,3 +1,43 @@
 import type { Translation } from '..';
 
-export const bulkEntry: Translation['bulkEntry'] = {};
+export const bulkEntry: Translation['bulkEntry'] = {
+  title: 'सबकी एंट्री',
+  closeSearch: 'खोज बंद करें',
+  filters: { all: 'सभी', pending: 'बाकी', saved: 'सेव' },
+  noRows: { pending: 'सबकी एंट्री हो गई', saved: 'अभी कुछ सेव नहीं हुआ' },
+  showAll: 'सभी दिखाएँ',
+  ownRate: 'अलग भाव {{rate}}',
+  usualQuantity: 'बंधा {{litres}}',
+  savedQuantity: 'पहले {{litres}}',
+  fieldRequired: '{{label}} लिखें',
+  noPrice: 'भाव तय नहीं है। भाव लिखें।',
+  noChartRate: 'रेट चार्ट में नहीं है। भाव लिखें।',
+  rateLabel: 'भाव, ₹ प्रति लीटर',
+  missingPrice: {
+    title: 'दूध का भाव तय करें',
+    message: 'तब तक हर एंट्री में भाव लिखना होगा।',
+  },
+  saveAll: 'सब सेव करें',
+  noChanges: 'सेव करने को कुछ नया नहीं',
+  invalidCount_one: '{{count}} एंट्री ठीक करें',
+  invalidCount_other: '{{count}} एंट्री ठीक करें',
+  savedCount_one: '{{count}} एंट्री सेव हुई',
+  savedCount_other: '{{count}} एंट्री सेव हुईं',
+  deletedCount_one: '{{count}} एंट्री हटाई',
+  deletedCount_other: '{{count}} एंट्री हटाईं',
+  zeroedCount_one: '{{count}} का दूध नहीं',
+  zeroedCount_other: '{{count}} का दूध नहीं',
+  carried: {
+    legend: 'पिछली एंट्री',
+    title: 'पिछली बार जितना ही?',
+    message_one: '{{count}} एंट्री में लीटर या रीडिंग अब भी पिछली बार की है।',
+    message_other: '{{count}} एंट्री में लीटर या रीडिंग अब भी पिछली बार की है।',
+    include: 'हाँ, सब सेव करें',
+    exclude: 'इन्हें छोड़कर सेव करें',
+  },
+  leave: {
+    message: '“सब सेव करें” दबाने तक आपका लिखा बही में नहीं चढ़ेगा।',
+    keep: 'बाद के लिए रखें',
+    discard: 'बदलाव मिटा दें',
+  },
+};

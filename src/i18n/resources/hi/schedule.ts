@@ -3,11 +3,12 @@ import type { Translation } from '..';
 export const schedule: Translation['schedule'] = {
   title: 'बंधा दूध और छुट्टी',
   notSet: 'तय नहीं है',
-  saved: 'बंधा दूध सेव हो गया',
+  saved: 'सेव हो गया',
   usual: {
     title: 'बंधा दूध',
     hint: 'सबकी एंट्री में यही मात्रा भरी मिलेगी। तय न हो तो पिछली एंट्री दोहराई जाती है।',
-    frequency: 'किन दिनों',
+    frequency: 'कब-कब',
+    weekdays: 'दूध के दिन',
     frequencies: { daily: 'रोज़', alternateDays: 'एक दिन छोड़कर', weekdays: 'चुने दिन' },
     nextDelivery: 'अगला दूध कब',
     tomorrow: 'कल',
@@ -15,7 +16,7 @@ export const schedule: Translation['schedule'] = {
   },
   away: {
     title: 'छुट्टी',
-    hint: 'इन दिनों सबकी एंट्री में इस ग्राहक का दूध शून्य रहेगा।',
+    hint: 'ग्राहक बाहर जा रहे हैं? तारीख़ें जोड़ें, उन दिनों सबकी एंट्री में शून्य दिखेगा।',
     add: 'छुट्टी जोड़ें',
     dayCount_one: '{{count}} दिन दूध बंद',
     dayCount_other: '{{count}} दिन दूध बंद',
