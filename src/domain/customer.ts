@@ -5,7 +5,7 @@ import type { Timestamp } from './dates';
 import { AMOUNT_PAISE_RANGE, CUSTOMER_NUMBER_RANGE } from './limits';
 import { type EntryKind, MILK_TYPES, type MilkType, type Shift, SHIFTS } from './milk';
 import { PRICING_MODES } from './pricing';
-import { ALL_ROUTES, NO_ROUTE, type RouteFilter } from './route';
+import { ALL_ROUTES, NO_ROUTE, type Route, type RouteFilter } from './route';
 import { createIntegerSchema, idSchema, nameSchema, phoneSchema, rateSchema } from './schemas';
 import { toSearchKey } from './text';
 
@@ -81,6 +81,13 @@ export function listCustomerMilkTypes(customer: Customer, hasMilkTypes: boolean)
 
 export function getRouteId(customer: RouteAssignment, shift: Shift): string | null {
   return customer[`${shift}RouteId`];
+}
+
+/** A name that both of the customer's routes have is listed once. */
+export function listRouteNames(customer: RouteAssignment, routes: Route[]): string[] {
+  const routeIds = listCustomerShifts(customer).map(shift => getRouteId(customer, shift));
+  const names = routes.filter(route => routeIds.includes(route.id)).map(route => route.name);
+  return [...new Set(names)];
 }
 
 /** With `shift`, only that shift's route counts; without it, either of the customer's routes. */

@@ -1,8 +1,18 @@
 import type { Shift } from '../../domain/milk';
+import { SHEET_OPTIONS } from '../../navigation/sheetOptions';
+import { CustomerDetailScreen } from './CustomerDetailScreen';
+import { CustomerFormScreen } from './CustomerFormScreen';
+import { CustomerMenuSheet } from './CustomerMenuSheet';
 
 export type CustomerScreenParams = {
   CustomerDetail: { customerId: string };
+  /** `shift` and `routeId` are the defaults of a new customer. */
   CustomerForm: { customerId?: string; shift?: Shift; routeId?: string };
+  CustomerMenu: undefined;
 };
 
-export const customerScreens = {};
+export const customerScreens = {
+  CustomerDetail: CustomerDetailScreen,
+  CustomerForm: CustomerFormScreen,
+  CustomerMenu: { screen: CustomerMenuSheet, options: SHEET_OPTIONS },
+};

@@ -5,9 +5,17 @@ import {
   selectCustomers,
   updateCustomerRow,
 } from '../../database/customers';
-import { hasCustomerRecords, purgeDeletedRecords } from '../../database/records';
+import {
+  hasCustomerRecords,
+  purgeDeletedRecords,
+  selectCustomerRecords,
+  selectMovementTotals,
+} from '../../database/records';
 import type { SqlExecutor } from '../../database/sqlExecutor';
+import { sumReceivableChangePaise } from '../../domain/balance';
 import type { Customer, CustomerDraft, CustomerStatus } from '../../domain/customer';
+import { buildCustomerMonth, type CustomerMonth } from '../../domain/customerMonth';
+import { getMonthRange, getRangeAfter, type LedgerMonth } from '../../domain/dates';
 import { LedgerError } from '../../domain/errors';
 import type { BillChangeOptions } from '../bills/billInvalidation';
 import { runLedgerTransaction, type ServiceContext } from '../serviceContext';
@@ -20,6 +28,20 @@ async function isCustomerDeletable(sql: SqlExecutor, customerId: string): Promis
   return receivablePaise === 0 && !hasRecords && !hasBills;
 }
 
+/** Starts from the stored balance, so that no record before `month` is read. */
+async function loadCustomerMonth(
+  sql: SqlExecutor,
+  customerId: string,
+  month: LedgerMonth,
+): Promise<CustomerMonth> {
+  const range = getMonthRange(month);
+  const { type, receivablePaise } = await selectCustomer(sql, customerId);
+  const records = await selectCustomerRecords(sql, customerId, range);
+  const laterTotals = await selectMovementTotals(sql, customerId, getRangeAfter(range.toDate));
+  const closingReceivablePaise = receivablePaise - sumReceivableChangePaise(laterTotals);
+  return buildCustomerMonth(type, month, records, closingReceivablePaise);
+}
+
 export function createCustomerService(context: ServiceContext) {
   const { database } = context;
   return {
@@ -30,6 +52,10 @@ export function createCustomerService(context: ServiceContext) {
 
     getCustomer(customerId: string): Promise<Customer> {
       return database.runQuery(sql => selectCustomer(sql, customerId));
+    },
+
+    getCustomerMonth(customerId: string, month: LedgerMonth): Promise<CustomerMonth> {
+      return database.runQuery(sql => loadCustomerMonth(sql, customerId, month));
     },
 
     addCustomer(draft: CustomerDraft): Promise<Customer> {

@@ -1,0 +1,53 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RowCard } from '../../components/Card';
+import { SheetHeader } from '../../components/layout/Headers';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { Sheet } from '../../components/layout/Sheet';
+import { LinkRow } from '../../components/ListRow';
+import { useCustomers } from '../../hooks/ledgerQueries';
+import type { RootStackParams } from '../../navigation/screenParams';
+
+export function CustomerMenuSheet(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const customers = useCustomers().data ?? [];
+
+  function openScreen(screenName: keyof RootStackParams): void {
+    navigation.dispatch(StackActions.replace(screenName));
+  }
+
+  return (
+    <Sheet>
+      <SheetHeader title={t('customers.menu.title')} />
+      <ScrollContent>
+        <RowCard>
+          {customers.length > 0 && (
+            <LinkRow
+              icon="receipt-text-outline"
+              title={t('customers.menu.billAll')}
+              onPress={() => openScreen('BillAll')}
+              testID="menu-bill-all"
+            />
+          )}
+          {customers.some(customer => customer.type === 'seller') && (
+            <LinkRow
+              icon="cash-multiple"
+              title={t('customers.menu.payout')}
+              onPress={() => openScreen('Payout')}
+              testID="menu-payout"
+            />
+          )}
+          <LinkRow
+            icon="map-marker-path"
+            title={t('customers.menu.routes')}
+            onPress={() => openScreen('Routes')}
+            testID="menu-routes"
+          />
+        </RowCard>
+      </ScrollContent>
+    </Sheet>
+  );
+}

@@ -1,0 +1,114 @@
+import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { IconBadge } from '../../../components/Badges';
+import { RowCard } from '../../../components/Card';
+import { NumberField } from '../../../components/forms/NumberField';
+import { PickerField } from '../../../components/forms/PickerField';
+import { SegmentedField } from '../../../components/forms/SegmentedField';
+import { Icon } from '../../../components/Icon';
+import { ListRow } from '../../../components/ListRow';
+import { LANGUAGE_CODES } from '../../../domain/business';
+import type { Customer } from '../../../domain/customer';
+import { parseCustomerNumber } from '../../../domain/inputParsers';
+import type { PriceBook } from '../../../domain/prices';
+import { LANGUAGE_NAMES } from '../../../i18n/languages';
+import { type CustomerFormApi, DEFAULT_OPTION, OPENING_DIRECTIONS } from './customerFormSchema';
+import { PricingFields } from './PricingFields';
+
+type Props = {
+  form: CustomerFormApi;
+  priceBook: PriceBook;
+  otherCustomers: Customer[];
+  isInitiallyExpanded: boolean;
+};
+
+function OpeningBalanceFields({ form: { control } }: Pick<Props, 'form'>): ReactNode {
+  const { t } = useTranslation();
+  const hasAmount = useWatch({ control, name: 'openingBalance' }) !== '';
+  const directionOptions = OPENING_DIRECTIONS.map(direction => ({
+    value: direction,
+    label: t(`ledger.balance.${direction}`),
+  }));
+  return (
+    <>
+      <NumberField
+        control={control}
+        name="openingBalance"
+        label={t('customers.fields.openingBalance')}
+        hint={t('customers.form.openingBalanceHint')}
+      />
+      {hasAmount && (
+        <SegmentedField
+          control={control}
+          name="openingDirection"
+          label={t('customers.fields.openingDirection')}
+          options={directionOptions}
+        />
+      )}
+    </>
+  );
+}
+
+function CustomerNumberField({
+  form: { control },
+  otherCustomers,
+}: Pick<Props, 'form' | 'otherCustomers'>): ReactNode {
+  const { t } = useTranslation();
+  const result = parseCustomerNumber(useWatch({ control, name: 'number' }));
+  const owner = otherCustomers.find(customer => result.success && customer.number === result.value);
+  return (
+    <NumberField
+      control={control}
+      name="number"
+      label={t('customers.fields.number')}
+      hint={result.success ? undefined : t('customers.form.numberHint')}
+      errorText={
+        owner && t('ledger.errors.customerNumberTaken', { number: owner.number, name: owner.name })
+      }
+    />
+  );
+}
+
+/** Once expanded it stays so, because a collapsed field could hide an error. */
+export function OptionalFields({
+  form,
+  priceBook,
+  otherCustomers,
+  isInitiallyExpanded,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  if (!isExpanded) {
+    return (
+      <RowCard>
+        <ListRow
+          title={t('customers.form.moreDetails')}
+          subtitle={t('customers.form.moreDetailsHint')}
+          leading={<IconBadge icon="tune-variant" />}
+          trailing={<Icon name="chevron-down" color="muted" />}
+          onPress={() => setIsExpanded(true)}
+          testID="more-details"
+        />
+      </RowCard>
+    );
+  }
+  const languageOptions = [
+    { value: DEFAULT_OPTION, label: t('customers.form.defaultLanguage') },
+    ...LANGUAGE_CODES.map(code => ({ value: code, label: LANGUAGE_NAMES[code].nativeName })),
+  ];
+  return (
+    <>
+      <PricingFields form={form} priceBook={priceBook} />
+      <OpeningBalanceFields form={form} />
+      <CustomerNumberField form={form} otherCustomers={otherCustomers} />
+      <PickerField
+        control={form.control}
+        name="language"
+        label={t('customers.fields.language')}
+        options={languageOptions}
+      />
+    </>
+  );
+}

@@ -1,0 +1,165 @@
+import type { UseFormReturn } from 'react-hook-form';
+import * as v from 'valibot';
+
+import { LANGUAGE_CODES } from '../../../domain/business';
+import {
+  type Customer,
+  CUSTOMER_SHIFTS,
+  CUSTOMER_TYPES,
+  type CustomerDraft,
+  type CustomerMilk,
+  type CustomerType,
+  getRouteId,
+  listCustomerShifts,
+} from '../../../domain/customer';
+import {
+  allowEmpty,
+  allowZero,
+  parseAmountPaise,
+  parseCustomerNumber,
+  parseName,
+  parsePhoneNumber,
+  parseRatePaise,
+} from '../../../domain/inputParsers';
+import { MILK_TYPES, type MilkType, type Shift } from '../../../domain/milk';
+import { toAmountText } from '../../../domain/numberFormat';
+import { PRICING_MODES } from '../../../domain/pricing';
+import { NO_ROUTE, type Route } from '../../../domain/route';
+import { createFieldSchema } from '../../../domain/schemas';
+
+/** The picker value of a pricing mode or language that follows the business's setting. */
+export const DEFAULT_OPTION = 'default';
+
+export const OPENING_DIRECTIONS = ['toGet', 'toPay'] as const;
+type OpeningDirection = (typeof OPENING_DIRECTIONS)[number];
+
+const customRateSchema = createFieldSchema(allowEmpty(parseRatePaise));
+
+export const customerFormSchema = v.object({
+  name: createFieldSchema(parseName),
+  phone: createFieldSchema(allowEmpty(parsePhoneNumber)),
+  type: v.picklist(CUSTOMER_TYPES),
+  shift: v.picklist(CUSTOMER_SHIFTS),
+  morningRoute: v.string(),
+  eveningRoute: v.string(),
+  milkTypes: v.pipe(v.array(v.picklist(MILK_TYPES)), v.nonEmpty('customers.form.milkRequired')),
+  pricingMode: v.picklist([DEFAULT_OPTION, ...PRICING_MODES]),
+  mixedRate: customRateSchema,
+  cowRate: customRateSchema,
+  buffaloRate: customRateSchema,
+  openingBalance: createFieldSchema(allowEmpty(allowZero(parseAmountPaise))),
+  openingDirection: v.picklist(OPENING_DIRECTIONS),
+  number: createFieldSchema(allowEmpty(parseCustomerNumber)),
+  language: v.picklist([DEFAULT_OPTION, ...LANGUAGE_CODES]),
+});
+
+export type CustomerFormValues = v.InferInput<typeof customerFormSchema>;
+export type CustomerFormOutput = v.InferOutput<typeof customerFormSchema>;
+export type CustomerFormApi = UseFormReturn<CustomerFormValues, unknown, CustomerFormOutput>;
+
+export function getUsualDirection(customerType: CustomerType): OpeningDirection {
+  return customerType === 'buyer' ? 'toGet' : 'toPay';
+}
+
+function getOpeningDirection({ type, openingReceivablePaise }: Customer): OpeningDirection {
+  if (openingReceivablePaise === 0) {
+    return getUsualDirection(type);
+  }
+  return openingReceivablePaise > 0 ? 'toGet' : 'toPay';
+}
+
+function getFirstRouteId(routes: Route[], shift: Shift): string {
+  return routes.find(route => route.shift === shift)?.id ?? NO_ROUTE;
+}
+
+export function createNewCustomerValues(
+  routes: Route[],
+  hasMilkTypes: boolean,
+  { shift = 'morning', routeId }: { shift?: Shift; routeId?: string },
+): CustomerFormValues {
+  const requestedRoute = routes.find(route => route.id === routeId);
+  const preferredRoutes = requestedRoute ? [requestedRoute, ...routes] : routes;
+  return {
+    name: '',
+    phone: '',
+    type: 'buyer',
+    shift: requestedRoute?.shift ?? shift,
+    morningRoute: getFirstRouteId(preferredRoutes, 'morning'),
+    eveningRoute: getFirstRouteId(preferredRoutes, 'evening'),
+    milkTypes: [hasMilkTypes ? 'cow' : 'mixed'],
+    pricingMode: DEFAULT_OPTION,
+    mixedRate: '',
+    cowRate: '',
+    buffaloRate: '',
+    openingBalance: '',
+    openingDirection: 'toGet',
+    number: '',
+    language: DEFAULT_OPTION,
+  };
+}
+
+/** Keeps what the next customer on the same round is likely to share with the saved one. */
+export function createNextCustomerValues(
+  emptyValues: CustomerFormValues,
+  { type, shift, morningRoute, eveningRoute, milkTypes }: CustomerFormOutput,
+): CustomerFormValues {
+  const openingDirection = getUsualDirection(type);
+  return { ...emptyValues, type, shift, morningRoute, eveningRoute, milkTypes, openingDirection };
+}
+
+export function toCustomerFormValues(customer: Customer, routes: Route[]): CustomerFormValues {
+  function getRouteValue(shift: Shift): string {
+    return listCustomerShifts(customer).includes(shift)
+      ? (getRouteId(customer, shift) ?? NO_ROUTE)
+      : getFirstRouteId(routes, shift);
+  }
+
+  function getRateText(milkType: MilkType): string {
+    const customerMilk = customer.milks.find(milk => milk.milkType === milkType);
+    return toAmountText(customerMilk?.customRatePaise ?? null);
+  }
+
+  return {
+    name: customer.name,
+    phone: customer.phone ?? '',
+    type: customer.type,
+    shift: customer.shift,
+    morningRoute: getRouteValue('morning'),
+    eveningRoute: getRouteValue('evening'),
+    milkTypes: customer.milks.map(milk => milk.milkType),
+    pricingMode: customer.pricingMode ?? DEFAULT_OPTION,
+    mixedRate: getRateText('mixed'),
+    cowRate: getRateText('cow'),
+    buffaloRate: getRateText('buffalo'),
+    openingBalance: toAmountText(Math.abs(customer.openingReceivablePaise) || null),
+    openingDirection: getOpeningDirection(customer),
+    number: String(customer.number),
+    language: customer.language ?? DEFAULT_OPTION,
+  };
+}
+
+/** While milk types are off, the one rate shown is mixed milk's. Hidden milks keep their rates. */
+function toCustomerMilks(output: CustomerFormOutput, hasMilkTypes: boolean): CustomerMilk[] {
+  const milkTypes = new Set(output.milkTypes);
+  if (!hasMilkTypes && output.mixedRate !== null) {
+    milkTypes.add('mixed');
+  }
+  return [...milkTypes].map(milkType => ({ milkType, customRatePaise: output[`${milkType}Rate`] }));
+}
+
+export function toCustomerDraft(output: CustomerFormOutput, hasMilkTypes: boolean): CustomerDraft {
+  const openingPaise = output.openingBalance ?? 0;
+  return {
+    name: output.name,
+    number: output.number,
+    phone: output.phone,
+    type: output.type,
+    shift: output.shift,
+    morningRouteId: output.morningRoute === NO_ROUTE ? null : output.morningRoute,
+    eveningRouteId: output.eveningRoute === NO_ROUTE ? null : output.eveningRoute,
+    pricingMode: output.pricingMode === DEFAULT_OPTION ? null : output.pricingMode,
+    milks: toCustomerMilks(output, hasMilkTypes),
+    language: output.language === DEFAULT_OPTION ? null : output.language,
+    openingReceivablePaise: output.openingDirection === 'toGet' ? openingPaise : 0 - openingPaise,
+  };
+}
