@@ -27,6 +27,17 @@ export function BillStatusTag({ status }: { status: BillStatus }): ReactNode {
   return <StatusTag label={t(`bills.statuses.${status}`)} tone={STATUS_TONES[status]} />;
 }
 
+/** A bill's amount over its status, for the end of a row. */
+export function BillAmount({ bill }: { bill: BillSummary }): ReactNode {
+  const color = bill.currentDuePaise > 0 ? 'text' : 'muted';
+  return (
+    <>
+      <MoneyFigure paise={getListedAmountPaise(bill)} color={color} />
+      <BillStatusTag status={bill.status} />
+    </>
+  );
+}
+
 type Props = {
   bill: BillSummary;
   /** Makes the customer's name the title, in a list of several customers. */
@@ -43,15 +54,7 @@ export function BillRow({ bill, showsCustomerName }: Props): ReactNode {
       title={showsCustomerName ? bill.customerName : billNumber}
       subtitle={joinDetails(showsCustomerName && billNumber, formatDateRange(t, bill))}
       leading={<IconBadge icon="receipt-text-outline" />}
-      trailing={
-        <>
-          <MoneyFigure
-            paise={getListedAmountPaise(bill)}
-            color={bill.currentDuePaise > 0 ? 'text' : 'muted'}
-          />
-          <BillStatusTag status={bill.status} />
-        </>
-      }
+      trailing={<BillAmount bill={bill} />}
       onPress={() => navigation.navigate('BillDetail', { billId: bill.id })}
       testID={`bill-${billNumber}`}
     />

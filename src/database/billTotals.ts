@@ -61,7 +61,6 @@ export type BillReferences = {
   billId: string;
   customerName: string;
   receivablePaise: number;
-  /** 0 when the bill has no payout payment, or the payment was deleted. */
   payoutPaymentPaise: number;
 };
 

@@ -69,6 +69,8 @@ export type BillSummary = Bill & {
   /** The due calculated now, whereas `duePaise` is the due at issue. */
   currentDuePaise: number;
   customerName: string;
+  /** The payout's payment as it stands now: 0 if there is none or it was deleted. */
+  payoutPaymentPaise: number;
 };
 
 export function getBillStatus(

@@ -13,7 +13,7 @@ import {
 } from './dates';
 import { LedgerError } from './errors';
 
-export const MAX_PERIOD_DAY_COUNT = 366;
+const MAX_PERIOD_DAY_COUNT = 366;
 
 export const CYCLE_LENGTHS = ['tenDays', 'halfMonth', 'month'] as const;
 export type CycleLength = (typeof CYCLE_LENGTHS)[number];
@@ -103,6 +103,16 @@ export function listUnbilledPeriods(period: DateRange, billedPeriods: DateRange[
   }
   gaps.push({ fromDate, toDate: period.toDate });
   return gaps.filter(gap => gap.fromDate <= gap.toDate);
+}
+
+export function getMaxToDate(fromDate: LedgerDate, today: LedgerDate): LedgerDate {
+  return getEarlierDate(addDays(fromDate, MAX_PERIOD_DAY_COUNT - 1), today);
+}
+
+/** Moves `toDate` to the nearest date that is valid with this `fromDate`. */
+export function clampPeriod({ fromDate, toDate }: DateRange, today: LedgerDate): DateRange {
+  const limitedToDate = getEarlierDate(toDate, getMaxToDate(fromDate, today));
+  return { fromDate, toDate: limitedToDate < fromDate ? fromDate : limitedToDate };
 }
 
 export function assertValidPeriod(period: DateRange, today: LedgerDate): void {

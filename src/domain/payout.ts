@@ -1,6 +1,6 @@
 import { clampValue, sumBy } from './arithmetic';
 import { getReceivableChangePaise } from './balance';
-import type { Bill, BillFigures, BillPayout } from './bill';
+import type { Bill, BillFigures, BillPayout, BillSummary } from './bill';
 import type { BillDraft } from './billDraft';
 import type { Customer } from './customer';
 import type { Payment } from './records';
@@ -31,7 +31,7 @@ export type PendingPayout = BillDraft & {
   suggestedRecoveryPaise: number;
 };
 
-export type RecordedPayout = BillDraft & { bill: Bill; amounts: PayoutAmounts };
+export type RecordedPayout = BillDraft & { bill: BillSummary; amounts: PayoutAmounts };
 
 export type PayoutSheet = {
   pendingPayouts: PendingPayout[];
@@ -138,6 +138,7 @@ export function applyRecoveries(payouts: PendingPayout[], recoveries: Recoveries
 }
 
 export type PayoutTotals = PayoutAmounts & {
+  farmerCount: number;
   centilitres: number;
   milkPaise: number;
   deductionsPaise: number;
@@ -146,6 +147,7 @@ export type PayoutTotals = PayoutAmounts & {
 
 export function sumPayoutLines(lines: PayoutLine[]): PayoutTotals {
   return {
+    farmerCount: new Set(lines.map(line => line.customer.id)).size,
     centilitres: sumBy(lines, line => line.totals.purchasedCentilitres),
     milkPaise: sumBy(lines, line => line.totals.purchase),
     deductionsPaise: sumBy(lines, getDeductionsPaise),

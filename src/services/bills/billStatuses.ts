@@ -23,6 +23,7 @@ function toBillSummary(
   return {
     ...bill,
     customerName,
+    payoutPaymentPaise,
     currentDuePaise: bill.isCancelled ? 0 : duePaise,
     status: getBillStatus({ ...bill, isOutdated }, duePaise),
   };

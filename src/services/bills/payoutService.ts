@@ -6,6 +6,7 @@ import { createId } from '../../domain/ids';
 import {
   calculateAmountsForRecovery,
   type PayoutAmounts,
+  type PayoutLine,
   type PayoutSheet,
   type PendingPayout,
   toBillPayout,
@@ -25,16 +26,20 @@ import { loadPayoutSheet } from './payoutSheet';
 
 const CYCLE_LENGTH_KEY = 'payoutCycleLength';
 
-/** The amounts that the owner confirmed for one farmer. */
-type ConfirmedPayout = { customerId: string; recoveredPaise: number; paidPaise: number };
-
-export type PayoutRequest = { cycle: DateRange; mode: PaymentMode; payouts: ConfirmedPayout[] };
+export type PayoutRequest = {
+  cycleLength: CycleLength;
+  cycle: DateRange;
+  mode: PaymentMode;
+  /** The amounts that the owner confirmed. */
+  lines: PayoutLine[];
+};
 
 type VerifiedPayout = PendingPayout & { amounts: PayoutAmounts; paymentId: string };
 
 /** Refuses amounts that the ledger no longer gives, as when a farmer has been paid already. */
-function verifyPayout(sheet: PayoutSheet, confirmed: ConfirmedPayout): VerifiedPayout {
-  const { customerId, recoveredPaise, paidPaise } = confirmed;
+function verifyPayout(sheet: PayoutSheet, line: PayoutLine): VerifiedPayout {
+  const customerId = line.customer.id;
+  const { recoveredPaise, paidPaise } = line.amounts;
   const payout = sheet.pendingPayouts.find(({ customer }) => customer.id === customerId);
   const amounts = payout && calculateAmountsForRecovery(payout.basis, recoveredPaise);
   if (!payout || amounts?.paidPaise !== paidPaise || amounts.recoveredPaise !== recoveredPaise) {
@@ -92,13 +97,9 @@ async function writeStatements(
 export function createPayoutService(context: ServiceContext) {
   const { database } = context;
   return {
-    async getCycleLength(): Promise<CycleLength> {
+    async getLastCycleLength(): Promise<CycleLength> {
       const storedValue = await database.runQuery(sql => findDeviceValue(sql, CYCLE_LENGTH_KEY));
       return CYCLE_LENGTHS.find(cycleLength => cycleLength === storedValue) ?? 'tenDays';
-    },
-
-    saveCycleLength(cycleLength: CycleLength): Promise<void> {
-      return database.runTransaction(sql => saveDeviceValue(sql, CYCLE_LENGTH_KEY, cycleLength));
     },
 
     getSheet(cycle: DateRange): Promise<PayoutSheet> {
@@ -106,13 +107,14 @@ export function createPayoutService(context: ServiceContext) {
     },
 
     /** Records every payment, dated today, and every statement, or none of them. */
-    recordPayout({ cycle, mode, payouts }: PayoutRequest): Promise<void> {
+    recordPayout({ cycleLength, cycle, mode, lines }: PayoutRequest): Promise<void> {
       return runLedgerTransaction(context, async transaction => {
         assertValidPeriod(cycle, transaction.today);
         const sheet = await loadPayoutSheet(transaction.sql, cycle);
-        const verifiedPayouts = payouts.map(payout => verifyPayout(sheet, payout));
+        const verifiedPayouts = lines.map(line => verifyPayout(sheet, line));
         await writePayments(transaction, verifiedPayouts, mode);
         await writeStatements(transaction, verifiedPayouts);
+        await saveDeviceValue(transaction.sql, CYCLE_LENGTH_KEY, cycleLength);
       });
     },
   };

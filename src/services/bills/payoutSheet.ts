@@ -1,5 +1,5 @@
 import { selectPeriodBills } from '../../database/bills';
-import { selectPaymentsAfter, selectReferencesByBill } from '../../database/billTotals';
+import { selectPaymentsAfter } from '../../database/billTotals';
 import { selectCustomers } from '../../database/customers';
 import type { SqlExecutor } from '../../database/sqlExecutor';
 import type { Bill } from '../../domain/bill';
@@ -17,6 +17,7 @@ import {
   type RecordedPayout,
 } from '../../domain/payout';
 import { loadBillDrafts } from './billDrafts';
+import { loadBillSummaries } from './billStatuses';
 
 /** A part of one farmer's cycle: an existing bill, or the days after their last bill. */
 type Segment = BillTarget & { bill: Bill | null };
@@ -39,18 +40,15 @@ async function loadRecordedPayouts(
   sql: SqlExecutor,
   drafts: SegmentDraft[],
 ): Promise<RecordedPayout[]> {
-  const payouts = drafts.flatMap(({ bill, ...draft }) => {
+  const statements = drafts.flatMap(({ bill }) => (bill?.payoutPaymentId ? [bill] : []));
+  const summaries = await loadBillSummaries(sql, statements);
+  const summariesById = new Map(summaries.map(summary => [summary.id, summary]));
+  return drafts.flatMap(draft => {
+    const bill = draft.bill && summariesById.get(draft.bill.id);
     const amounts = bill && findPayoutAmounts(bill);
-    return bill && amounts ? [{ ...draft, bill, amounts }] : [];
+    const isRecorded = amounts && (amounts.paidPaise === 0 || bill.payoutPaymentPaise > 0);
+    return isRecorded ? [{ ...draft, bill, amounts }] : [];
   });
-  const referencesByBill = await selectReferencesByBill(
-    sql,
-    payouts.map(payout => payout.bill.id),
-  );
-  return payouts.filter(
-    ({ bill, amounts }) =>
-      amounts.paidPaise === 0 || referencesByBill[bill.id].payoutPaymentPaise > 0,
-  );
 }
 
 /** Repeats the last instalment of an advance that is still being recovered. */

@@ -11,10 +11,9 @@ export const bills = {
   errors,
   title: 'Bills',
   bill: 'Bill',
-  pdf: 'PDF',
   language: 'Language',
   statuses: { unpaid: 'Unpaid', paid: 'Paid', outdated: 'Outdated', cancelled: 'Cancelled' },
-  channels: { whatsApp: 'WhatsApp', sms: 'SMS', shareText: 'Share message' },
+  channels: { whatsApp: 'WhatsApp', sms: 'SMS', pdf: 'PDF', shareText: 'Share message' },
   periods: {
     lastMonth: 'Last month',
     thisMonth: 'This month',
@@ -60,7 +59,7 @@ export const bills = {
     billRemaining: 'Bill the remaining days',
   },
   detail: {
-    sendText: 'Send as a message',
+    message: 'Message',
     sentAt: 'Sent: {{time}}',
     addPayment: 'Add payment',
     outdated: 'The records changed after this bill was made. These are the new figures.',
@@ -95,13 +94,13 @@ export const bills = {
   batch: {
     title: 'Bill all',
     allCustomers: 'All customers',
-    draftCount_one: '{{count}} bill to make',
-    draftCount_other: '{{count}} bills to make',
+    billCount_one: '{{count}} bill',
+    billCount_other: '{{count}} bills',
     issue_one: 'Make {{count}} bill',
     issue_other: 'Make {{count}} bills',
     issuedCount_one: '{{count}} bill made',
     issuedCount_other: '{{count}} bills made',
-    excluded: 'Left out',
+    sections: { drafts: 'To bill', exclusions: 'Left out' },
     reasons: {
       alreadyBilled: 'Already billed',
       noRecords: 'No milk on these dates',
@@ -111,7 +110,7 @@ export const bills = {
   sendList: {
     title: 'Send bills',
     progress: '{{sentCount}} of {{billCount}} sent',
-    paidProgress: '{{paidCount}} of {{billCount}} paid',
+    paidProgress: '{{paidCount}} paid',
     channel: 'Send by',
     sendTo: 'Send to {{name}}',
     sent: 'Sent',

@@ -9,10 +9,9 @@ export const bills: Translation['bills'] = {
   },
   title: 'बिल',
   bill: 'बिल',
-  pdf: 'PDF',
   language: 'भाषा',
   statuses: { unpaid: 'बाकी', paid: 'चुकता', outdated: 'पुराना', cancelled: 'रद्द' },
-  channels: { whatsApp: 'WhatsApp', sms: 'SMS', shareText: 'मैसेज भेजें' },
+  channels: { whatsApp: 'WhatsApp', sms: 'SMS', pdf: 'PDF', shareText: 'मैसेज भेजें' },
   periods: {
     lastMonth: 'पिछला महीना',
     thisMonth: 'यह महीना',
@@ -62,7 +61,7 @@ export const bills: Translation['bills'] = {
     billRemaining: 'बचे दिनों का बिल बनाएँ',
   },
   detail: {
-    sendText: 'मैसेज में भेजें',
+    message: 'मैसेज',
     sentAt: 'भेजा: {{time}}',
     addPayment: 'भुगतान लिखें',
     outdated: 'यह बिल बनने के बाद हिसाब बदला है। ये नए आँकड़े हैं।',
@@ -96,13 +95,13 @@ export const bills: Translation['bills'] = {
   batch: {
     title: 'सबके बिल',
     allCustomers: 'सभी ग्राहक',
-    draftCount_one: '{{count}} बिल बनना है',
-    draftCount_other: '{{count}} बिल बनने हैं',
+    billCount_one: '{{count}} बिल',
+    billCount_other: '{{count}} बिल',
     issue_one: '{{count}} बिल बनाएँ',
     issue_other: '{{count}} बिल बनाएँ',
     issuedCount_one: '{{count}} बिल बन गया',
     issuedCount_other: '{{count}} बिल बन गए',
-    excluded: 'इनका बिल नहीं बनेगा',
+    sections: { drafts: 'बिल बनेंगे', exclusions: 'नहीं बनेंगे' },
     reasons: {
       alreadyBilled: 'बिल बन चुका है',
       noRecords: 'इन तारीख़ों में दूध नहीं',
@@ -112,7 +111,7 @@ export const bills: Translation['bills'] = {
   sendList: {
     title: 'बिल भेजें',
     progress: '{{billCount}} में से {{sentCount}} भेजे',
-    paidProgress: '{{billCount}} में से {{paidCount}} चुकता',
+    paidProgress: '{{paidCount}} चुकता',
     channel: 'कैसे भेजें',
     sendTo: '{{name}} को भेजें',
     sent: 'भेज दिया',

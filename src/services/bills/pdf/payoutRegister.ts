@@ -49,12 +49,12 @@ export function renderPayoutRegister(
   lines: PayoutLine[],
 ): Html {
   const t = getTranslator(business.language);
-  const farmerCount = new Set(lines.map(line => line.customer.id)).size;
+  const { farmerCount, paidPaise } = sumPayoutLines(lines);
   const banner = renderBanner({
     title: formatDateRange(t, cycle),
     caption: t('payout.farmerCount', { count: farmerCount }),
     amountLabel: t('ledger.total'),
-    amountText: formatExactRupees(sumPayoutLines(lines).paidPaise),
+    amountText: formatExactRupees(paidPaise),
   });
   const headings = renderHeadingRow([
     t('payout.register.farmer'),

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '../../components/buttons/AppButton';
+import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { type BillSummary, formatBillNumber } from '../../domain/bill';
+import { useLedgerMutation } from '../../hooks/useLedgerMutation';
+import { requestConfirmation } from '../../stores/dialogStore';
+
+export function IssuedBillActions({ bill }: { bill: BillSummary }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const cancelMutation = useLedgerMutation(services => services.bills.cancelBill(bill.id));
+  const { customerId, currentDuePaise } = bill;
+
+  async function confirmCancellation(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('bills.detail.cancelTitle', { billNumber: formatBillNumber(bill) }),
+      message: t('bills.detail.cancelMessage'),
+      confirmLabel: t('bills.detail.cancel'),
+      cancelLabel: t('bills.detail.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await cancelMutation.mutate();
+    }
+  }
+
+  return (
+    <ButtonRow>
+      {currentDuePaise > 0 && (
+        <AppButton
+          icon="currency-inr"
+          label={t('bills.detail.addPayment')}
+          onPress={() => navigation.navigate('Payment', { customerId })}
+          testID="pay-bill"
+          variant="secondary"
+        />
+      )}
+      <AppButton
+        icon="close-circle-outline"
+        label={t('bills.detail.cancel')}
+        isLoading={cancelMutation.isPending}
+        onPress={confirmCancellation}
+        testID="cancel-bill"
+        variant="secondary"
+      />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconBadge } from '../../components/Badges';
+import { BillAmount } from '../../components/BillRow';
+import { Touchable } from '../../components/buttons/Touchable';
+import { ListRow } from '../../components/ListRow';
+import { type BillSummary, formatBillNumber } from '../../domain/bill';
+import { joinDetails } from '../../i18n/formatters';
+import { GAP, TOUCH_TARGET_SIZE } from '../../styles/metrics';
+
+type Props = { bill: BillSummary; onSend: (billId: string) => void };
+
+export function SendListRow({ bill, onSend }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const billNumber = formatBillNumber(bill);
+  const isSent = bill.sentAt !== null;
+  return (
+    <View style={styles.row}>
+      <View style={styles.bill}>
+        <ListRow
+          title={bill.customerName}
+          subtitle={joinDetails(billNumber, isSent && t('bills.sendList.sent'))}
+          trailing={<BillAmount bill={bill} />}
+          onPress={() => navigation.navigate('BillDetail', { billId: bill.id })}
+          testID={`bill-${billNumber}`}
+        />
+      </View>
+      <Touchable
+        aria-label={t('bills.sendList.sendTo', { name: bill.customerName })}
+        onPress={() => onSend(bill.id)}
+        testID={`send-${billNumber}`}
+      >
+        <IconBadge
+          icon={isSent ? 'check-all' : 'send-outline'}
+          tone={isSent ? 'moneyIn' : 'primary'}
+          size={TOUCH_TARGET_SIZE}
+        />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  bill: { flex: 1 },
+});

@@ -1,0 +1,150 @@
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { CustomerAvatar } from '../../components/Badges';
+import { BillStatusTag } from '../../components/BillRow';
+import { Card } from '../../components/Card';
+import { MoneyFigure } from '../../components/Figure';
+import { KeypadInput } from '../../components/keypad/KeypadInput';
+import { ListRow } from '../../components/ListRow';
+import { isSamePeriod } from '../../domain/billPeriods';
+import type { DateRange } from '../../domain/dates';
+import { formatRupees } from '../../domain/numberFormat';
+import {
+  calculateAmountsForRecovery,
+  getDeductionsPaise,
+  type PayoutLine,
+  type PendingPayout,
+  type RecordedPayout,
+} from '../../domain/payout';
+import { formatDateRange, formatLitres, joinDetails } from '../../i18n/formatters';
+import { GAP } from '../../styles/metrics';
+import { AmountLine } from '../bills/AmountLine';
+import { getRecoveryFieldId, type RecoveryForm } from './useRecoveries';
+
+type FarmerCardProps = PropsWithChildren<{ line: PayoutLine; cycle: DateRange; status: ReactNode }>;
+
+/** A tap on the farmer opens their statement. `children` follow the milk and deduction lines. */
+function FarmerCard({ line, cycle, status, children }: FarmerCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { customer, period, totals, amounts } = line;
+  const deductionsPaise = getDeductionsPaise(line);
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={customer.name}
+        subtitle={joinDetails(
+          t('ledger.customerNumber', { number: customer.number }),
+          !isSamePeriod(period, cycle) && formatDateRange(t, period),
+        )}
+        leading={<CustomerAvatar name={customer.name} />}
+        trailing={
+          <>
+            <MoneyFigure paise={amounts.paidPaise} size="medium" color="primary" />
+            {status}
+          </>
+        }
+        onPress={() => navigation.navigate('BillBuilder', { customerId: customer.id, period })}
+        testID={`payout-${customer.number}`}
+      />
+      <AmountLine
+        label={joinDetails(t('ledger.milk'), formatLitres(t, totals.purchasedCentilitres))}
+        paise={totals.purchase}
+      />
+      {deductionsPaise > 0 && (
+        <AmountLine label={t('payout.deductions')} operator="−" paise={deductionsPaise} />
+      )}
+      {deductionsPaise < 0 && (
+        <AmountLine label={t('payout.bonus')} operator="+" paise={-deductionsPaise} />
+      )}
+      {children}
+    </Card>
+  );
+}
+
+type PendingProps = {
+  payout: PendingPayout;
+  cycle: DateRange;
+  form: RecoveryForm;
+  onNext?: () => void;
+};
+
+export function PendingPayoutRow({ payout, cycle, form, onNext }: PendingProps): ReactNode {
+  const { t } = useTranslation();
+  const { advancePaise, arrearsPaise, paidSincePaise } = payout.basis;
+  const field = form.getField(payout);
+  const amounts = calculateAmountsForRecovery(payout.basis, field.paise);
+  const hasError = field.errorText !== undefined;
+  const remainingText = t('payout.remaining', {
+    amount: formatRupees(amounts.remainingAdvancePaise),
+  });
+  const status = (
+    <AppText variant="caption" color="muted" align="right">
+      {t('payout.toPay')}
+    </AppText>
+  );
+  return (
+    <FarmerCard line={{ ...payout, amounts }} cycle={cycle} status={status}>
+      {arrearsPaise > 0 && (
+        <AmountLine label={t('bills.lines.previousBalance')} operator="+" paise={arrearsPaise} />
+      )}
+      {paidSincePaise > 0 && (
+        <AmountLine label={t('bills.lines.paidSince')} operator="−" paise={paidSincePaise} />
+      )}
+      {(advancePaise > 0 || hasError) && (
+        <View style={styles.recovery}>
+          <View style={styles.recoveryText}>
+            <AppText variant="label" color="warning">
+              {t('payout.recover', { amount: formatRupees(advancePaise) })}
+            </AppText>
+            <AppText aria-live="polite" variant="caption" color={hasError ? 'error' : 'muted'}>
+              {field.errorText ?? remainingText}
+            </AppText>
+          </View>
+          <KeypadInput
+            fieldId={getRecoveryFieldId(payout)}
+            hasError={hasError}
+            label={t('payout.recoverFrom', { name: payout.customer.name })}
+            onChangeText={text => form.setText(payout, text)}
+            onNext={onNext}
+            size="small"
+            style={styles.recoveryInput}
+            value={field.text}
+          />
+        </View>
+      )}
+    </FarmerCard>
+  );
+}
+
+export function RecordedPayoutRow({
+  payout,
+  cycle,
+}: {
+  payout: RecordedPayout;
+  cycle: DateRange;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { recoveredPaise, remainingAdvancePaise } = payout.amounts;
+  return (
+    <FarmerCard line={payout} cycle={cycle} status={<BillStatusTag status={payout.bill.status} />}>
+      {recoveredPaise > 0 && (
+        <AmountLine label={t('bills.lines.advanceRecovered')} operator="−" paise={recoveredPaise} />
+      )}
+      {remainingAdvancePaise > 0 && (
+        <AmountLine label={t('bills.lines.advanceRemaining')} paise={remainingAdvancePaise} />
+      )}
+    </FarmerCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 4, marginTop: GAP, paddingTop: 4 },
+  recovery: { flexDirection: 'row', alignItems: 'center', gap: GAP, marginTop: 6 },
+  recoveryText: { flex: 1 },
+  recoveryInput: { width: 112, textAlign: 'right' },
+});
