@@ -4,11 +4,20 @@ import type { EntryKind } from '../domain/milk';
 import type { DailyMilkTotal, DailyPaymentTotal, MilkTotal } from '../domain/totals';
 import type { SqlExecutor } from './sqlExecutor';
 
-export function selectDailyMilkTotals(sql: SqlExecutor, { fromDate, toDate }: DateRange): Promise<DailyMilkTotal[]> {
-  return sql.selectRows('SELECT * FROM daily_milk_totals WHERE date BETWEEN ? AND ? AND entry_count > 0', [fromDate, toDate]);
+export function selectDailyMilkTotals(
+  sql: SqlExecutor,
+  { fromDate, toDate }: DateRange,
+): Promise<DailyMilkTotal[]> {
+  return sql.selectRows(
+    'SELECT * FROM daily_milk_totals WHERE date BETWEEN ? AND ? AND entry_count > 0',
+    [fromDate, toDate],
+  );
 }
 
-export function selectDailyPaymentTotals(sql: SqlExecutor, { fromDate, toDate }: DateRange): Promise<DailyPaymentTotal[]> {
+export function selectDailyPaymentTotals(
+  sql: SqlExecutor,
+  { fromDate, toDate }: DateRange,
+): Promise<DailyPaymentTotal[]> {
   return sql.selectRows(
     `SELECT date, direction, SUM(amount_paise) AS amount_paise FROM payments
     WHERE date BETWEEN ? AND ? AND is_deleted = 0 GROUP BY date, direction`,
@@ -16,7 +25,10 @@ export function selectDailyPaymentTotals(sql: SqlExecutor, { fromDate, toDate }:
   );
 }
 
-export function selectMonthlyMilkTotals(sql: SqlExecutor, { fromDate, toDate }: DateRange): Promise<(MilkTotal & { month: LedgerMonth; kind: EntryKind })[]> {
+export function selectMonthlyMilkTotals(
+  sql: SqlExecutor,
+  { fromDate, toDate }: DateRange,
+): Promise<(MilkTotal & { month: LedgerMonth; kind: EntryKind })[]> {
   return sql.selectRows(
     `SELECT substr(date, 1, 7) AS month, kind,
       SUM(quantity_centilitres) AS quantity_centilitres, SUM(amount_paise) AS amount_paise

@@ -5,7 +5,10 @@ import type { LedgerDate } from './dates';
 export const DUE_DIRECTIONS = ['toGet', 'toPay'] as const;
 export type DueDirection = (typeof DUE_DIRECTIONS)[number];
 
-export type Due = Pick<Customer, 'id' | 'number' | 'name' | 'phone' | 'type' | 'status' | 'receivablePaise'> & {
+export type Due = Pick<
+  Customer,
+  'id' | 'number' | 'name' | 'phone' | 'type' | 'status' | 'receivablePaise'
+> & {
   /** The last payment that lowered this due. */
   lastPaymentDate: LedgerDate | null;
 };

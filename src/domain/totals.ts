@@ -16,11 +16,17 @@ export type DailyMilkTotal = {
   snfWeightedSum: number;
 };
 
-export type DailyPaymentTotal = { date: LedgerDate; direction: PaymentDirection; amountPaise: number };
+export type DailyPaymentTotal = {
+  date: LedgerDate;
+  direction: PaymentDirection;
+  amountPaise: number;
+};
 
 export type MilkTotal = { quantityCentilitres: number; amountPaise: number };
 
-export function sumMilkTotals(totals: (MilkTotal & { kind: EntryKind })[]): Record<EntryKind, MilkTotal> {
+export function sumMilkTotals(
+  totals: (MilkTotal & { kind: EntryKind })[],
+): Record<EntryKind, MilkTotal> {
   function sumKind(kind: EntryKind): MilkTotal {
     const kindTotals = totals.filter(total => total.kind === kind);
     return {
@@ -39,7 +45,10 @@ export function sumPaymentTotals(totals: DailyPaymentTotal[]): Record<PaymentDir
 }
 
 /** Weighted by litres, over the purchases that have the reading. Null when none has it. */
-export function calculateAverageTenths(totals: DailyMilkTotal[], reading: 'fat' | 'snf'): number | null {
+export function calculateAverageTenths(
+  totals: DailyMilkTotal[],
+  reading: 'fat' | 'snf',
+): number | null {
   const purchases = totals.filter(total => total.kind === 'purchase');
   const centilitres = sumBy(purchases, total => total[`${reading}Centilitres`]);
   const weightedSum = sumBy(purchases, total => total[`${reading}WeightedSum`]);

@@ -1,1 +1,20 @@
-export const history = {};
+export const history = {
+  title: 'History',
+  dates: 'Dates',
+  allCustomers: 'All customers',
+  chooseCustomer: 'Choose a customer',
+  noMatch: 'Nothing recorded here',
+  noMatchHint: 'Try other dates, another type or another customer.',
+  showEverything: 'Show everything',
+  empty: 'Nothing recorded yet',
+  emptyHint: 'Milk, payments and bills appear here as you record them.',
+  openToday: 'Go to Today',
+  periods: {
+    today: 'Today',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    allDates: 'All dates',
+    custom: 'Other dates',
+  },
+  types: { all: 'All', milkEntry: 'Milk', payment: 'Payments', adjustment: 'Items', bill: 'Bills' },
+};

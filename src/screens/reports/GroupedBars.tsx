@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { BarChart } from 'react-native-gifted-charts';
+
+const MAX_BAR_WIDTH = 22;
+const BAR_SHARE_OF_GROUP = 0.72;
+
+export const PLOT_HEIGHT = 112;
+
+type Props = {
+  /** One list of bars for each group, all of the same length. */
+  groups: { value: number; color: string }[][];
+  axisMaximum: number;
+  width: number;
+};
+
+/** Draws only the bars, each group centred in an equal share of `width`. */
+export function GroupedBars({ groups, axisMaximum, width }: Props): ReactNode {
+  const groupWidth = width / groups.length;
+  const barCount = groups[0].length;
+  const barWidth = Math.min((groupWidth * BAR_SHARE_OF_GROUP) / barCount, MAX_BAR_WIDTH);
+  const groupSpacing = groupWidth - barWidth * barCount;
+  const bars = groups.flatMap(group =>
+    group.map(({ value, color }, barIndex) => ({
+      value,
+      frontColor: color,
+      spacing: barIndex === barCount - 1 ? groupSpacing : 0,
+    })),
+  );
+  return (
+    <BarChart
+      barBorderTopLeftRadius={Math.min(barWidth / 2, 4)}
+      barBorderTopRightRadius={Math.min(barWidth / 2, 4)}
+      barWidth={barWidth}
+      data={bars}
+      disablePress
+      disableScroll
+      endSpacing={0}
+      height={PLOT_HEIGHT}
+      hideAxesAndRules
+      initialSpacing={groupSpacing / 2}
+      maxValue={axisMaximum}
+      noOfSections={2}
+      width={width}
+      xAxisLabelsHeight={0}
+      xAxisThickness={0}
+      yAxisExtraHeight={0}
+      yAxisLabelWidth={0}
+      yAxisThickness={0}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import type { LedgerMonth } from '../../domain/dates';
+import type { DueLists } from '../../domain/dues';
+import type { MonthlyMilk, MonthReport } from '../../domain/monthReport';
+import { useLedgerQuery } from '../../hooks/useLedgerQuery';
+
+export function useReport(
+  month: LedgerMonth,
+): UseQueryResult<{ report: MonthReport; dueLists: DueLists }> {
+  return useLedgerQuery(
+    ['report', month],
+    async ({ reports }) => ({
+      report: await reports.getMonthReport(month),
+      dueLists: await reports.getDueLists(),
+    }),
+    { keepsPreviousData: true },
+  );
+}
+
+export function useMonthlyMilk(lastMonth: LedgerMonth): UseQueryResult<MonthlyMilk[]> {
+  return useLedgerQuery(
+    ['monthlyMilk', lastMonth],
+    services => services.reports.listMonthlyMilk(lastMonth),
+    { keepsPreviousData: true },
+  );
+}
+
+export function useDueLists(): UseQueryResult<DueLists> {
+  return useLedgerQuery(['dueLists'], services => services.reports.getDueLists());
+}

@@ -1,0 +1,89 @@
+import type { TFunction } from 'i18next';
+
+import type { HistoryRow } from '../../database/history';
+import type { CsvRow } from '../../domain/csvExport';
+import type { Due } from '../../domain/dues';
+import { formatFixedDecimal, toReadingText } from '../../domain/numberFormat';
+import type { RecordType } from '../../domain/records';
+import { joinDetails } from '../../i18n/formatters';
+
+// Shift, litres, fat, SNF, CLR and rate.
+const EMPTY_MILK_CELLS = Array<null>(6).fill(null);
+
+export function buildRegisterHeader(t: TFunction): CsvRow {
+  return [
+    t('calendar.date'),
+    t('reports.csv.number'),
+    t('ledger.customer'),
+    t('reports.csv.type'),
+    t('ledger.shift'),
+    t('ledger.litres'),
+    t('ledger.readings.fatTenths'),
+    t('ledger.readings.snfTenths'),
+    t('ledger.readings.clrTenths'),
+    t('ledger.rate'),
+    t('ledger.amount'),
+    t('reports.csv.details'),
+  ];
+}
+
+export function buildRegisterRow(t: TFunction, record: HistoryRow<RecordType>): CsvRow {
+  const customerCells = [record.date, record.customerNumber, record.customerName];
+  const amount = formatFixedDecimal(record.amountPaise, 2);
+  switch (record.recordType) {
+    case 'milkEntry':
+      return [
+        ...customerCells,
+        t(`ledger.entryKinds.${record.kind}`),
+        t(`ledger.shifts.${record.shift}`),
+        formatFixedDecimal(record.quantityCentilitres, 2),
+        toReadingText(record.fatTenths),
+        toReadingText(record.snfTenths),
+        toReadingText(record.clrTenths),
+        formatFixedDecimal(record.ratePaise, 2),
+        amount,
+        record.milkType === 'mixed' ? null : t(`ledger.milkTypes.${record.milkType}`),
+      ];
+    case 'payment':
+      return [
+        ...customerCells,
+        t(`ledger.paymentDirections.${record.direction}`),
+        ...EMPTY_MILK_CELLS,
+        amount,
+        joinDetails(t(`ledger.paymentModes.${record.mode}`), record.note),
+      ];
+    case 'adjustment':
+      return [
+        ...customerCells,
+        t(`ledger.adjustmentKinds.${record.kind}`),
+        ...EMPTY_MILK_CELLS,
+        amount,
+        record.label,
+      ];
+  }
+}
+
+export function buildDuesHeader(t: TFunction): CsvRow {
+  return [
+    t('reports.csv.number'),
+    t('ledger.customer'),
+    t('reports.csv.phone'),
+    t('reports.csv.type'),
+    t('ledger.balance.toGet'),
+    t('ledger.balance.toPay'),
+    t('reports.csv.lastPayment'),
+  ];
+}
+
+export function buildDueRow(t: TFunction, due: Due): CsvRow {
+  const amount = formatFixedDecimal(Math.abs(due.receivablePaise), 2);
+  const amountCells = due.receivablePaise > 0 ? [amount, null] : [null, amount];
+  return [
+    due.number,
+    due.name,
+    due.phone,
+    t(`ledger.customerTypes.${due.type}`),
+    ...amountCells,
+    due.lastPaymentDate,
+  ];
+}
