@@ -12,6 +12,8 @@ import type { Customer } from '../../../domain/customer';
 import type { CustomerMonth } from '../../../domain/customerMonth';
 import type { LedgerMonth } from '../../../domain/dates';
 import { GAP } from '../../../styles/metrics';
+import { CustomerBills } from '../../bills/CustomerBills';
+import { ScheduleRow } from '../../schedule/ScheduleRow';
 import { BalanceHero } from './BalanceHero';
 import { CustomerCalendar } from './CustomerCalendar';
 import { LedgerFooterRows, LedgerLineRow } from './LedgerRows';
@@ -45,6 +47,11 @@ export function CustomerLedger({ customer, customerMonth, onMonthChange }: Props
           />
         )}
         <BalanceHero customer={customer} />
+        {status === 'active' && (
+          <RowCard>
+            <ScheduleRow customerId={customerId} />
+          </RowCard>
+        )}
         <MonthSummary
           customerMonth={customerMonth}
           view={view}
@@ -52,6 +59,7 @@ export function CustomerLedger({ customer, customerMonth, onMonthChange }: Props
           onViewChange={setView}
         />
         {!isLedgerView && <CustomerCalendar customer={customer} customerMonth={customerMonth} />}
+        <CustomerBills customerId={customerId} month={customerMonth.month} />
       </View>
       {isLedgerView && (
         <SectionTitle
