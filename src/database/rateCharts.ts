@@ -1,8 +1,8 @@
-import type { LedgerDate } from '../domain/dates';
+import type { LedgerDate, Timestamp } from '../domain/dates';
 import { LedgerError } from '../domain/errors';
 import { MILK_TYPES } from '../domain/milk';
 import type { PriceBook } from '../domain/prices';
-import type { StoredRateChart } from '../domain/rateChart';
+import type { RateChartKey, StoredRateChart } from '../domain/rateChart';
 import type { SqlExecutor } from './sqlExecutor';
 
 type ChartGrid = Pick<StoredRateChart, 'fatStepsTenths' | 'columnStepsTenths' | 'ratesPaise'>;
@@ -41,4 +41,53 @@ export async function selectEffectiveRateCharts(
     }
   }
   return charts;
+}
+
+/** Selects the charts that are not deleted, latest start first. */
+export async function selectRateCharts(sql: SqlExecutor): Promise<StoredRateChart[]> {
+  const rows = await sql.selectRows<RateChartRow>(
+    `${SELECT_CHARTS} WHERE is_deleted = 0 ORDER BY start_date DESC, id DESC`,
+  );
+  return rows.map(toStoredRateChart);
+}
+
+export async function findRateChartByKey(
+  sql: SqlExecutor,
+  { milkType, startDate }: RateChartKey,
+): Promise<StoredRateChart | null> {
+  const row = await sql.selectFirstRow<RateChartRow>(
+    `${SELECT_CHARTS} WHERE milk_type = ? AND start_date = ? AND is_deleted = 0 ORDER BY id DESC`,
+    [milkType, startDate],
+  );
+  return row && toStoredRateChart(row);
+}
+
+export function insertRateChart(
+  sql: SqlExecutor,
+  chart: StoredRateChart,
+  timestamp: Timestamp,
+): Promise<void> {
+  const { id, milkType, startDate, axes, fatStepsTenths, columnStepsTenths, ratesPaise } = chart;
+  const grid: ChartGrid = { fatStepsTenths, columnStepsTenths, ratesPaise };
+  return sql.insertRows('rate_charts', [
+    {
+      id,
+      milkType,
+      startDate,
+      axes,
+      gridJson: JSON.stringify(grid),
+      isDeleted: false,
+      createdAt: timestamp,
+      updatedAt: timestamp,
+    },
+  ]);
+}
+
+export function markRateChartDeleted(
+  sql: SqlExecutor,
+  { milkType, startDate }: RateChartKey,
+  updatedAt: Timestamp,
+): Promise<void> {
+  const filter = { milkType, startDate, isDeleted: false };
+  return sql.updateRows('rate_charts', filter, { isDeleted: true, updatedAt });
 }

@@ -19,6 +19,9 @@ export type RateChart = {
 /** A stored chart is immutable, because saved entries are corrected against it. */
 export type StoredRateChart = RateChart & { id: string; startDate: LedgerDate };
 
+/** Identifies a chart across its edits: at most one chart that is not deleted has each key. */
+export type RateChartKey = Pick<StoredRateChart, 'milkType' | 'startDate'>;
+
 export type ChartCell = { rowIndex: number; columnIndex: number };
 
 function findStepIndex(stepsTenths: number[], readingTenths: number | undefined): number {

@@ -10,6 +10,7 @@ import { LinkRow } from '../../components/ListRow';
 import { useBusiness, usePriceDefaults, useRoutes } from '../../hooks/ledgerQueries';
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { usePreferencesStore } from '../../stores/preferencesStore';
+import { AccountRow, PremiumRow, SecurityRow } from '../account/AccountSettingsRows';
 import { describePriceDefaults } from '../prices/priceSummary';
 import { ThemePicker } from './ThemePicker';
 
@@ -75,6 +76,11 @@ export function SettingsScreen(): ReactNode {
             testID="open-language"
           />
           <ThemePicker />
+        </RowCard>
+        <RowCard>
+          <AccountRow />
+          <SecurityRow />
+          <PremiumRow />
         </RowCard>
       </ScrollContent>
     </Screen>

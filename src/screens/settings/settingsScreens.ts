@@ -1,6 +1,17 @@
 import type { Shift } from '../../domain/milk';
-import type { RouteFilter } from '../../domain/route';
+import type { ChartCell, RateChart, RateChartKey, StoredRateChart } from '../../domain/rateChart';
+import type { RouteFilter, RouteSummary } from '../../domain/route';
+import { SHEET_OPTIONS } from '../../navigation/sheetOptions';
 import { PricesScreen } from '../prices/PricesScreen';
+import { RateChartCellSheet } from '../rateCharts/RateChartCellSheet';
+import { RateChartGeneratorScreen } from '../rateCharts/RateChartGeneratorScreen';
+import { RateChartPreviewScreen } from '../rateCharts/RateChartPreviewScreen';
+import { RateChartRevisionSheet } from '../rateCharts/RateChartRevisionSheet';
+import { RateChartScreen } from '../rateCharts/RateChartScreen';
+import { RateChartsScreen } from '../rateCharts/RateChartsScreen';
+import { RouteFormSheet } from '../routes/RouteFormSheet';
+import { RouteOrderScreen } from '../routes/RouteOrderScreen';
+import { RoutesScreen } from '../routes/RoutesScreen';
 import { BusinessDetailsScreen } from './BusinessDetailsScreen';
 import { LanguageScreen } from './LanguageScreen';
 
@@ -8,13 +19,28 @@ export type SettingsScreenParams = {
   BusinessDetails: undefined;
   Language: undefined;
   Prices: undefined;
+  RateChart: RateChartKey;
+  RateChartCell: { chart: StoredRateChart; cell: ChartCell };
+  RateChartGenerator: undefined;
+  RateChartPreview: { charts: RateChart[] };
+  RateChartRevision: { chart: StoredRateChart };
   RateCharts: undefined;
-  Routes: undefined;
+  RouteForm: { editedRoute?: RouteSummary };
   RouteOrder: { shift: Shift; routeFilter: RouteFilter };
+  Routes: undefined;
 };
 
 export const settingsScreens = {
   BusinessDetails: BusinessDetailsScreen,
   Language: LanguageScreen,
   Prices: PricesScreen,
+  RateChart: RateChartScreen,
+  RateChartCell: { screen: RateChartCellSheet, options: SHEET_OPTIONS },
+  RateChartGenerator: RateChartGeneratorScreen,
+  RateChartPreview: RateChartPreviewScreen,
+  RateChartRevision: { screen: RateChartRevisionSheet, options: SHEET_OPTIONS },
+  RateCharts: RateChartsScreen,
+  RouteForm: { screen: RouteFormSheet, options: SHEET_OPTIONS },
+  RouteOrder: RouteOrderScreen,
+  Routes: RoutesScreen,
 };

@@ -1,5 +1,6 @@
 export const routes = {
   title: 'Routes',
+  subtitle: 'Tap a route to put its customers in order',
   routeCount_one: '{{count}} route',
   routeCount_other: '{{count}} routes',
   add: 'Add route',
@@ -20,7 +21,8 @@ export const routes = {
   },
   order: {
     title: 'Customer order',
-    hint: 'Drag the handles into the order that you visit. Each move is saved.',
+    hint: 'Drag the handles into the order that you visit, or tap a name and use the arrows.',
+    saved: 'Order saved',
     position: '{{name}}, {{position}} of {{total}}',
     moveUp: 'Move up',
     moveDown: 'Move down',

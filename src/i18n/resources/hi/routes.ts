@@ -2,6 +2,7 @@ import type { Translation } from '..';
 
 export const routes: Translation['routes'] = {
   title: 'रूट',
+  subtitle: 'ग्राहकों का क्रम लगाने के लिए रूट दबाएँ',
   routeCount_one: '{{count}} रूट',
   routeCount_other: '{{count}} रूट',
   add: 'रूट जोड़ें',
@@ -22,7 +23,8 @@ export const routes: Translation['routes'] = {
   },
   order: {
     title: 'ग्राहकों का क्रम',
-    hint: 'हैंडल खींचकर अपने जाने के क्रम में लगाएँ। हर बदलाव अपने आप सेव होता है।',
+    hint: 'हैंडल खींचकर अपने जाने के क्रम में लगाएँ, या नाम दबाकर तीर से खिसकाएँ।',
+    saved: 'क्रम सेव हो गया',
     position: '{{name}}, {{total}} में से {{position}}',
     moveUp: 'ऊपर करें',
     moveDown: 'नीचे करें',
