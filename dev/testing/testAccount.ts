@@ -19,3 +19,14 @@ export async function createSignedInLedger({ isPremium = false } = {}) {
   await ledger.services.session.signInWithCode({ phone, otpCode });
   return ledger;
 }
+
+export const APP_PASSWORD = '2580';
+
+/** A premium ledger with the buyer Ramesh, and with `APP_PASSWORD` set. */
+export async function createLockedLedger() {
+  const ledger = await createSignedInLedger({ isPremium: true });
+  const { services, api, morningRoute } = ledger;
+  await services.customers.addCustomer({ name: 'Ramesh', morningRouteId: morningRoute.id });
+  await services.appLock.savePassword(api.account, APP_PASSWORD);
+  return ledger;
+}

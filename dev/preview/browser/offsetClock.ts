@@ -9,5 +9,6 @@ export function setClockTime(time: string): void {
 
 export const offsetClock: Clock = {
   getCurrentTime: () => new Date(Date.now() + Number(sessionStorage.getItem(STORAGE_KEY))),
-  getMonotonicMs: () => performance.now(),
+  // A phone's monotonic time continues across a relaunch, but performance.now() restarts on reload.
+  getMonotonicMs: () => performance.timeOrigin + performance.now(),
 };

@@ -4,7 +4,6 @@ import { Keyboard } from 'react-native';
 
 import { useSession } from '../../hooks/accountQueries';
 import { usePlatform } from '../../hooks/useServices';
-import { useKeypad } from '../keypad/KeypadProvider';
 
 function subscribeToKeyboard(onChange: () => void): () => void {
   const subscriptions = [
@@ -18,12 +17,11 @@ function subscribeToKeyboard(onChange: () => void): () => void {
 export function AdBanner(): ReactNode {
   const { AdSlot } = usePlatform();
   const { data: session, isSuccess: isSessionKnown } = useSession();
-  // A form or a sheet above this screen takes the focus.
+  // Every form, sheet and keypad is on a screen above this one, which takes the focus.
   const isFocused = useIsFocused();
-  const isKeypadOpen = useKeypad(keypad => keypad.activeFieldId !== null);
   const isKeyboardOpen = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
 
-  const isEnteringData = !isFocused || isKeypadOpen || isKeyboardOpen;
+  const isEnteringData = !isFocused || isKeyboardOpen;
   const isFreePlan = isSessionKnown && !session?.isPremium;
   return isFreePlan && !isEnteringData ? <AdSlot /> : null;
 }

@@ -32,7 +32,15 @@ export function OtpCodeStep({ phone, verifyCode, onVerified, onBack }: Props): R
   const [otpCode, setOtpCode] = useState('');
   const [sentAtMs, setSentAtMs] = useState(() => clock.getMonotonicMs());
   const resendSeconds = useCountdown(sentAtMs + RESEND_DELAY_MS);
-  const verifyMutation = useServerMutation(verifyCode, { onSuccess: () => onVerified(phone) });
+  const verifyMutation = useServerMutation(verifyCode, {
+    onSuccess: () => onVerified(phone),
+    onError: error => {
+      // A full field accepts neither the next digit nor SMS autofill.
+      if (hasApiErrorCode(error, 'invalidOtpCode') || hasApiErrorCode(error, 'tooManyAttempts')) {
+        setOtpCode('');
+      }
+    },
+  });
   const resendMutation = useServerMutation(services => services.session.requestCode(phone), {
     onSuccess: () => setSentAtMs(clock.getMonotonicMs()),
   });
@@ -52,7 +60,8 @@ export function OtpCodeStep({ phone, verifyCode, onVerified, onBack }: Props): R
   }
 
   function resendCode(): void {
-    handleCodeChange('');
+    setOtpCode('');
+    verifyMutation.clearError();
     resendMutation.mutate();
   }
 

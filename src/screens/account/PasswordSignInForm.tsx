@@ -19,7 +19,7 @@ import { FormIntro } from './FormIntro';
 
 const loginFormSchema = v.object({
   phone: createFieldSchema(parsePhoneNumber),
-  password: v.message(loginRequestSchema.entries.password, 'account.password.lengthRule'),
+  password: v.message(loginRequestSchema.entries.password, 'required'),
 });
 
 type Props = {

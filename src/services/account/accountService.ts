@@ -8,12 +8,17 @@ import {
 } from '../../api/contract';
 import { decodeTokenClaims } from '../../api/tokenClaims';
 import type { ServiceContext } from '../serviceContext';
+import type { AppLockService } from './appLockService';
 import type { SessionService } from './sessionService';
 
 /** Most of a token's 30 days, so that a phone which is seldom online stays signed in. */
 const TOKEN_REFRESH_MARGIN_MS = 25 * 24 * 60 * 60 * 1000;
 
-export function createAccountService({ platform }: ServiceContext, sessions: SessionService) {
+export function createAccountService(
+  { platform }: ServiceContext,
+  sessions: SessionService,
+  appLock: AppLockService,
+) {
   function isRefreshDue(token: string, account: AccountResponse): boolean {
     const { exp, isPremium } = decodeTokenClaims(token);
     const remainingMs = exp * 1000 - platform.clock.getCurrentTime().getTime();
@@ -30,7 +35,7 @@ export function createAccountService({ platform }: ServiceContext, sessions: Ses
   }
 
   return {
-    /** Also brings the stored session up to date, and refreshes its token when that is due. */
+    /** Also updates the stored session and app lock, and refreshes the token when that is due. */
     async fetchAccount(): Promise<AccountResponse> {
       const { token, sessionId } = await sessions.getSession();
       const { data: account } = await sessions.sendRequest({
@@ -39,6 +44,7 @@ export function createAccountService({ platform }: ServiceContext, sessions: Ses
         responseSchema: accountResponseSchema,
       });
       const { phone, isPremium, premiumExpiresAt } = account;
+      await appLock.updateOwnerPhone(account);
       await sessions.updateSession(sessionId, { phone, isPremium, premiumExpiresAt });
       if (isRefreshDue(token, account)) {
         await refreshToken();

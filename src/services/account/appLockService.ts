@@ -95,5 +95,17 @@ export function createAppLockService({ platform }: ServiceContext) {
     },
 
     removePassword: (): Promise<void> => mutex.runExclusive(storedLock.removeValue),
+
+    /** Stores the current `phone` of the account `userId`, if that account owns the lock. */
+    updateOwnerPhone({ userId, phone }: AppLockOwner): Promise<void> {
+      return mutex.runExclusive(async () => {
+        const lock = await storedLock.readValue();
+        if (lock?.owner.userId === userId && lock.owner.phone !== phone) {
+          await storedLock.writeValue({ ...lock, owner: { userId, phone } });
+        }
+      });
+    },
   };
 }
+
+export type AppLockService = ReturnType<typeof createAppLockService>;

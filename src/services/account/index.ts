@@ -6,10 +6,11 @@ import { createSessionService } from './sessionService';
 
 export function createAccountServices(context: ServiceContext) {
   const session = createSessionService(context);
+  const appLock = createAppLockService(context);
   return {
     session,
-    account: createAccountService(context, session),
+    account: createAccountService(context, session, appLock),
     premium: createPremiumService(session),
-    appLock: createAppLockService(context),
+    appLock,
   };
 }

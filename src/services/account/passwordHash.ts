@@ -4,8 +4,12 @@ import { bytesToHex, hexToBytes, randomBytes } from '@noble/hashes/utils.js';
 import * as v from 'valibot';
 
 const SALT_BYTE_COUNT = 16;
-/** PBKDF2 runs in JavaScript at every unlock, so a cheap phone sets the upper bound. */
-const ITERATION_COUNT = 10_000;
+/**
+ * Hermes interprets PBKDF2 at every unlock: this count takes about 100 ms on a development machine
+ * and several times that on a cheap phone. No usable count protects 4 digits from an offline
+ * search; the encrypted storage and the lockout do that.
+ */
+const ITERATION_COUNT = 2000;
 /** Each yield to the event loop costs a frame on a phone. */
 const YIELD_INTERVAL_MS = 100;
 

@@ -29,10 +29,10 @@ const errors: Record<Exclude<ApiErrorCode, DefectCode>, string> = {
 };
 
 const premiumErrors: Record<PremiumErrorCode, string> = {
-    cancelled: 'Purchase cancelled. You were not charged.',
-    failed: 'The purchase did not go through. Please try again.',
-    unavailable: 'The app store is not available on this phone right now.',
-    noPurchase: 'No earlier purchase was found.',
+  cancelled: 'Purchase cancelled. You were not charged.',
+  failed: 'The purchase did not go through. Please try again.',
+  unavailable: 'The app store is not available on this phone right now.',
+  noPurchase: 'No earlier purchase was found.',
 };
 
 export const account = {
