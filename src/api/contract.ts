@@ -1,7 +1,7 @@
 // The requests and responses of the API. The app and the server both import this file.
 import * as v from 'valibot';
 
-import { idSchema, phoneSchema } from '../domain/schemas';
+import { idSchema, ledgerDateSchema, phoneSchema } from '../domain/schemas';
 
 const BYTES_PER_MEBIBYTE = 1024 * 1024;
 
@@ -132,6 +132,7 @@ export const backupSummarySchema = v.object({
   entryCount: countSchema,
   paymentCount: countSchema,
   billCount: countSchema,
+  lastEntryDate: v.nullish(ledgerDateSchema),
 });
 export type BackupSummary = v.InferOutput<typeof backupSummarySchema>;
 

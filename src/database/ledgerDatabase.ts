@@ -18,6 +18,8 @@ export interface LedgerDatabase {
   /** Opens and migrates, unless open. `onCreate` runs before a new database gets its tables. */
   openConnection(onCreate?: () => Promise<void>): Promise<void>;
   closeConnection(): Promise<void>;
+  /** Closes, lets `changeFile` rename or delete the file, and opens again with no query between. */
+  replaceFile(changeFile: () => Promise<void>): Promise<void>;
   runQuery<T>(operation: Operation<T>): Promise<T>;
   runTransaction<T>(operation: Operation<T>): Promise<T>;
 }
@@ -81,6 +83,11 @@ export function createLedgerDatabase(
   return {
     openConnection: onCreate => mutex.runExclusive(() => openConnection(onCreate)),
     closeConnection: () => mutex.runExclusive(closeConnection),
+    replaceFile: changeFile =>
+      mutex.runExclusive(async () => {
+        await closeConnection();
+        await changeFile().finally(() => openConnection());
+      }),
     runQuery: operation => mutex.runExclusive(() => operation(getExecutor())),
     runTransaction: operation =>
       mutex.runExclusive(() => runInTransaction(getExecutor(), operation)),

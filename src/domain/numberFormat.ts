@@ -19,6 +19,11 @@ function groupDigits(decimalText: string): string {
   );
 }
 
+/** A count with grouping: "1,46,000". */
+export function formatCount(count: number): string {
+  return groupDigits(String(count));
+}
+
 /** For lists: "1,500" or "37.50". */
 export function formatAmount(paise: number): string {
   return formatExactAmount(paise).replace(/\.00$/, '');

@@ -9,9 +9,10 @@ import type { ServiceContext } from './serviceContext';
 import { createSettingsServices } from './settings';
 
 export function createServices(context: ServiceContext) {
+  const accountServices = createAccountServices(context);
   return {
-    ...createAccountServices(context),
-    ...createBackupServices(context),
+    ...accountServices,
+    ...createBackupServices(context, accountServices.session),
     ...createBillServices(context),
     ...createCustomerServices(context),
     ...createRecordServices(context),
