@@ -12,5 +12,6 @@ export function useStoredPreferences(): void {
   const language = business?.language ?? findPreferredLanguage(locale.getLanguageCodes());
   const theme = business?.theme ?? 'system';
 
-  useLayoutEffect(() => applyPreferences({ language, theme }), [language, theme]);
+  // Onboarding changes the language by itself, so a restored business applies its own again.
+  useLayoutEffect(() => applyPreferences({ language, theme }), [language, theme, business?.id]);
 }

@@ -1,6 +1,5 @@
-import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
+import { createStaticNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useTheme } from '@rneui/themed';
 import type { ReactNode } from 'react';
 
 import { ScreenBoundary } from '../components/layout/ScreenBoundary';
@@ -13,6 +12,7 @@ import { reportScreens } from '../screens/reports/reportScreens';
 import { settingsScreens } from '../screens/settings/settingsScreens';
 import { roundScreens } from '../screens/today/roundScreens';
 import { HomeTabs } from './HomeTabs';
+import { useNavigationTheme } from './useNavigationTheme';
 
 const LedgerStack = createNativeStackNavigator({
   initialRouteName: 'Home',
@@ -34,12 +34,6 @@ const LedgerStack = createNativeStackNavigator({
 const StaticNavigation = createStaticNavigation(LedgerStack);
 
 export function RootNavigator(): ReactNode {
-  const { mode, colors } = useTheme().theme;
-  const { primary, background, surface, text, border, error } = colors;
-  const theme = {
-    ...DefaultTheme,
-    dark: mode === 'dark',
-    colors: { primary, background, card: surface, text, border, notification: error },
-  };
+  const theme = useNavigationTheme();
   return <StaticNavigation theme={theme} />;
 }

@@ -1,18 +1,38 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { AppButton } from '../../components/buttons/AppButton';
 import { Screen } from '../../components/layout/Screen';
-import { LoadFailure } from '../../components/states/LoadFailure';
+import { StatusPage } from '../../components/states/StatusMessage';
+import { StorageError } from '../../domain/errors';
+import { describeError } from '../../i18n/errorMessages';
 
-export function DatabaseFailureScreen({
-  error,
-  onRetry,
-}: {
-  error: unknown;
-  onRetry: () => void;
-}): ReactNode {
+type Props = { error: unknown; onRetry: () => void; onRestore: () => void };
+
+export function DatabaseFailureScreen({ error, onRetry, onRestore }: Props): ReactNode {
+  const { t } = useTranslation();
+  // A database of a newer version is intact, so nothing may replace it.
+  const isTooNew = error instanceof StorageError && error.code === 'schemaTooNew';
   return (
     <Screen>
-      <LoadFailure error={error} onRetry={onRetry} />
+      <StatusPage
+        icon={isTooNew ? 'cellphone-arrow-down' : 'notebook-remove-outline'}
+        tone={isTooNew ? 'primary' : 'moneyOut'}
+        title={t(isTooNew ? 'backup.failure.updateTitle' : 'backup.failure.title')}
+        message={describeError(t, error)}
+        testID="database-failure"
+      >
+        <AppButton icon="refresh" label={t('common.retry')} onPress={onRetry} testID="retry" />
+        {!isTooNew && (
+          <AppButton
+            icon="backup-restore"
+            label={t('backup.restore.title')}
+            onPress={onRestore}
+            testID="restore-backup"
+            variant="secondary"
+          />
+        )}
+      </StatusPage>
     </Screen>
   );
 }

@@ -1,23 +1,40 @@
-import { type PropsWithChildren, type ReactNode, useLayoutEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 
 import { useBusiness } from '../../hooks/ledgerQueries';
-import { usePlatform } from '../../hooks/useServices';
-import { findPreferredLanguage } from '../../i18n/languages';
-import { applyPreferences } from '../../stores/preferencesStore';
+import { AccountDeletionGate } from '../backup/AccountDeletionGate';
+import { RestoreFlow } from '../backup/RestoreFlow';
+import { AutomaticBackup } from './AutomaticBackup';
 import { DatabaseFailureScreen } from './DatabaseFailureScreen';
 import { LaunchScreen } from './LaunchScreen';
 
-/** Opens the ledger and applies its language and theme, before anything else is drawn. */
-export function StartupGate({ children }: PropsWithChildren): ReactNode {
-  const { locale } = usePlatform();
-  const { data: business, error, refetch } = useBusiness();
-  const language = business?.language ?? findPreferredLanguage(locale.getLanguageCodes());
-  const theme = business?.theme ?? 'system';
-
-  useLayoutEffect(() => applyPreferences({ language, theme }), [language, theme]);
-
-  if (business !== undefined) {
-    return children;
+/** `error` is null during each attempt to open, which must not close a restore in progress. */
+function ClosedLedger({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  const [isRestoring, setIsRestoring] = useState(false);
+  if (isRestoring) {
+    return <RestoreFlow onClose={() => setIsRestoring(false)} />;
   }
-  return error ? <DatabaseFailureScreen error={error} onRetry={refetch} /> : <LaunchScreen />;
+  if (error) {
+    return (
+      <DatabaseFailureScreen
+        error={error}
+        onRetry={onRetry}
+        onRestore={() => setIsRestoring(true)}
+      />
+    );
+  }
+  return <LaunchScreen />;
+}
+
+/** Draws `children` once the database is open. */
+export function StartupGate({ children }: PropsWithChildren): ReactNode {
+  const { data: business, error, refetch } = useBusiness();
+  if (business === undefined) {
+    return <ClosedLedger error={error} onRetry={refetch} />;
+  }
+  return (
+    <AccountDeletionGate>
+      {children}
+      {business && <AutomaticBackup />}
+    </AccountDeletionGate>
+  );
 }
