@@ -1,7 +1,9 @@
+import { evaluateBulkRow } from '../../src/domain/bulkRow';
 import { ALL_WEEKDAYS_MASK } from '../../src/domain/schedule';
 import { createLedgerWithBuyer, TODAY } from './testLedger';
 
 export const YESTERDAY = '2027-01-07';
+export const MORNING_ROUND = { date: TODAY, shift: 'morning', routeFilter: 'all' };
 
 /** 1.5 L every morning. */
 export function buildUsualQuantity(overrides = {}) {
@@ -24,4 +26,24 @@ export async function createLedgerWithTwoMilks() {
     milks: ['cow', 'buffalo'].map(milkType => ({ milkType, customRatePaise: null })),
   });
   return ledger;
+}
+
+/** Adds "Customer 1" and onwards to the morning route of `ledger`. */
+export async function addRouteCustomers({ services, morningRoute }, customerCount, overrides = {}) {
+  const customers = [];
+  for (let index = 0; index < customerCount; index += 1) {
+    const draft = { name: `Customer ${index + 1}`, morningRouteId: morningRoute.id, ...overrides };
+    customers.push(await services.customers.addCustomer(draft));
+  }
+  return customers;
+}
+
+/** The rows of this morning's round, as bulk entry shows them when it opens. */
+export async function loadRowStates(services, overrides = {}) {
+  const { rows } = await services.bulkEntry.getRound({ ...MORNING_ROUND, ...overrides });
+  return rows.map(row => evaluateBulkRow(row, row.draft?.fields ?? {}));
+}
+
+export async function listRoundEntries(services) {
+  return (await loadRowStates(services)).flatMap(state => state.row.entries);
 }
