@@ -24,8 +24,8 @@ export function FirstCustomerPage(): ReactNode {
       />
       <AppButton
         variant="secondary"
-        label={t('today.noCustomers.restore')}
-        onPress={() => navigation.navigate('Backup')}
+        label={t('backup.restore.title')}
+        onPress={() => navigation.navigate('RestoreSource')}
         testID="today-restore"
       />
     </StatusPage>

@@ -9,6 +9,8 @@ import { ShiftToggle } from '../../components/ShiftToggle';
 import { ALL_ROUTES } from '../../domain/route';
 import type { TodayOverview } from '../../services/rounds/todayService';
 import { GAP } from '../../styles/metrics';
+import { BackupReminder } from '../backup/BackupReminder';
+import { UnbilledNotice } from '../bills/UnbilledNotice';
 import { DayTotalsCard } from './DayTotalsCard';
 import { EmptyRouteMessage } from './EmptyStates';
 import { RoundHero } from './RoundHero';
@@ -47,6 +49,8 @@ export function RoundList({ overview, actions }: Props): ReactNode {
           <ShiftToggle value={round.shift} onChange={actions.selectShift} testID="today-shift" />
           <RoundHero overview={overview} onRouteChange={actions.selectRoute} />
           <DayTotalsCard totals={totals} />
+          <UnbilledNotice />
+          <BackupReminder />
           {visits.length > 0 && <VisitsTitle overview={overview} />}
         </View>
       }

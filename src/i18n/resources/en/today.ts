@@ -21,7 +21,6 @@ export const today = {
   noCustomers: {
     title: 'Add your first customer',
     message: 'Someone you sell milk to, or buy milk from. A name is enough to start.',
-    restore: 'Restore a backup',
   },
   emptyRoute: {
     title: 'No one on this route',

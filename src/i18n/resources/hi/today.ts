@@ -22,7 +22,6 @@ export const today: Translation['today'] = {
   noCustomers: {
     title: 'पहला ग्राहक जोड़ें',
     message: 'जिसे आप दूध बेचते हैं या जिससे ख़रीदते हैं। शुरू करने के लिए नाम ही काफ़ी है।',
-    restore: 'बैकअप वापस लाएँ',
   },
   emptyRoute: {
     title: 'इस रूट पर कोई नहीं है',
