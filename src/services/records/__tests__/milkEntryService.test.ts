@@ -61,6 +61,49 @@ describe('pricing', () => {
   });
 });
 
+describe('first price', () => {
+  async function getSellRatePaise(services) {
+    return (await services.prices.getDefaults()).milkPrices.mixed.sellRatePaise;
+  }
+
+  it('stores the first typed flat rate as the default', async () => {
+    const { services, buyer } = await createLedgerWithBuyer({ sellRatePaise: null });
+
+    await services.milkEntries.saveEntry(buildSale(buyer, { typedRatePaise: 5800 }));
+
+    expect(await getSellRatePaise(services)).toBe(5800);
+  });
+
+  it('keeps an existing default when a rate is typed', async () => {
+    const { services, buyer } = await createLedgerWithBuyer();
+
+    await services.milkEntries.saveEntry(buildSale(buyer, { typedRatePaise: 5800 }));
+
+    expect(await getSellRatePaise(services)).toBe(6000);
+  });
+
+  it('stores no default when the entry fails to save', async () => {
+    const { platform, services, buyer } = await createLedgerWithBuyer({ sellRatePaise: null });
+    platform.database.failStatement(/^INSERT INTO milk_entries/);
+
+    const saveResult = services.milkEntries.saveEntry(buildSale(buyer, { typedRatePaise: 5800 }));
+
+    await expect(saveResult).rejects.toMatchObject({ code: 'diskFull' });
+    expect(await getSellRatePaise(services)).toBeNull();
+  });
+});
+
+describe('archived customer', () => {
+  it('rejects a new entry', async () => {
+    const { services, buyer } = await createLedgerWithBuyer();
+    await services.customers.setCustomerStatus(buyer.id, 'archived');
+
+    await expect(services.milkEntries.saveEntry(buildSale(buyer))).rejects.toMatchObject({
+      code: 'customerArchived',
+    });
+  });
+});
+
 describe('dates', () => {
   it('accepts 1 March at 05:00 IST, when the UTC date is still 28 February', async () => {
     const { platform, services, buyer } = await createLedgerWithBuyer();
