@@ -2,6 +2,7 @@ import fastifyHelmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 
 import { registerAccountRoutes } from './account/accountRoutes';
+import { registerDeletionRoutes } from './accountDeletion/deletionRoutes';
 import { registerAdRoutes } from './ads/adRoutes';
 import { registerAuthentication } from './auth/authentication';
 import { registerAuthRoutes } from './auth/authRoutes';
@@ -56,6 +57,7 @@ export function buildServer(context: ServerContext, options: ServerOptions): Fas
   server.register(registerAdRoutes);
   server.register(registerAuthRoutes);
   server.register(registerBackupRoutes);
+  server.register(registerDeletionRoutes);
   server.register(registerHealthRoutes);
   server.register(registerPremiumRoutes);
   return server;
