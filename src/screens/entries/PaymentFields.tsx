@@ -50,13 +50,25 @@ function AmountShortcuts({ form, baseReceivablePaise }: Props): ReactNode {
   const [amountText, direction] = useWatch({ control, name: ['amount', 'direction'] });
   const amount = parseAmountPaise(amountText);
   const duePaise = findSettlementPaise(baseReceivablePaise, direction);
+
+  function fillFullDue(): void {
+    setValue('amount', toAmountText(duePaise), SET_VALUE_OPTIONS);
+  }
+
+  function prepareUpiPayment(): void {
+    setValue('mode', 'upi', SET_VALUE_OPTIONS);
+    if (amountText === '' && duePaise !== null) {
+      fillFullDue();
+    }
+  }
+
   return (
     <ChipRow>
       {duePaise !== null && (
         <Chip
           icon="check-all"
           label={t('entries.payment.fullDue', { amount: formatRupees(duePaise) })}
-          onPress={() => setValue('amount', toAmountText(duePaise), SET_VALUE_OPTIONS)}
+          onPress={fillFullDue}
           testID="full-due"
         />
       )}
@@ -65,7 +77,7 @@ function AmountShortcuts({ form, baseReceivablePaise }: Props): ReactNode {
           upiId={business.upiId}
           payeeName={business.name}
           amountPaise={amount.success ? amount.value : null}
-          onOpen={() => setValue('mode', 'upi', SET_VALUE_OPTIONS)}
+          onOpen={prepareUpiPayment}
         />
       ) : null}
     </ChipRow>

@@ -6,7 +6,6 @@ import { Sheet } from '../../components/layout/Sheet';
 import { showSuccessToast } from '../../components/toasts/showToast';
 import { removeMovement } from '../../domain/balanceProjection';
 import type { Customer } from '../../domain/customer';
-import type { LedgerDate } from '../../domain/dates';
 import { createId } from '../../domain/ids';
 import { formatRupees } from '../../domain/numberFormat';
 import type { Payment } from '../../domain/records';
@@ -21,14 +20,14 @@ import { DeleteRecordAction } from './DeleteRecordAction';
 import { PaymentFields } from './PaymentFields';
 import { SheetFallback } from './SheetFallback';
 import { useFormData } from './useFormData';
-import { type PaymentFormOutput, usePaymentForm } from './usePaymentForm';
+import { type PaymentDefaults, type PaymentFormOutput, usePaymentForm } from './usePaymentForm';
 
-type FormProps = { customer: Customer; saved: Payment | null; defaultDate: LedgerDate };
+type FormProps = { customer: Customer; saved: Payment | null; defaults: PaymentDefaults };
 
-function PaymentForm({ customer, saved, defaultDate }: FormProps): ReactNode {
+function PaymentForm({ customer, saved, defaults }: FormProps): ReactNode {
   const { t } = useTranslation();
   const [id] = useState(() => saved?.id ?? createId());
-  const form = usePaymentForm(customer, saved, defaultDate);
+  const form = usePaymentForm(customer, saved, defaults);
   const closeSheet = useDiscardGuard(form.formState.isDirty);
   const saveMutation = useLedgerMutation(
     (services, { amount, ...details }: PaymentFormOutput, options) => {
@@ -79,7 +78,7 @@ function PaymentForm({ customer, saved, defaultDate }: FormProps): ReactNode {
 
 export function PaymentSheet({ route: { params } }: ScreenProps<'Payment'>): ReactNode {
   const today = useToday();
-  const { customerId, paymentId, date = today } = params;
+  const { customerId, paymentId, date = today, amountPaise = null } = params;
   const query = useFormData(params, async services => ({
     customer: await services.customers.getCustomer(customerId),
     saved: paymentId ? await services.payments.getPayment(paymentId) : null,
@@ -87,5 +86,5 @@ export function PaymentSheet({ route: { params } }: ScreenProps<'Payment'>): Rea
   if (!query.data) {
     return <SheetFallback query={query} />;
   }
-  return <PaymentForm {...query.data} defaultDate={date} />;
+  return <PaymentForm {...query.data} defaults={{ date, amountPaise }} />;
 }

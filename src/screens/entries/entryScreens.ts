@@ -16,7 +16,8 @@ export type EntryScreenParams = {
     shift?: Shift;
     milkType?: MilkType;
   };
-  Payment: { customerId: string; paymentId?: string; date?: LedgerDate };
+  /** `date` and `amountPaise` prefill a new payment. */
+  Payment: { customerId: string; paymentId?: string; date?: LedgerDate; amountPaise?: number };
   Adjustment: { customerId: string; adjustmentId?: string; date?: LedgerDate };
   CustomerDay: { customerId: string; date: LedgerDate };
   Queue: { date: LedgerDate; shift: Shift; routeFilter: RouteFilter };

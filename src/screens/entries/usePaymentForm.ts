@@ -25,16 +25,18 @@ export type PaymentFormState = UseFormReturn<
   PaymentFormOutput
 >;
 
+export type PaymentDefaults = { date: LedgerDate; amountPaise: number | null };
+
 export function usePaymentForm(
   customer: Customer,
   saved: Payment | null,
-  defaultDate: LedgerDate,
+  defaults: PaymentDefaults,
 ): PaymentFormState {
   return useSchemaForm(paymentFormSchema, {
-    amount: toAmountText(saved?.amountPaise ?? null),
+    amount: toAmountText(saved?.amountPaise ?? defaults.amountPaise),
     direction: saved?.direction ?? getDefaultPaymentDirection(customer.type),
     mode: saved?.mode ?? 'cash',
-    date: saved?.date ?? defaultDate,
+    date: saved?.date ?? defaults.date,
     note: saved?.note ?? '',
   });
 }
