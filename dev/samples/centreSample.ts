@@ -1,133 +1,60 @@
-import { toBalancePaise } from '../../src/domain/balance';
-import type { Customer } from '../../src/domain/customer';
-import { getDayOfMonth, type LedgerDate } from '../../src/domain/dates';
+import { addDays } from '../../src/domain/dates';
 import { createId } from '../../src/domain/ids';
-import { type MilkType, type Shift, SHIFTS } from '../../src/domain/milk';
+import { toQuantityText, toReadingText } from '../../src/domain/numberFormat';
+import type { RateChart } from '../../src/domain/rateChart';
+import { generateRateChart } from '../../src/domain/rateChartEdits';
+import { getRowKey, type RoundKey } from '../../src/domain/round';
+import type { TypedRows } from '../../src/services/rounds/bulkEntryService';
+import { addFarmers, type MilkSupply } from './centreFarmers';
+import { recordFeedAndAdvances, settleEndedCycle } from './centreMoney';
 import { createSamplePhone, type DayRecorder, type SampleContext } from './sampleContext';
 
-// prettier-ignore
-const FARMER_NAMES = [
-  'Baban More', 'Lata Shinde', 'Dattu Pawar', 'Savita Jadhav', 'Kisan Gaikwad', 'Vitthal Kale',
-  'Sakhubai Mane', 'Tukaram Bhosale', 'Anita Thorat', 'Ganpat Salunkhe', 'Mangal Kadam',
-  'Popat Nikam', 'Shankar Waghmare', 'सुभाष देशमुख', 'Rukmini Ghadge', 'Namdev Chavan',
-  'Sopan Lokhande', 'Vaishali Dhumal', 'Bhau Shelke', 'Rajaram Mohite', 'Kamal Sathe',
-  'Hanumant Yadav', 'Nanda Khot', 'Eknath Raut', 'Salim Mulani', 'Parvati Gore', 'Maruti Shirke',
-  'Dnyaneshwar Borade',
-];
-const PAYOUT_DAYS = [1, 11, 21];
 const COLLECTED_TODAY_COUNT = 16;
+const CHART_RAISE_DAY_OFFSET = -38;
+const CHART_RAISE_PAISE = 100;
 
-type Farmer = {
-  customer: Customer;
-  milkType: MilkType;
-  usualDecilitres: number;
-  fatTenths: number;
-  snfTenths: number;
-};
+const RATE_CHARTS: RateChart[] = [
+  {
+    ...generateRateChart({
+      axes: 'fatSnf',
+      baseRatePaise: 3500,
+      fat: {
+        rangeTenths: { minimum: 30, maximum: 50 },
+        baseTenths: 35,
+        incrementTenThousandths: 4000,
+      },
+      column: {
+        rangeTenths: { minimum: 80, maximum: 90 },
+        baseTenths: 85,
+        incrementTenThousandths: 2500,
+      },
+    }),
+    milkType: 'cow',
+  },
+  {
+    ...generateRateChart({
+      axes: 'fatSnf',
+      baseRatePaise: 5250,
+      fat: {
+        rangeTenths: { minimum: 55, maximum: 90 },
+        baseTenths: 60,
+        incrementTenThousandths: 5000,
+      },
+      column: {
+        rangeTenths: { minimum: 85, maximum: 95 },
+        baseTenths: 90,
+        incrementTenThousandths: 2500,
+      },
+    }),
+    milkType: 'buffalo',
+  },
+];
 
-async function addFarmers({ services, random }: SampleContext): Promise<Farmer[]> {
-  const [morningRoute, eveningRoute] = await services.routes.listRoutes();
-  const farmers: Farmer[] = [];
-  for (const [index, name] of FARMER_NAMES.entries()) {
-    const milkType = index % 3 === 0 ? 'buffalo' : 'cow';
-    const customer = await services.customers.addCustomer({
-      name,
-      type: 'seller',
-      phone: createSamplePhone(index + 1),
-      shift: 'both',
-      morningRouteId: morningRoute.id,
-      eveningRouteId: eveningRoute.id,
-      milks: [{ milkType, customRatePaise: null }],
-    });
-    farmers.push({
-      customer,
-      milkType,
-      usualDecilitres: random.getInteger(35, 120),
-      fatTenths: milkType === 'buffalo' ? random.getInteger(62, 70) : random.getInteger(36, 43),
-      snfTenths: milkType === 'buffalo' ? 90 : 85,
-    });
-  }
-  return farmers;
-}
-
-/** Returns the centilitres collected. */
-async function recordCollection(
-  { services, random }: SampleContext,
-  farmers: Farmer[],
-  date: LedgerDate,
-  shift: Shift,
-): Promise<number> {
-  let totalCentilitres = 0;
-  for (const farmer of farmers) {
-    const quantityCentilitres = (farmer.usualDecilitres + random.getInteger(-8, 8)) * 10;
-    totalCentilitres += quantityCentilitres;
-    await services.milkEntries.saveEntry({
-      id: createId(),
-      customerId: farmer.customer.id,
-      date,
-      shift,
-      kind: 'purchase',
-      milkType: farmer.milkType,
-      quantityCentilitres,
-      fatTenths: farmer.fatTenths + random.getInteger(-2, 2),
-      snfTenths: farmer.snfTenths + random.getInteger(-1, 1),
-    });
-  }
-  return totalCentilitres;
-}
-
-/** Pays each farmer what they are owed, and collects from the plant. An advance stays open. */
-async function settleBalances({ services }: SampleContext, date: LedgerDate): Promise<void> {
-  for (const {
-    id: customerId,
-    type,
-    receivablePaise,
-  } of await services.customers.listCustomers()) {
-    const amountPaise = toBalancePaise(type, receivablePaise);
-    if (amountPaise > 0) {
-      const direction = type === 'seller' ? 'paid' : 'received';
-      await services.payments.savePayment({
-        id: createId(),
-        customerId,
-        date,
-        direction,
-        amountPaise,
-        mode: 'upi',
-      });
-    }
-  }
-}
-
-async function recordFeedAndAdvances(
-  { services, random }: SampleContext,
-  farmers: Farmer[],
-  date: LedgerDate,
-): Promise<void> {
-  const record = { id: createId(), customerId: random.pickItem(farmers).customer.id, date };
-  if (random.isBelow(0.5)) {
-    await services.adjustments.saveAdjustment({
-      ...record,
-      kind: 'charge',
-      label: 'Cattle feed',
-      amountPaise: 145_000,
-    });
-  } else if (random.isBelow(0.3)) {
-    await services.payments.savePayment({
-      ...record,
-      direction: 'paid',
-      amountPaise: 2_000_000,
-      note: 'Advance',
-    });
-  }
-}
-
-export async function createCentreSample(context: SampleContext): Promise<DayRecorder> {
-  const { services, random, today } = context;
+async function createCentre({ services, startDate }: SampleContext): Promise<void> {
   await services.business.createBusiness({
     name: 'Wadgaon Milk Centre',
     language: 'en',
     prices: {
-      buyPricingMode: 'fatSnf',
       hasMilkTypes: true,
       milkPrices: {
         mixed: {
@@ -142,31 +69,63 @@ export async function createCentreSample(context: SampleContext): Promise<DayRec
     routeNames: { morning: 'Wadgaon centre', evening: 'Wadgaon centre' },
   });
   await services.business.saveSettings({ address: 'Wadgaon, Maval', phone: createSamplePhone(0) });
-  const farmers = await addFarmers(context);
+  await services.rateCharts.saveCharts(RATE_CHARTS, startDate, { buyPricingMode: 'chart' });
+}
+
+/** Returns the centilitres collected. */
+async function recordCollection(
+  { services, random }: SampleContext,
+  supplies: MilkSupply[],
+  round: RoundKey,
+): Promise<number> {
+  const typedRows: TypedRows = {};
+  let totalCentilitres = 0;
+  for (const supply of supplies) {
+    const quantityCentilitres = (supply.quantityDecilitres + random.getInteger(-8, 8)) * 10;
+    totalCentilitres += quantityCentilitres;
+    typedRows[getRowKey(supply.customer, supply.milkType)] = {
+      quantity: toQuantityText(quantityCentilitres),
+      fat: toReadingText(supply.fatTenths + random.getInteger(-2, 2)),
+      snf: toReadingText(supply.snfTenths + random.getInteger(-1, 1)),
+    };
+  }
+  await services.bulkEntry.saveRound(round, typedRows);
+  return totalCentilitres;
+}
+
+/** The latest ten-day cycle is not paid out, and this morning's collection is under way. */
+export async function createCentreSample(context: SampleContext): Promise<DayRecorder> {
+  const { services, random, startDate, today } = context;
+  await createCentre(context);
+  const routes = await services.routes.listRoutes();
+  const supplies = await addFarmers(context);
+  const farmers = [...new Set(supplies.map(supply => supply.customer))];
   const plant = await services.customers.addCustomer({
     name: 'Sahyadri Dairy Plant',
     shift: 'both',
   });
 
   return async date => {
-    if (PAYOUT_DAYS.includes(getDayOfMonth(date))) {
-      await settleBalances(context, date);
+    if (date === addDays(today, CHART_RAISE_DAY_OFFSET)) {
+      const chartKey = { milkType: 'cow', startDate } as const;
+      await services.rateCharts.reviseChart(chartKey, CHART_RAISE_PAISE, date);
     }
+    await settleEndedCycle(context, plant, date);
     await recordFeedAndAdvances(context, farmers, date);
+    const rounds = routes.map(route => ({ date, shift: route.shift, routeFilter: route.id }));
     if (date === today) {
-      await recordCollection(context, farmers.slice(0, COLLECTED_TODAY_COUNT), date, 'morning');
+      await recordCollection(context, supplies.slice(0, COLLECTED_TODAY_COUNT), rounds[0]);
       return;
     }
-    for (const shift of SHIFTS) {
-      const presentFarmers = farmers.filter(() => random.isBelow(0.96));
-      const quantityCentilitres = await recordCollection(context, presentFarmers, date, shift);
+    for (const round of rounds) {
+      const deliveredSupplies = supplies.filter(() => random.isBelow(0.96));
       await services.milkEntries.saveEntry({
         id: createId(),
         customerId: plant.id,
         date,
-        shift,
+        shift: round.shift,
         kind: 'sale',
-        quantityCentilitres,
+        quantityCentilitres: await recordCollection(context, deliveredSupplies, round),
       });
     }
   };

@@ -1,100 +1,54 @@
-import { type Customer, listCustomerShifts } from '../../src/domain/customer';
-import { addDays, getDayOfMonth, type LedgerDate } from '../../src/domain/dates';
+import { getPresetPeriod } from '../../src/domain/billPeriods';
+import { addDays, getDayOfMonth, getMonth, type LedgerDate } from '../../src/domain/dates';
 import { createId } from '../../src/domain/ids';
-import { ALL_WEEKDAYS_MASK } from '../../src/domain/schedule';
+import { SHIFTS } from '../../src/domain/milk';
+import { toQuantityText } from '../../src/domain/numberFormat';
+import type { RoundKey } from '../../src/domain/round';
+import { ALL_ROUTES } from '../../src/domain/route';
+import type { TypedRows } from '../../src/services/rounds/bulkEntryService';
+import { addHouseholds, type Household } from './milkmanHouseholds';
 import { createSamplePhone, type DayRecorder, type SampleContext } from './sampleContext';
 
-// prettier-ignore
-const HOUSEHOLD_NAMES = [
-  'Ramesh Patil', 'Sunita Joshi', 'Meena Iyer', 'Imran Shaikh', 'Kavita Rao', 'Hotel Annapurna',
-  'Gurpreet Kaur', 'Anil Deshmukh', 'Prakash Kulkarni', 'Farida Khan', 'किशन शर्मा', 'Nitin Sawant',
-  'Lakshmi Nair', 'Joseph D’Souza', 'Vandana Gokhale', 'Sai Tea Stall', 'Harish Mehta', 'Pooja Verma',
-  'Deepak Chavan', 'கோபால்', 'Rekha Bhosale', 'Sanjay Gupta', 'Asha Kamble', 'Vikram Singh',
-  'Neha Agarwal', 'Mahesh Jagtap', 'Shobha Naik', 'Arjun Reddy', 'सुनीता यादव', 'Omkar Phadke',
-  'Geeta Mishra', 'Yusuf Ansari', 'Madhuri Kale', 'Rahul Banerjee', 'Swati Apte', 'Tushar Shah',
-];
-const WHOLESALE_NAMES = ['Hotel Annapurna', 'Sai Tea Stall'];
-const FIRST_ROUTE_CUSTOMER_COUNT = 24;
 const DELIVERED_TODAY_COUNT = 14;
-const AWAY_CUSTOMER_NAME = 'Harish Mehta';
-const AWAY_DAY_COUNT = 5;
+const ARCHIVE_DAY_OFFSET = -50;
+const BACKUP_DAY_OFFSET = -3;
 
-type Household = {
-  customer: Customer;
-  usualCentilitres: number;
-  /** The day of the month on which last month's due is paid. */
-  paymentDay: number;
-  duePaise: number;
-};
-
-async function addHouseholds({ services, random }: SampleContext): Promise<Household[]> {
-  const [firstRoute, eveningRoute] = await services.routes.listRoutes();
-  const secondRoute = await services.routes.addRoute({ name: 'Station Road', shift: 'morning' });
-  const households: Household[] = [];
-  for (const [index, name] of HOUSEHOLD_NAMES.entries()) {
-    const isWholesale = WHOLESALE_NAMES.includes(name);
-    const customer = await services.customers.addCustomer({
-      name,
-      phone: index % 9 === 8 ? null : createSamplePhone(index + 1),
-      shift: isWholesale || index % 4 === 3 ? 'both' : 'morning',
-      morningRouteId: index < FIRST_ROUTE_CUSTOMER_COUNT ? firstRoute.id : secondRoute.id,
-      eveningRouteId: eveningRoute.id,
-      milks: [{ milkType: 'mixed', customRatePaise: isWholesale ? 5600 : null }],
-      openingReceivablePaise: index % 6 === 0 ? 20_000 : 0,
-    });
-    const usualCentilitres = isWholesale ? 600 : random.pickItem([50, 100, 100, 150, 200, 250]);
-    households.push({
-      customer,
-      usualCentilitres,
-      paymentDay: random.getInteger(2, 16),
-      duePaise: 0,
-    });
-  }
-  return households;
-}
-
-async function saveSchedule(
-  { services, today }: SampleContext,
-  { customer, usualCentilitres }: Household,
-): Promise<void> {
-  await services.schedules.saveUsualQuantities(
-    customer.id,
-    listCustomerShifts(customer).map(shift => ({
-      shift,
-      milkType: 'mixed',
-      quantityCentilitres: usualCentilitres,
-      frequency: 'daily',
-      weekdayMask: ALL_WEEKDAYS_MASK,
-      startDate: today,
-    })),
-  );
-  if (customer.name === AWAY_CUSTOMER_NAME) {
-    const toDate = addDays(today, AWAY_DAY_COUNT - 1);
-    await services.schedules.addAwayPeriod(customer.id, { fromDate: today, toDate });
-  }
-}
-
-async function recordDeliveries(
-  { services, random, today }: SampleContext,
-  { customer, usualCentilitres }: Household,
-  date: LedgerDate,
-): Promise<void> {
-  for (const shift of listCustomerShifts(customer)) {
-    const isDelivered =
-      date === today
-        ? shift === 'morning' && customer.number <= DELIVERED_TODAY_COUNT
-        : random.isBelow(0.95);
-    if (isDelivered) {
-      const extraCentilitres = random.isBelow(0.05) ? 100 : 0;
-      await services.milkEntries.saveEntry({
-        id: createId(),
-        customerId: customer.id,
-        date,
-        shift,
-        kind: 'sale',
-        quantityCentilitres: usualCentilitres + extraCentilitres,
-      });
+/** Saves the usual quantities, except for a few customers who take none or a litre more. */
+async function recordRound({ services, random }: SampleContext, round: RoundKey): Promise<void> {
+  const { rows } = await services.bulkEntry.getRound(round);
+  const typedRows: TypedRows = {};
+  for (const { key, status, usualCentilitres } of rows) {
+    if (status === 'pending' && usualCentilitres && random.isBelow(0.1)) {
+      typedRows[key] = { quantity: toQuantityText(random.pickItem([0, usualCentilitres + 100])) };
     }
+  }
+  await services.bulkEntry.saveRound(round, typedRows);
+}
+
+async function recordFirstDeliveries(
+  { services, today }: SampleContext,
+  households: Household[],
+): Promise<void> {
+  for (const { customer, usualCentilitres } of households.slice(0, DELIVERED_TODAY_COUNT)) {
+    await services.milkEntries.saveEntry({
+      id: createId(),
+      customerId: customer.id,
+      date: today,
+      shift: 'morning',
+      kind: 'sale',
+      quantityCentilitres: usualCentilitres,
+    });
+  }
+}
+
+async function sendMonthlyBills({ services }: SampleContext, date: LedgerDate): Promise<void> {
+  const bills = await services.billBatches.issueBatch({
+    period: getPresetPeriod('lastMonth', date),
+    customerType: 'all',
+    routeFilter: ALL_ROUTES,
+  });
+  for (const bill of bills) {
+    await services.bills.markBillSent(bill.id);
   }
 }
 
@@ -132,27 +86,43 @@ async function recordMoney(
   }
 }
 
+/** Every month before the last is billed, and this morning's round is under way. */
 export async function createMilkmanSample(context: SampleContext): Promise<DayRecorder> {
-  await context.services.business.createBusiness({
+  const { services, today } = context;
+  await services.business.createBusiness({
     name: 'Shree Ganesh Dairy',
     language: 'en',
     prices: { milkPrices: { mixed: { sellRatePaise: 6000 } } },
     routeNames: { morning: 'Shivaji Nagar', evening: 'Market Yard' },
   });
-  await context.services.business.saveSettings({
+  await services.business.saveSettings({
     address: 'Shivaji Nagar, Pune',
     phone: createSamplePhone(0),
     upiId: 'ganeshdairy@example',
   });
   const households = await addHouseholds(context);
-  for (const household of households) {
-    await saveSchedule(context, household);
-  }
+  const formerCustomer = households[households.length - 1].customer;
 
   return async date => {
+    if (getDayOfMonth(date) === 1 && getMonth(date) !== getMonth(today)) {
+      await sendMonthlyBills(context, date);
+    }
+    if (date === addDays(today, ARCHIVE_DAY_OFFSET)) {
+      await services.customers.setCustomerStatus(formerCustomer.id, 'archived');
+      households.pop();
+    }
+    if (date === addDays(today, BACKUP_DAY_OFFSET)) {
+      await services.backup.exportBackup('shareSheet');
+    }
     for (const household of households) {
       await recordMoney(context, household, date);
-      await recordDeliveries(context, household, date);
+    }
+    if (date === today) {
+      await recordFirstDeliveries(context, households);
+      return;
+    }
+    for (const shift of SHIFTS) {
+      await recordRound(context, { date, shift, routeFilter: ALL_ROUTES });
     }
   };
 }

@@ -5,7 +5,13 @@ import type { SeededRandom } from './seededRandom';
 export const SAMPLE_NAMES = ['milkman', 'centre', 'empty'] as const;
 export type SampleName = (typeof SAMPLE_NAMES)[number];
 
-export type SampleContext = { services: Services; random: SeededRandom; today: LedgerDate };
+export type SampleContext = {
+  services: Services;
+  random: SeededRandom;
+  /** The first day of the history. */
+  startDate: LedgerDate;
+  today: LedgerDate;
+};
 
 /** Records one day of a sample business. The clock is set to that day before each call. */
 export type DayRecorder = (date: LedgerDate) => Promise<void>;

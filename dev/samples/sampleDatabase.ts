@@ -55,7 +55,8 @@ export async function buildSampleDatabase(
     // The file is temporary, so its thousands of commits need not wait for the disk.
     await context.database.runQuery(sql => sql.runStatement('PRAGMA synchronous = OFF'));
     const random = createSeededRandom(RANDOM_SEED);
-    const recordDay = await SAMPLE_FACTORIES[sampleName]({ services, random, today });
+    const sampleContext = { services, random, startDate: fromDate, today };
+    const recordDay = await SAMPLE_FACTORIES[sampleName](sampleContext);
     for (const date of listDates({ fromDate, toDate: today })) {
       platform.clock.setTime(`${date}T06:00`);
       await recordDay(date);

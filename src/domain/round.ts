@@ -53,6 +53,10 @@ export type ShiftRecords = DatedShift & {
   lastEntries: LastEntry[];
 };
 
+export function getRowKey(customer: Customer, milkType: MilkType): string {
+  return `${customer.number}-${milkType}`;
+}
+
 /**
  * Finds the item for one of a customer's `milkTypes`. When no item has any of those types, as after
  * a change from mixed to cow milk, the first type takes the first item.
@@ -114,7 +118,7 @@ function buildCustomerRows(
     const version = [status, ...entries.flatMap(entry => [entry.id, entry.updatedAt])].join();
     const draft = records.drafts.find(candidate => candidate.milkType === milkType);
     return {
-      key: `${customer.number}-${milkType}`,
+      key: getRowKey(customer, milkType),
       customer,
       milkType,
       status,
