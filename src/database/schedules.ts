@@ -13,14 +13,21 @@ export function selectUsualQuantities(
   );
 }
 
+export function insertUsualQuantities(
+  sql: SqlExecutor,
+  rows: (UsualQuantity & { customerId: string })[],
+): Promise<void> {
+  return sql.insertRows('usual_quantities', rows);
+}
+
 export async function replaceUsualQuantities(
   sql: SqlExecutor,
   customerId: string,
   usualQuantities: UsualQuantity[],
 ): Promise<void> {
   await sql.runStatement('DELETE FROM usual_quantities WHERE customer_id = ?', [customerId]);
-  await sql.insertRows(
-    'usual_quantities',
+  await insertUsualQuantities(
+    sql,
     usualQuantities.map(usualQuantity => ({ customerId, ...usualQuantity })),
   );
 }
