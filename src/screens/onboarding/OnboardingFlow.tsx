@@ -5,6 +5,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScreenBoundary } from '../../components/layout/ScreenBoundary';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
+import { RestoreFlow } from '../backup/RestoreFlow';
 import { OnboardingHeader } from './OnboardingHeader';
 import { LanguageStep, NameStep, PricesStep } from './OnboardingSteps';
 import { useOnboardingForms } from './useOnboardingForms';
@@ -15,6 +16,7 @@ export function OnboardingFlow(): ReactNode {
   const { t } = useTranslation();
   const { nameForm, priceForm, isBuying, changeIsBuying, finishMutation } = useOnboardingForms();
   const [stepIndex, setStepIndex] = useState(0);
+  const [isRestoring, setIsRestoring] = useState(false);
   const step = STEPS[stepIndex];
 
   // A new function on each render would subscribe again, and take the back button from the keypad.
@@ -39,6 +41,9 @@ export function OnboardingFlow(): ReactNode {
     testID: 'onboarding-finish',
   };
 
+  if (isRestoring) {
+    return <RestoreFlow onClose={() => setIsRestoring(false)} />;
+  }
   return (
     <ScreenBoundary key={step}>
       <Screen primaryAction={step === 'prices' ? finishAction : nextAction}>
@@ -49,7 +54,7 @@ export function OnboardingFlow(): ReactNode {
           onSkip={finishMutation.mutate}
         />
         <ScrollContent>
-          {step === 'language' && <LanguageStep />}
+          {step === 'language' && <LanguageStep onRestore={() => setIsRestoring(true)} />}
           {step === 'name' && <NameStep form={nameForm} onSubmit={showNextStep} />}
           {step === 'prices' && (
             <PricesStep form={priceForm} isBuying={isBuying} onChangeIsBuying={changeIsBuying} />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconBadge } from '../../components/Badges';
+import { AppButton } from '../../components/buttons/AppButton';
 import { RowCard } from '../../components/Card';
 import { NumberField } from '../../components/forms/NumberField';
 import { TextField } from '../../components/forms/TextField';
@@ -43,7 +44,7 @@ function StepIntroduction({
   );
 }
 
-export function LanguageStep(): ReactNode {
+export function LanguageStep({ onRestore }: { onRestore: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -52,6 +53,13 @@ export function LanguageStep(): ReactNode {
       </StepIntroduction>
       <SectionTitle title={t('onboarding.chooseLanguage')} />
       <LanguageGrid onSelect={language => applyPreferences({ language })} />
+      <AppButton
+        icon="backup-restore"
+        label={t('backup.restore.title')}
+        onPress={onRestore}
+        testID="onboarding-restore"
+        variant="text"
+      />
     </>
   );
 }

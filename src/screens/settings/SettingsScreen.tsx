@@ -11,6 +11,7 @@ import { useBusiness, usePriceDefaults, useRoutes } from '../../hooks/ledgerQuer
 import { LANGUAGE_NAMES } from '../../i18n/languages';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { AccountRow, PremiumRow, SecurityRow } from '../account/AccountSettingsRows';
+import { BackupRow, DeleteDataRow } from '../backup/BackupSettingsRows';
 import { describePriceDefaults } from '../prices/priceSummary';
 import { ThemePicker } from './ThemePicker';
 
@@ -78,9 +79,13 @@ export function SettingsScreen(): ReactNode {
           <ThemePicker />
         </RowCard>
         <RowCard>
+          <BackupRow />
           <AccountRow />
           <SecurityRow />
           <PremiumRow />
+        </RowCard>
+        <RowCard>
+          <DeleteDataRow />
         </RowCard>
       </ScrollContent>
     </Screen>

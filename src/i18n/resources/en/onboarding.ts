@@ -4,7 +4,6 @@ export const onboarding = {
   progress: 'Step {{step}} of {{stepCount}}',
   skip: 'Skip',
   finish: 'Start',
-  restore: 'Restore a backup',
   name: {
     title: 'What is your business called?',
     message: 'This name is printed on your bills.',

@@ -6,7 +6,6 @@ export const onboarding: Translation['onboarding'] = {
   progress: '{{stepCount}} में से चरण {{step}}',
   skip: 'छोड़ें',
   finish: 'शुरू करें',
-  restore: 'बैकअप वापस लाएँ',
   name: {
     title: 'आपकी डेयरी का नाम क्या है?',
     message: 'यही नाम आपके बिलों पर छपेगा।',
