@@ -12,7 +12,9 @@ export function openIosEngine(fileBytes?: Uint8Array): SqliteEngine {
   const { executeStatement } = require('../standIns/nodeDatabaseDriver');
   const database = new Database(fileBytes?.length ? Buffer.from(fileBytes) : ':memory:');
   return {
-    execute: (sql, parameters) => executeStatement(database, sql, parameters),
+    // The addon's arrays belong to another realm than Jest's, as does any array mapped from them,
+    // and react-native-sqlite-storage drops parameters whose constructor is not its own `Array`.
+    execute: (sql, parameters) => Array.from(executeStatement(database, sql, parameters)),
     close() {
       const bytes = database.serialize();
       database.close();
