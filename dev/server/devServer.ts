@@ -5,7 +5,6 @@ import { hashPassword } from '../../server/auth/passwords';
 import { buildServer } from '../../server/buildServer';
 import { connectToDatabase, type Database } from '../../server/database/connection';
 import { migrateDatabase } from '../../server/database/migrations';
-import { RequestError } from '../../server/http/errors';
 import { addDuration, systemClock } from '../../server/time';
 import type { AdBannerContent } from '../../src/api/contract';
 import { TEST_LOGINS } from '../testLogins';
@@ -45,12 +44,8 @@ export async function buildDevServer(databaseUrl: string): Promise<FastifyInstan
   };
   const server = buildServer(context, { log: { level: 'warn' } });
 
-  server.get<{ Querystring: { phone?: string } }>('/dev/sms/latest', async request => {
-    const message = smsOutbox.findLatestMessage(request.query.phone);
-    if (!message) {
-      throw new RequestError('notFound', 'The SMS outbox has no matching message');
-    }
-    return message;
+  server.get<{ Querystring: { phone?: string } }>('/dev/sms/latest', async (request, reply) => {
+    return smsOutbox.findLatestMessage(request.query.phone) ?? reply.code(204).send();
   });
   return server;
 }

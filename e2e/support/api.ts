@@ -14,7 +14,7 @@ export function generatePhone(): string {
 /** Call it once the app shows the code field; before that, the code may be an earlier one. */
 export async function readLatestOtpCode(page: Page, phone: string): Promise<string> {
   const response = await page.request.get('/api/dev/sms/latest', { params: { phone } });
-  await expect(response).toBeOK();
+  expect(response.status(), `The SMS outbox has a message to ${phone}`).toBe(200);
   return (await response.json()).otpCode;
 }
 
