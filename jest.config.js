@@ -36,6 +36,7 @@ module.exports = {
       displayName: 'server',
       roots: ['<rootDir>/server'],
       testEnvironment: 'node',
+      globalSetup: '<rootDir>/dev/testing/server/checkPostgres.ts',
       testMatch: ['**/__tests__/*.test.ts'],
     },
   ],

@@ -25,6 +25,11 @@ async function executeAdminStatement(statement: RawBuilder<unknown>): Promise<un
   }
 }
 
+/** Rejects with a `DatabaseConnectionError` if the server that `DATABASE_URL` names is down. */
+export async function pingPostgres(): Promise<void> {
+  await executeAdminStatement(sql`SELECT 1`);
+}
+
 /** Resolves the URL of the database that `DATABASE_URL` names. */
 export async function createDevDatabaseIfMissing(): Promise<string> {
   const databaseName = new URL(DEV_DATABASE_URL).pathname.slice(1) || DEFAULT_DATABASE_NAME;
