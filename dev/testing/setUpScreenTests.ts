@@ -17,3 +17,8 @@ setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
 afterEach(dismissDialog);
+
+// Queries and lists update on their own timers, outside act(). Tests wait for the result instead.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
