@@ -13,9 +13,8 @@ function attachMilks(row: CustomerRow, milkRows: CustomerMilkRow[] = []): Custom
   return { ...row, milks };
 }
 
-function insertMilks(sql: SqlExecutor, customerId: string, milks: CustomerMilk[]): Promise<void> {
-  const milkRows = milks.map(milk => ({ customerId, ...milk }));
-  return sql.insertRows('customer_milks', milkRows);
+function toMilkRows(customerId: string, milks: CustomerMilk[]): CustomerMilkRow[] {
+  return milks.map(milk => ({ customerId, ...milk }));
 }
 
 /** Selects active and archived customers, ordered by name. */
@@ -43,25 +42,10 @@ export async function selectCustomer(sql: SqlExecutor, customerId: string): Prom
   return attachMilks(row, milkRows);
 }
 
-export function findCustomerByNumber(
+export function selectCustomerNumbers(
   sql: SqlExecutor,
-  customerNumber: number,
-): Promise<Pick<Customer, 'id' | 'name'> | null> {
-  return sql.selectFirstRow('SELECT id, name FROM customers WHERE number = ?', [customerNumber]);
-}
-
-/** Continues after the highest number, or after the highest that has a free successor. */
-export async function selectNextCustomerNumber(
-  sql: SqlExecutor,
-  maximumNumber: number,
-): Promise<number> {
-  const row = await sql.selectFirstRow<{ number: number }>(
-    `SELECT number FROM customers
-    WHERE number < ? AND number + 1 NOT IN (SELECT number FROM customers)
-    ORDER BY number DESC LIMIT 1`,
-    [maximumNumber],
-  );
-  return (row?.number ?? 0) + 1;
+): Promise<Pick<Customer, 'number' | 'name'>[]> {
+  return sql.selectRows('SELECT number, name FROM customers');
 }
 
 /** Selects a position that sorts after every customer, on any route. */
@@ -72,12 +56,22 @@ export async function selectEndPosition(sql: SqlExecutor): Promise<number> {
   return position;
 }
 
-export async function insertCustomer(
+export async function insertCustomers(
   sql: SqlExecutor,
-  { milks, ...row }: WritableCustomer,
+  customers: WritableCustomer[],
 ): Promise<void> {
-  await sql.insertRows('customers', [row]);
-  await insertMilks(sql, row.id, milks);
+  const rowPairs = customers.map(({ milks, ...row }) => ({
+    row,
+    milkRows: toMilkRows(row.id, milks),
+  }));
+  await sql.insertRows(
+    'customers',
+    rowPairs.map(pair => pair.row),
+  );
+  await sql.insertRows(
+    'customer_milks',
+    rowPairs.flatMap(pair => pair.milkRows),
+  );
 }
 
 export async function updateCustomerRow(
@@ -88,7 +82,7 @@ export async function updateCustomerRow(
   await sql.updateRows('customers', { id: customerId }, changes);
   if (milks) {
     await sql.runStatement('DELETE FROM customer_milks WHERE customer_id = ?', [customerId]);
-    await insertMilks(sql, customerId, milks);
+    await sql.insertRows('customer_milks', toMilkRows(customerId, milks));
   }
 }
 

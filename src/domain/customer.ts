@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import { LANGUAGE_CODES } from './business';
 import type { Timestamp } from './dates';
+import { parsePhoneNumber } from './inputParsers';
 import { AMOUNT_PAISE_RANGE, CUSTOMER_NUMBER_RANGE } from './limits';
 import { type EntryKind, MILK_TYPES, type MilkType, type Shift, SHIFTS } from './milk';
 import { PRICING_MODES } from './pricing';
@@ -107,7 +108,8 @@ export function matchesCustomerSearch(
   if (searchKey === '' || searchKey === String(customer.number)) {
     return true;
   }
-  const phoneDigits = searchKey.replace(/^\+91|[ -]/g, '');
+  const wholePhone = parsePhoneNumber(searchKey);
+  const phoneDigits = wholePhone.success ? wholePhone.value : searchKey.replace(/^\+91|[ -]/g, '');
   if (phoneDigits.length >= MIN_PHONE_SEARCH_LENGTH && customer.phone?.includes(phoneDigits)) {
     return true;
   }

@@ -19,7 +19,7 @@ import { getMonthRange, getRangeAfter, type LedgerMonth } from '../../domain/dat
 import { LedgerError } from '../../domain/errors';
 import type { BillChangeOptions } from '../bills/billInvalidation';
 import { runLedgerTransaction, type ServiceContext } from '../serviceContext';
-import { writeCustomerChanges, writeNewCustomer } from './customerWrites';
+import { writeCustomerChanges, writeNewCustomers } from './customerWrites';
 
 async function isCustomerDeletable(sql: SqlExecutor, customerId: string): Promise<boolean> {
   const { receivablePaise } = await selectCustomer(sql, customerId);
@@ -60,7 +60,7 @@ export function createCustomerService(context: ServiceContext) {
 
     addCustomer(draft: CustomerDraft): Promise<Customer> {
       return runLedgerTransaction(context, async transaction => {
-        const customerId = await writeNewCustomer(transaction, draft);
+        const [customerId] = await writeNewCustomers(transaction, [draft]);
         return selectCustomer(transaction.sql, customerId);
       });
     },

@@ -1,14 +1,13 @@
 import {
-  findCustomerByNumber,
-  insertCustomer,
+  insertCustomers,
   selectCustomer,
+  selectCustomerNumbers,
   selectEndPosition,
-  selectNextCustomerNumber,
   updateCustomerRow,
 } from '../../database/customers';
-import { selectRoute } from '../../database/routes';
-import type { SqlExecutor } from '../../database/sqlExecutor';
+import { selectRoutes } from '../../database/routes';
 import {
+  type Customer,
   type CustomerDraft,
   customerDraftSchema,
   type CustomerValues,
@@ -18,79 +17,83 @@ import {
 import { ALL_DATES } from '../../domain/dates';
 import { LedgerError } from '../../domain/errors';
 import { createId } from '../../domain/ids';
-import { CUSTOMER_NUMBER_RANGE } from '../../domain/limits';
+import { listFreeCustomerNumbers } from '../../domain/customerNumbers';
+import type { Route } from '../../domain/route';
 import type { Shift } from '../../domain/milk';
 import { validateInput } from '../../domain/schemas';
 import { type BillChangeOptions, outdateBills } from '../bills/billInvalidation';
 import type { LedgerTransaction } from '../serviceContext';
 
-async function resolveCustomerNumber(
-  sql: SqlExecutor,
-  customerId: string,
-  requestedNumber: number | null,
-): Promise<number> {
-  if (requestedNumber === null) {
-    return selectNextCustomerNumber(sql, CUSTOMER_NUMBER_RANGE.maximum);
-  }
-  const numberOwner = await findCustomerByNumber(sql, requestedNumber);
-  if (numberOwner && numberOwner.id !== customerId) {
-    throw new LedgerError(
-      'customerNumberTaken',
-      `number ${requestedNumber} belongs to customer ${numberOwner.id}`,
-      { number: requestedNumber, name: numberOwner.name },
-    );
-  }
-  return requestedNumber;
-}
+type NumberedValues = CustomerValues & { number: number };
 
 /** A customer has no route in a shift that they are not on. */
-async function resolveRouteId(
-  sql: SqlExecutor,
-  values: CustomerValues,
-  shift: Shift,
-): Promise<string | null> {
+function resolveRouteId(values: CustomerValues, shift: Shift, routes: Route[]): string | null {
   const routeId = getRouteId(values, shift);
   if (routeId === null || !listCustomerShifts(values).includes(shift)) {
     return null;
   }
-  const route = await selectRoute(sql, routeId);
-  if (route.shift !== shift) {
-    throw new LedgerError('invalidValue', `${shift}RouteId ${routeId} has shift ${route.shift}`);
+  if (!routes.some(route => route.id === routeId && route.shift === shift)) {
+    throw new LedgerError('invalidValue', `${shift}RouteId ${routeId} is no route of that shift`);
   }
   return routeId;
 }
 
-async function resolveDraft(
-  sql: SqlExecutor,
-  customerId: string,
-  draft: CustomerDraft,
-): Promise<CustomerValues & { number: number }> {
+function resolveDraft(draft: CustomerDraft, routes: Route[]): CustomerValues {
   const values = validateInput(customerDraftSchema, draft);
   return {
     ...values,
-    number: await resolveCustomerNumber(sql, customerId, values.number),
-    morningRouteId: await resolveRouteId(sql, values, 'morning'),
-    eveningRouteId: await resolveRouteId(sql, values, 'evening'),
+    morningRouteId: resolveRouteId(values, 'morning', routes),
+    eveningRouteId: resolveRouteId(values, 'evening', routes),
   };
 }
 
-/** Inserts the customer at the end of their routes and returns their id. */
-export async function writeNewCustomer(
+/** Reserves every requested number before it assigns free ones, so that the two never collide. */
+function assignNumbers(
+  customers: CustomerValues[],
+  otherCustomers: Pick<Customer, 'number' | 'name'>[],
+): NumberedValues[] {
+  const namesByNumber = new Map(otherCustomers.map(({ number, name }) => [number, name]));
+  for (const { number, name } of customers) {
+    if (number === null) {
+      continue;
+    }
+    const ownerName = namesByNumber.get(number);
+    if (ownerName) {
+      throw new LedgerError('customerNumberTaken', `number ${number} is in use`, {
+        number,
+        name: ownerName,
+      });
+    }
+    namesByNumber.set(number, name);
+  }
+  const freeNumbers = listFreeCustomerNumbers([...namesByNumber.keys()], customers.length);
+  let freeIndex = 0;
+  return customers.map(values => ({
+    ...values,
+    number: values.number ?? freeNumbers[freeIndex++],
+  }));
+}
+
+/** Appends the customers to their routes in the order of `drafts`, and returns their ids. */
+export async function writeNewCustomers(
   { sql, timestamp }: LedgerTransaction,
-  draft: CustomerDraft,
-): Promise<string> {
-  const id = createId();
+  drafts: CustomerDraft[],
+): Promise<string[]> {
+  const routes = await selectRoutes(sql);
+  const savedCustomers = await selectCustomerNumbers(sql);
   const endPosition = await selectEndPosition(sql);
-  await insertCustomer(sql, {
-    ...(await resolveDraft(sql, id, draft)),
-    id,
-    morningPosition: endPosition,
-    eveningPosition: endPosition,
-    status: 'active',
+  const resolvedDrafts = drafts.map(draft => resolveDraft(draft, routes));
+  const customers = assignNumbers(resolvedDrafts, savedCustomers).map((values, index) => ({
+    ...values,
+    id: createId(),
+    morningPosition: endPosition + index,
+    eveningPosition: endPosition + index,
+    status: 'active' as const,
     createdAt: timestamp,
     updatedAt: timestamp,
-  });
-  return id;
+  }));
+  await insertCustomers(sql, customers);
+  return customers.map(customer => customer.id);
 }
 
 /** A customer who changes route moves to the end of the new one. */
@@ -102,7 +105,10 @@ export async function writeCustomerChanges(
 ): Promise<void> {
   const { sql, timestamp } = transaction;
   const previous = await selectCustomer(sql, customerId);
-  const values = await resolveDraft(sql, customerId, { ...previous, ...changes });
+  const resolvedDraft = resolveDraft({ ...previous, ...changes }, await selectRoutes(sql));
+  const savedCustomers = await selectCustomerNumbers(sql);
+  const otherCustomers = savedCustomers.filter(({ number }) => number !== previous.number);
+  const [values] = assignNumbers([resolvedDraft], otherCustomers);
   if (values.openingReceivablePaise !== previous.openingReceivablePaise) {
     const change = { customerIds: [customerId], date: ALL_DATES.fromDate };
     await outdateBills(transaction, change, options);

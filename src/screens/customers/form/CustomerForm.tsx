@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '../../../components/buttons/AppButton';
@@ -10,6 +11,8 @@ import { StackHeader } from '../../../components/layout/Headers';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { showSuccessToast } from '../../../components/toasts/showToast';
+import type { Customer } from '../../../domain/customer';
+import { parseCustomerNumber } from '../../../domain/inputParsers';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useLedgerMutation } from '../../../hooks/useLedgerMutation';
 import {
@@ -28,6 +31,11 @@ import type { CustomerFormData } from './useCustomerFormData';
 type Props = CustomerFormData & { title: string; initialValues: CustomerFormValues };
 
 type SaveRequest = { output: CustomerFormOutput; onSaved: (output: CustomerFormOutput) => void };
+
+function findNumberOwner(customers: Customer[], numberText: string): Customer | undefined {
+  const result = parseCustomerNumber(numberText);
+  return result.success ? customers.find(customer => customer.number === result.value) : undefined;
+}
 
 export function CustomerForm({ title, initialValues, ...data }: Props): ReactNode {
   const { t } = useTranslation();
@@ -60,10 +68,14 @@ export function CustomerForm({ title, initialValues, ...data }: Props): ReactNod
     setSavedCount(savedCount + 1);
   }
 
+  // A save reloads the list before the form closes, and the new customer would match themselves.
+  const comparedCustomers = saveMutation.isPending ? [] : otherCustomers;
+  const numberText = useWatch({ control: form.control, name: 'number' });
+  const numberOwner = findNumberOwner(comparedCustomers, numberText);
   const saveAction = {
     label: t('common.save'),
     onPress: form.handleSubmit(output => saveMutation.mutate({ output, onSaved: closeScreen })),
-    isDisabled: !form.formState.isValid,
+    isDisabled: !form.formState.isValid || numberOwner !== undefined,
     isLoading: saveMutation.isPending,
     testID: 'save',
   };
@@ -83,8 +95,6 @@ export function CustomerForm({ title, initialValues, ...data }: Props): ReactNod
   );
   const actionProps =
     customer || isKeypadOpen ? { primaryAction: saveAction } : { footer: newCustomerButtons };
-  // A save reloads the list before the form closes, and the new customer would match themselves.
-  const comparedCustomers = saveMutation.isPending ? [] : otherCustomers;
 
   return (
     <Screen {...actionProps}>
@@ -109,7 +119,7 @@ export function CustomerForm({ title, initialValues, ...data }: Props): ReactNod
         <OptionalFields
           form={form}
           priceBook={priceBook}
-          otherCustomers={comparedCustomers}
+          numberOwner={numberOwner}
           isInitiallyExpanded={customer !== null}
         />
         {customer && (

@@ -11,7 +11,6 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { LANGUAGE_CODES } from '../../../domain/business';
 import type { Customer } from '../../../domain/customer';
-import { parseCustomerNumber } from '../../../domain/inputParsers';
 import type { PriceBook } from '../../../domain/prices';
 import { LANGUAGE_NAMES } from '../../../i18n/languages';
 import { type CustomerFormApi, DEFAULT_OPTION, OPENING_DIRECTIONS } from './customerFormSchema';
@@ -20,7 +19,8 @@ import { PricingFields } from './PricingFields';
 type Props = {
   form: CustomerFormApi;
   priceBook: PriceBook;
-  otherCustomers: Customer[];
+  /** Another customer who has the entered number. */
+  numberOwner: Customer | undefined;
   isInitiallyExpanded: boolean;
 };
 
@@ -53,20 +53,20 @@ function OpeningBalanceFields({ form: { control } }: Pick<Props, 'form'>): React
 
 function CustomerNumberField({
   form: { control },
-  otherCustomers,
-}: Pick<Props, 'form' | 'otherCustomers'>): ReactNode {
+  numberOwner,
+}: Pick<Props, 'form' | 'numberOwner'>): ReactNode {
   const { t } = useTranslation();
-  const result = parseCustomerNumber(useWatch({ control, name: 'number' }));
-  const owner = otherCustomers.find(customer => result.success && customer.number === result.value);
+  const isEmpty = useWatch({ control, name: 'number' }) === '';
+  const errorText =
+    numberOwner &&
+    t('ledger.errors.customerNumberTaken', { number: numberOwner.number, name: numberOwner.name });
   return (
     <NumberField
       control={control}
       name="number"
       label={t('customers.fields.number')}
-      hint={result.success ? undefined : t('customers.form.numberHint')}
-      errorText={
-        owner && t('ledger.errors.customerNumberTaken', { number: owner.number, name: owner.name })
-      }
+      hint={isEmpty ? t('customers.form.numberHint') : undefined}
+      errorText={errorText}
     />
   );
 }
@@ -75,7 +75,7 @@ function CustomerNumberField({
 export function OptionalFields({
   form,
   priceBook,
-  otherCustomers,
+  numberOwner,
   isInitiallyExpanded,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -102,7 +102,7 @@ export function OptionalFields({
     <>
       <PricingFields form={form} priceBook={priceBook} />
       <OpeningBalanceFields form={form} />
-      <CustomerNumberField form={form} otherCustomers={otherCustomers} />
+      <CustomerNumberField form={form} numberOwner={numberOwner} />
       <PickerField
         control={form.control}
         name="language"
