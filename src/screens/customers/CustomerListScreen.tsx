@@ -46,6 +46,13 @@ function CustomerListContent({ customers }: { customers: Customer[] }): ReactNod
         message={t('customers.list.emptyMessage')}
       >
         <AppButton {...addAction} />
+        <AppButton
+          variant="secondary"
+          icon="file-import-outline"
+          label={t('customerImport.title')}
+          onPress={() => navigation.navigate('CustomerImport')}
+          testID="import-customers"
+        />
       </StatusPage>
     );
   }

@@ -46,6 +46,13 @@ export function CustomerMenuSheet(): ReactNode {
             onPress={() => openScreen('Routes')}
             testID="menu-routes"
           />
+          <LinkRow
+            icon="file-import-outline"
+            title={t('customerImport.title')}
+            subtitle={t('customerImport.subtitle')}
+            onPress={() => openScreen('CustomerImport')}
+            testID="menu-import"
+          />
         </RowCard>
       </ScrollContent>
     </Sheet>

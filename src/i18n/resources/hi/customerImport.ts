@@ -1,3 +1,70 @@
 import type { Translation } from '..';
 
-export const customerImport: Translation['customerImport'] = {};
+export const customerImport: Translation['customerImport'] = {
+  errors: {
+    noNameColumn: 'नामों वाला कॉलम नहीं मिला। नामों के ऊपर “नाम” लिखें।',
+    repeatedColumn: '“{{firstHeading}}” और “{{secondHeading}}” में से एक ही कॉलम रखें।',
+    noRows: 'इस फ़ाइल में कॉलम के नाम हैं, पर कोई ग्राहक नहीं है।',
+    tooManyRows: 'इस फ़ाइल में 5,000 से ज़्यादा लाइनें हैं। इसे छोटी फ़ाइलों में बाँटें।',
+  },
+  cellErrors: {
+    nameWithoutLetters: 'नाम अक्षरों में लिखें',
+    unknownType: '“{{buyer}}” या “{{seller}}” लिखें',
+    unknownShift: '“{{morning}}”, “{{evening}}” या “{{both}}” लिखें',
+    unknownMilkType: '“{{cow}}”, “{{buffalo}}” या “{{both}}” लिखें',
+    unknownDirection: 'लेना हो तो Dr, देना हो तो Cr लिखें',
+    roundedPhone: 'Excel ने यह नंबर छोटा कर दिया है। CSV की जगह .xlsx फ़ाइल चुनें',
+    ambiguousUnit: 'अंक के बाद ml या L लिखें',
+  },
+  rowIssues: {
+    nameMissing: 'नाम नहीं लिखा है',
+    extraCells: 'इस लाइन में कॉलम से ज़्यादा खाने हैं। फ़ालतू कॉमा हटाएँ',
+    quantityForBothShifts: 'लीटर दो कॉलम में लिखें: “{{morning}}” और “{{evening}}”',
+    quantityForSeveralMilks: 'दो तरह का दूध हो तो लीटर ख़ाली छोड़ें और बाद में ऐप में लिखें',
+    balanceTooLarge: 'बाकी रकम ₹1 करोड़ से ज़्यादा नहीं हो सकती',
+  },
+  title: 'फ़ाइल से ग्राहक जोड़ें',
+  subtitle: 'Excel या CSV फ़ाइल से',
+  chooseFile: 'फ़ाइल चुनें',
+  chooseAnotherFile: 'दूसरी फ़ाइल चुनें',
+  guide: {
+    rowsTitle: 'हर ग्राहक की एक लाइन',
+    rowsMessage: 'सिर्फ़ नाम ज़रूरी है। कॉलम के नाम हिंदी या अंग्रेज़ी में लिख सकते हैं।',
+    columnsTitle: 'जो जानकारी हो, वह लिखें',
+    columnsMessage: 'फ़ोन, नंबर, खरीदार या किसान, समय, रूट, रोज़ के लीटर, गाय या भैंस, भाव, बाकी, एडवांस',
+    previewTitle: 'सेव करने से पहले जाँचें',
+    previewMessage: 'हर गलती और दोबारा आया नाम आपको पहले दिखेगा।',
+  },
+  sample: {
+    share: 'नमूना फ़ाइल लें',
+    firstBuyer: 'रमेश पाटिल',
+    secondBuyer: 'सुनीता जोशी',
+    seller: 'किशन यादव',
+    route: 'स्टेशन रोड',
+  },
+  groups: { invalid: 'गलती वाले', duplicate: 'दोबारा आए', new: 'नए' },
+  groupHints: {
+    invalid: 'ये नहीं जुड़ेंगे। फ़ाइल में सुधारकर उसे फिर चुनें।',
+    duplicate: 'ये नहीं जुड़ेंगे। जो अलग व्यक्ति हों, उन पर निशान लगाएँ।',
+    new: 'जिन्हें नहीं जोड़ना, उनका निशान हटाएँ।',
+  },
+  rowNumber: 'लाइन {{rowNumber}}',
+  invalidCell: '{{heading}} “{{text}}”: {{message}}',
+  dailyQuantity: 'रोज़ {{litres}}',
+  savedDuplicate: {
+    name: 'नं. {{number}} का भी यही नाम है',
+    phone: 'यही फ़ोन नं. {{number}}, {{name}} का है',
+  },
+  rowDuplicate: {
+    name: 'लाइन {{rowNumber}} में भी यही नाम है',
+    phone: 'यही फ़ोन लाइन {{rowNumber}}, {{name}} का है',
+  },
+  defaultType: 'फ़ाइल में न लिखा हो, तो इन्हें मानें',
+  newRoutes: 'नए रूट: {{names}}',
+  enablesMilkTypes: 'आपके भाव में गाय और भैंस का दूध अलग-अलग चालू हो जाएगा।',
+  unusedColumns: 'ये कॉलम नहीं लिए: {{headings}}',
+  add_one: '{{count}} ग्राहक जोड़ें',
+  add_other: '{{count}} ग्राहक जोड़ें',
+  added_one: '{{count}} ग्राहक जुड़ा',
+  added_other: '{{count}} ग्राहक जुड़े',
+};
