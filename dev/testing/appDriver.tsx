@@ -1,4 +1,5 @@
-import { fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { App } from '../../src/App';
 
@@ -43,4 +44,13 @@ export async function selectPickerOption(testId, label) {
   const newValue = wheel.props.items[newIndex].value;
   await fireEventAsync(wheel, 'change', { nativeEvent: { newIndex, newValue } });
   await pressTestId('picker-done');
+}
+
+/** Sends `appState`, such as 'background' or 'active', to the listeners that are not removed. */
+export async function setAppState(appState) {
+  const { calls, results } = AppState.addEventListener.mock;
+  const subscribedCalls = calls.filter(
+    (_, callIndex) => results[callIndex].value.remove.mock.calls.length === 0,
+  );
+  await act(async () => subscribedCalls.forEach(([, listener]) => listener(appState)));
 }

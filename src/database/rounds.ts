@@ -1,5 +1,5 @@
 import { splitIntoChunks } from '../domain/collections';
-import type { LedgerDate } from '../domain/dates';
+import type { DateRange, LedgerDate } from '../domain/dates';
 import type { CustomerMilkKey, DatedShift, RowDraft, ShiftRecords } from '../domain/round';
 import type { DayTotals } from '../domain/roundProgress';
 import { selectLastEntries } from './lastEntries';
@@ -19,6 +19,18 @@ async function selectDrafts(
     const draft: RowDraft = JSON.parse(fieldsJson);
     return { ...rowKey, ...draft };
   });
+}
+
+/** Selects the shifts in `range` that have a draft, newest first. */
+export function selectDraftShifts(
+  sql: SqlExecutor,
+  { fromDate, toDate }: DateRange,
+): Promise<DatedShift[]> {
+  return sql.selectRows(
+    `SELECT DISTINCT date, shift FROM bulk_drafts WHERE date BETWEEN ? AND ?
+    ORDER BY date DESC, shift = 'morning'`,
+    [fromDate, toDate],
+  );
 }
 
 export async function selectShiftRecords(

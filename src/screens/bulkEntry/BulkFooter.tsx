@@ -45,7 +45,7 @@ export function BulkFooter({ store, round, onInvalidRowPress }: Props): ReactNod
   const { entryCount, zeroedCount, invalidStates } = summary;
   const litres = <LitreFigure centilitres={summary.quantityCentilitres} size="medium" />;
   return (
-    <View style={styles.footer}>
+    <View style={styles.footer} testID="bulk-footer">
       {invalidStates.length > 0 ? (
         <Touchable
           onPress={() => onInvalidRowPress(invalidStates[0])}

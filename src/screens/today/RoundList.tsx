@@ -14,6 +14,7 @@ import { UnbilledNotice } from '../bills/UnbilledNotice';
 import { DayTotalsCard } from './DayTotalsCard';
 import { EmptyRouteMessage } from './EmptyStates';
 import { RoundHero } from './RoundHero';
+import { UnsavedRoundNotice } from './UnsavedRoundNotice';
 import type { TodayActions } from './useTodayOverview';
 import { VisitRow } from './VisitRow';
 
@@ -48,6 +49,7 @@ export function RoundList({ overview, actions }: Props): ReactNode {
         <View style={styles.header}>
           <ShiftToggle value={round.shift} onChange={actions.selectShift} testID="today-shift" />
           <RoundHero overview={overview} onRouteChange={actions.selectRoute} />
+          <UnsavedRoundNotice />
           <DayTotalsCard totals={totals} />
           <UnbilledNotice />
           <BackupReminder />

@@ -2,6 +2,7 @@ import { deleteShiftRows, insertSkippedRows, upsertDraft } from '../../database/
 import { type BulkRowChange, type BulkRowState, evaluateBulkRow } from '../../domain/bulkRow';
 import { isCarriedOver, isEntryWritten, isRowZeroed } from '../../domain/bulkSummary';
 import { getDefaultEntryKind } from '../../domain/customer';
+import type { LedgerDate } from '../../domain/dates';
 import type { EntryText } from '../../domain/entryInput';
 import { priceEntry } from '../../domain/entryPricing';
 import { LedgerError } from '../../domain/errors';
@@ -16,6 +17,7 @@ import {
   type ServiceContext,
 } from '../serviceContext';
 import { type BulkRound, loadBulkRound } from './bulkRound';
+import { findUnsavedRound, type UnsavedRound } from './unsavedRound';
 
 /** The typed fields of each row, by row key. A row that is absent is saved as prefilled. */
 export type TypedRows = Record<string, Partial<EntryText>>;
@@ -124,6 +126,10 @@ export function createBulkEntryService(context: ServiceContext) {
           await upsertDraft(sql, round, { ...toRowKey(state), ...draft });
         }
       });
+    },
+
+    findUnsavedRound(today: LedgerDate): Promise<UnsavedRound | null> {
+      return database.runQuery(sql => findUnsavedRound(sql, today));
     },
 
     discardDrafts(round: DatedShift, states: BulkRowState[]): Promise<void> {

@@ -12,6 +12,8 @@ export const today = {
   changeOrder: 'Change order',
   addCustomer: 'Add customer',
   unsaved: 'Not saved',
+  unsavedCount_one: '{{count}} typed entry is not saved',
+  unsavedCount_other: '{{count}} typed entries are not saved',
   status: {
     pending: 'Not entered yet',
     skipped: 'No milk',

@@ -13,6 +13,8 @@ export const today: Translation['today'] = {
   changeOrder: 'क्रम बदलें',
   addCustomer: 'ग्राहक जोड़ें',
   unsaved: 'सेव नहीं हुआ',
+  unsavedCount_one: '{{count}} लिखी हुई एंट्री सेव नहीं हुई',
+  unsavedCount_other: '{{count}} लिखी हुई एंट्री सेव नहीं हुईं',
   status: {
     pending: 'एंट्री बाकी है',
     skipped: 'दूध नहीं',

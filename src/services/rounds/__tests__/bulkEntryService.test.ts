@@ -289,3 +289,25 @@ describe('drafts', () => {
     expect(states.map(state => state.text.quantity)).toEqual(['3', '1']);
   });
 });
+
+describe('unsaved round', () => {
+  it('is the route of the drafted row', async () => {
+    const { services, morningRoute } = await createLedgerWithBuyer();
+
+    await saveFirstDraft(services, { quantity: '3' });
+
+    expect(await services.bulkEntry.findUnsavedRound(TODAY)).toEqual({
+      round: { date: '2027-01-08', shift: 'morning', routeFilter: morningRoute.id },
+      draftCount: 1,
+    });
+  });
+
+  it('is null once an entry is saved over the draft', async () => {
+    const { services, buyer } = await createLedgerWithBuyer();
+    await saveFirstDraft(services, { quantity: '3' });
+
+    await services.milkEntries.saveEntry(buildSale(buyer));
+
+    expect(await services.bulkEntry.findUnsavedRound(TODAY)).toBeNull();
+  });
+});

@@ -6,7 +6,11 @@ import {
   createLedgerWithSeller,
   TODAY,
 } from '../../../../dev/testing/testLedger';
-import { buildUsualQuantity, createLedgerWithTwoMilks, YESTERDAY } from '../../../../dev/testing/testRounds';
+import {
+  buildUsualQuantity,
+  createLedgerWithTwoMilks,
+  YESTERDAY,
+} from '../../../../dev/testing/testRounds';
 
 function getOverview(services, selection = {}) {
   return services.today.getOverview({ date: TODAY, clockShift: 'morning', ...selection });
