@@ -14,6 +14,12 @@ export async function startServer(
   address: { host: string; port: number },
 ): Promise<string> {
   scheduleCleanup(server);
+  // A keep-alive connection that is busy at shutdown would otherwise stay open until the timeout.
+  server.addHook('onSend', async (_request, reply) => {
+    if (!server.server.listening) {
+      reply.header('Connection', 'close');
+    }
+  });
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: server.log }, async ({ signal, err }) => {
     if (err) {
       server.log.error({ err }, 'Uncaught error');
