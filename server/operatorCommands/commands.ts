@@ -24,6 +24,12 @@ export async function grantPremium(
     throw new CommandError(`${lastDate} is in the past`);
   }
   const account = await getAccountByPhone(database, phone);
+  if (account.premiumExpiresAt && account.premiumExpiresAt > premiumExpiresAt) {
+    const currentExpiry = account.premiumExpiresAt.toISOString();
+    throw new CommandError(
+      `${phone} already has premium until ${currentExpiry}; run end-premium first to shorten it`,
+    );
+  }
   await updateAccount(database, account.id, { premiumExpiresAt });
   return `${phone} has premium until the end of ${lastDate}`;
 }
