@@ -49,7 +49,11 @@ const addressListSchema = v.pipe(
   ),
 );
 
-// `fetch` rejects other characters in a header, with an error that quotes the value.
+// `fetch` rejects the values that fail these two schemas, with an error that quotes them.
+const gatewayUrlSchema = v.pipe(
+  createUrlSchema(['http:', 'https:']),
+  v.check(url => !url.includes('@'), 'must not contain a username or password'),
+);
 const headerValueSchema = v.pipe(v.string(), v.regex(/^[ -~]+$/, 'must be printable ASCII'));
 
 const dltIdSchema = v.pipe(v.string(), v.digits('must contain only digits'));
@@ -70,7 +74,7 @@ const serverSchema = v.pipe(
       HOST: v.string(),
       PORT: portSchema,
       TRUSTED_PROXIES: v.optional(addressListSchema),
-      SMS_GATEWAY_URL: createUrlSchema(['http:', 'https:']),
+      SMS_GATEWAY_URL: gatewayUrlSchema,
       SMS_GATEWAY_USERNAME: headerValueSchema,
       SMS_GATEWAY_PASSWORD: headerValueSchema,
       SMS_SENDER_ID: headerValueSchema,

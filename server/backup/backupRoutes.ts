@@ -4,6 +4,7 @@ import * as v from 'valibot';
 
 import {
   backupFileSchema,
+  backupPartSchema,
   formatEntityTag,
   MAX_BACKUP_BODY_BYTE_COUNT,
   missingPartsRequestSchema,
@@ -81,7 +82,8 @@ function registerPartRoutes(server: FastifyInstance): void {
 
   server.put('/backup/parts/:partId', async (request, reply) => {
     const { partId } = validateRequest(partParamsSchema, request.params);
-    const { jsonText } = readJsonBody(request);
+    const { jsonText, value } = readJsonBody(request);
+    validateRequest(backupPartSchema, value);
     await savePart(context, { accountId: request.session.accountId, partId }, jsonText);
     return reply.code(204).send();
   });

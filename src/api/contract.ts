@@ -156,6 +156,9 @@ export const backupFileSchema = v.object({
 });
 export type BackupFile = v.InferOutput<typeof backupFileSchema>;
 
+/** PUT and GET /backup/parts/:partId */
+export const backupPartSchema = v.pick(backupFileSchema, ['tables']);
+
 /** The answer to PUT /backup. */
 export const backupSavedResponseSchema = v.object({
   revisionId: idSchema,
