@@ -2,8 +2,6 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 
-import { registerTeardown } from './teardown';
-
 /** Recorded from `/cgi-bin/sendsms` of Kannel 1.4.5. */
 export const KANNEL_RESPONSES = {
   accepted: { statusCode: 202, text: '0: Accepted for delivery' },
@@ -22,15 +20,12 @@ export async function startKannelStandIn(getResponse = async () => KANNEL_RESPON
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  function stopServer() {
-    server.closeAllConnections();
-    return new Promise(resolve => server.close(resolve));
-  }
-  registerTeardown(stopServer);
-
   return {
     url: `http://127.0.0.1:${server.address().port}/cgi-bin/sendsms`,
     requests,
-    stopServer,
+    stopServer() {
+      server.closeAllConnections();
+      return new Promise(resolve => server.close(resolve));
+    },
   };
 }
