@@ -85,7 +85,8 @@ async function main(): Promise<void> {
 
   const address = await server.listen({ host: '127.0.0.1', port: PREVIEW_PORT });
   console.log(`Preview: ${address}`);
-  await fetch(address + BUNDLE_URL).then(response => response.arrayBuffer());
+  // Builds the bundle before the first page asks for it.
+  createRequest(address + BUNDLE_URL, response => response.resume()).end();
 }
 
 main();
