@@ -3,8 +3,8 @@ import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import { getHermesBinaryPath } from './hermesBinary';
+import { PROJECT_ROOT, writeMetroBundle } from './metroBundle';
 
-const PROJECT_ROOT = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/bundles');
 const FORBIDDEN_DIRECTORIES = ['dev', 'server', 'bench', 'e2e'];
 
@@ -21,25 +21,10 @@ function assertReleaseSources(sourceMapPath: string): void {
 
 function buildBundle(platform: 'android' | 'ios'): void {
   const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.js`);
-  const sourceMapPath = `${bundlePath}.map`;
   const bytecodePath = path.join(OUTPUT_DIRECTORY, `${platform}.hbc`);
 
-  execFileSync(
-    process.execPath,
-    [
-      path.join(PROJECT_ROOT, 'node_modules/react-native/cli.js'),
-      'bundle',
-      `--platform=${platform}`,
-      '--dev=false',
-      '--minify=false',
-      '--entry-file=index.js',
-      `--bundle-output=${bundlePath}`,
-      `--sourcemap-output=${sourceMapPath}`,
-      `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
-    ],
-    { cwd: PROJECT_ROOT, encoding: 'utf8' },
-  );
-  assertReleaseSources(sourceMapPath);
+  writeMetroBundle('index.js', platform, bundlePath);
+  assertReleaseSources(`${bundlePath}.map`);
 
   const compilerPath = getHermesBinaryPath('hermes-compiler/hermesc', 'hermesc');
   execFileSync(compilerPath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);

@@ -3,7 +3,10 @@ import { strToU8, zipSync } from 'fflate';
 const RELATIONSHIP_NAMESPACE =
   'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
-function buildCellXml(value, columnIndex, rowNumber) {
+type CellValue = string | number;
+export type WorkbookRows = CellValue[][];
+
+function buildCellXml(value: CellValue, columnIndex: number, rowNumber: number): string {
   const address = `${String.fromCharCode(65 + columnIndex)}${rowNumber}`;
   return typeof value === 'number'
     ? `<c r="${address}"><v>${value}</v></c>`
@@ -11,14 +14,14 @@ function buildCellXml(value, columnIndex, rowNumber) {
 }
 
 /** As Excel does, it writes no element for a row without cells. */
-function buildRowXml(cells, rowIndex) {
+function buildRowXml(cells: CellValue[], rowIndex: number): string {
   const rowNumber = rowIndex + 1;
   const cellsXml = cells.map((value, columnIndex) => buildCellXml(value, columnIndex, rowNumber));
   return cells.length > 0 ? `<row r="${rowNumber}">${cellsXml.join('')}</row>` : '';
 }
 
 /** Returns a compressed XLSX file with one sheet of at most 26 columns. */
-export function buildWorkbook(rows) {
+export function buildWorkbook(rows: WorkbookRows): Uint8Array {
   return zipSync({
     'xl/workbook.xml': strToU8(
       `<workbook xmlns:r="${RELATIONSHIP_NAMESPACE}">
