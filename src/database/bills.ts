@@ -1,4 +1,4 @@
-import type { Bill } from '../domain/bill';
+import type { Bill, SendProgress } from '../domain/bill';
 import { addDays, type DateRange, type LedgerDate, type Timestamp } from '../domain/dates';
 import { LedgerError } from '../domain/errors';
 import { selectByIds, splitIds } from './selectByIds';
@@ -51,6 +51,21 @@ export function selectCustomerBills(
   );
 }
 
+/** Selects the customers with a payout, not since deleted, for a period that ends after `date`. */
+export async function selectCustomerIdsPaidAfter(
+  sql: SqlExecutor,
+  date: LedgerDate,
+): Promise<string[]> {
+  const rows = await sql.selectRows<{ customerId: string }>(
+    `SELECT bills.customer_id AS customer_id FROM bills
+    LEFT JOIN payments ON payments.id = payout_payment_id
+    WHERE to_date > ? AND is_cancelled = 0
+      AND payout_payment_id IS NOT NULL AND IFNULL(is_deleted, 0) = 0`,
+    [date],
+  );
+  return rows.map(row => row.customerId);
+}
+
 /** Cancelled bills count too, because they keep their numbers. */
 export async function hasCustomerBills(sql: SqlExecutor, customerId: string): Promise<boolean> {
   const statement = 'SELECT id FROM bills WHERE customer_id = ? LIMIT 1';
@@ -81,6 +96,18 @@ export async function countUnbilledCustomers(sql: SqlExecutor, period: DateRange
     [period.toDate, addDays(period.fromDate, -1), period.toDate],
   );
   return customerCount;
+}
+
+export async function selectSendProgress(
+  sql: SqlExecutor,
+  period: DateRange,
+): Promise<SendProgress> {
+  const [progress] = await sql.selectRows<SendProgress>(
+    `SELECT COUNT(*) AS bill_count, COUNT(sent_at) AS sent_count, MAX(sent_at) AS last_sent_at
+    FROM bills WHERE to_date >= ? AND from_date <= ? AND is_cancelled = 0`,
+    [period.fromDate, period.toDate],
+  );
+  return progress;
 }
 
 export function insertBills(sql: SqlExecutor, bills: Bill[]): Promise<void> {

@@ -1,7 +1,7 @@
 import { clampValue } from './arithmetic';
 import { type MovementTotals, sumReceivableChangePaise, toBalancePaise } from './balance';
 import type { Customer, CustomerType } from './customer';
-import type { DateRange, LedgerDate, Timestamp } from './dates';
+import { type DateRange, type LedgerDate, type Timestamp, toLedgerDate } from './dates';
 import { CodedError } from './errors';
 
 export type BillErrorCode = 'emptyPeriod' | 'periodOverlap' | 'cancelled' | 'payoutChanged';
@@ -92,6 +92,25 @@ export function getListedAmountPaise(bill: BillSummary): number {
     return bill.currentDuePaise;
   }
   return bill.payoutPaidPaise ?? bill.milkTotalPaise + bill.adjustmentsTotalPaise;
+}
+
+export type SendProgress = { billCount: number; sentCount: number; lastSentAt: Timestamp | null };
+
+/** Expires after the day of the last send, because some bills are never sent from the phone. */
+export function isSendingInProgress(
+  { billCount, sentCount, lastSentAt }: SendProgress,
+  today: LedgerDate,
+): boolean {
+  return (
+    sentCount < billCount && lastSentAt !== null && toLedgerDate(new Date(lastSentAt)) === today
+  );
+}
+
+/** Continues after the bill sent last, and returns to skipped bills at the end of the list. */
+export function findNextUnsentBill(bills: BillSummary[]): BillSummary | undefined {
+  const sentTimes = bills.flatMap(bill => bill.sentAt ?? []).sort();
+  const lastSentIndex = bills.findIndex(bill => bill.sentAt === sentTimes.at(-1));
+  return [...bills.slice(lastSentIndex + 1), ...bills].find(bill => bill.sentAt === null);
 }
 
 export function formatBillNumber({ numberYear, numberSequence }: BillNumber): string {

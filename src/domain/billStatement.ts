@@ -140,7 +140,7 @@ function listRecordLines(statement: BillStatement, records: TypedRecord[]): Summ
 }
 
 /** The period's payments and adjustments, by date. */
-function listMoneyRecords({ records }: BillStatement): TypedRecord[] {
+export function listMoneyRecords({ records }: BillStatement): TypedRecord[] {
   return mergeRecords({ ...records, entries: [] });
 }
 

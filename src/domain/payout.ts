@@ -36,7 +36,7 @@ export type RecordedPayout = BillDraft & { bill: BillSummary; amounts: PayoutAmo
 export type PayoutSheet = {
   pendingPayouts: PendingPayout[];
   recordedPayouts: RecordedPayout[];
-  /** Farmers whose bill runs past the end of the cycle. */
+  /** Farmers whose bill runs past the end of the cycle, or who were paid for a later cycle. */
   excludedCustomers: Customer[];
 };
 

@@ -1,7 +1,11 @@
-import { countUnbilledCustomers, selectPeriodBills } from '../../database/bills';
+import {
+  countUnbilledCustomers,
+  selectPeriodBills,
+  selectSendProgress,
+} from '../../database/bills';
 import { selectCustomers } from '../../database/customers';
 import type { SqlExecutor } from '../../database/sqlExecutor';
-import type { Bill, BillSummary } from '../../domain/bill';
+import type { Bill, BillSummary, SendProgress } from '../../domain/bill';
 import {
   type BatchExclusion,
   type BatchFilter,
@@ -90,6 +94,10 @@ export function createBillBatchService(context: ServiceContext) {
         const { bills } = await loadBatch(sql, filter);
         return loadBillSummaries(sql, bills);
       });
+    },
+
+    getSendProgress(period: DateRange): Promise<SendProgress> {
+      return database.runQuery(sql => selectSendProgress(sql, period));
     },
 
     countUnbilledCustomers(period: DateRange): Promise<number> {

@@ -1,5 +1,7 @@
+import { selectCustomer } from '../../database/customers';
 import { findDeviceValue, saveDeviceValue } from '../../database/deviceState';
-import { BillError } from '../../domain/bill';
+import { BillError, type BillPayout } from '../../domain/bill';
+import type { BillTarget } from '../../domain/billDraft';
 import { assertValidPeriod, CYCLE_LENGTHS, type CycleLength } from '../../domain/billPeriods';
 import type { DateRange } from '../../domain/dates';
 import { createId } from '../../domain/ids';
@@ -78,19 +80,17 @@ async function writeStatements(
   transaction: LedgerTransaction,
   payouts: VerifiedPayout[],
 ): Promise<void> {
-  const targets = payouts.map(({ customer, period, bill, amounts, paymentId }) => ({
-    customer,
-    period,
-    bill,
-    payout: toBillPayout(amounts, paymentId),
-  }));
-  for (const { bill, payout } of targets) {
+  const unbilledTargets: (BillTarget & { payout: BillPayout })[] = [];
+  for (const { customer, period, bill, amounts, paymentId } of payouts) {
+    const payout = toBillPayout(amounts, paymentId);
     if (bill) {
       await regenerateBill(transaction, bill, payout);
+    } else {
+      // The payment has changed the balance that the figures are calculated from.
+      const paidCustomer = await selectCustomer(transaction.sql, customer.id);
+      unbilledTargets.push({ customer: paidCustomer, period, payout });
     }
   }
-  // The figures are loaded again, so that they include the payments.
-  const unbilledTargets = targets.filter(target => target.bill === null);
   await writeNewBills(transaction, await loadBillDrafts(transaction.sql, unbilledTargets));
 }
 

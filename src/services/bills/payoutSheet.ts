@@ -1,4 +1,4 @@
-import { selectPeriodBills } from '../../database/bills';
+import { selectCustomerIdsPaidAfter, selectPeriodBills } from '../../database/bills';
 import { selectPaymentsAfter } from '../../database/billTotals';
 import { selectCustomers } from '../../database/customers';
 import type { SqlExecutor } from '../../database/sqlExecutor';
@@ -97,15 +97,21 @@ export async function loadPayoutSheet(sql: SqlExecutor, cycle: DateRange): Promi
   // Only a farmer's last segment can be paid, because its balance includes the earlier ones.
   const lastDrafts = new Map(drafts.map(draft => [draft.customer.id, draft]));
   const recordedBills = new Set<Bill | null>(recordedPayouts.map(payout => payout.bill));
-  const pendingDrafts = [...lastDrafts.values()].filter(draft => !recordedBills.has(draft.bill));
+  const unpaidDrafts = [...lastDrafts.values()].filter(draft => !recordedBills.has(draft.bill));
+
+  // A later payout has paid this cycle's milk as arrears, or set it against the advance.
+  const settledIds = new Set(await selectCustomerIdsPaidAfter(sql, cycle.toDate));
+  const pendingDrafts = unpaidDrafts.filter(draft => !settledIds.has(draft.customer.id));
+  const settledDrafts = unpaidDrafts.filter(draft => settledIds.has(draft.customer.id));
+  const sellersBilledPastCycle = sellers.filter(
+    seller =>
+      !lastDrafts.has(seller.id) &&
+      billsByCustomer.get(seller.id)?.some(bill => bill.toDate > cycle.toDate),
+  );
   const pendingPayouts = await loadPendingPayouts(sql, pendingDrafts, billsByCustomer);
   return {
     pendingPayouts: sortByCustomerNumber(pendingPayouts),
     recordedPayouts: sortByCustomerNumber(recordedPayouts),
-    excludedCustomers: sellers.filter(
-      seller =>
-        !lastDrafts.has(seller.id) &&
-        billsByCustomer.get(seller.id)?.some(bill => bill.toDate > cycle.toDate),
-    ),
+    excludedCustomers: [...settledDrafts.map(draft => draft.customer), ...sellersBilledPastCycle],
   };
 }

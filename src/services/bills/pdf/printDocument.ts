@@ -42,7 +42,8 @@ th:first-child, td:first-child { text-align: left; }
 .upi svg { flex: none; width: 104pt; height: 104pt; margin-right: 6pt; }
 .compact .banner { margin: 7pt 0; padding: 6pt 14pt; }
 .compact .grid { font-size: 8.5pt; line-height: 11pt; }
-.compact .grid th, .compact .grid td { padding: 0.8pt 4pt; }
+.compact .grid th { padding: 2.5pt 4pt 1pt; }
+.compact .grid td { padding: 0.8pt 4pt; }
 .compact .closing { margin-top: 8pt; font-size: 9.5pt; }
 .compact .summary td { padding: 1pt 0; }
 .register { font-size: 8pt; line-height: 11pt; }
