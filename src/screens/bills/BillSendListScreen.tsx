@@ -11,7 +11,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { LoadingSkeleton } from '../../components/states/LoadingSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
 import { StatusMessage } from '../../components/states/StatusMessage';
-import type { BillSummary } from '../../domain/bill';
+import { type BillSummary, findNextUnsentBill } from '../../domain/bill';
 import type { BatchFilter } from '../../domain/billDraft';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { formatDateRange } from '../../i18n/formatters';
@@ -72,7 +72,12 @@ function SendList({ bills, filter, channelControl, onSend }: ListProps): ReactNo
       data={bills.filter(STATUS_PREDICATES[statusFilter])}
       keyExtractor={bill => bill.id}
       ListEmptyComponent={
-        <StatusMessage icon="check-all" tone="moneyIn" title={t('bills.sendList.noMatch')} />
+        <StatusMessage
+          icon="check-all"
+          tone="moneyIn"
+          title={t('bills.sendList.noMatch')}
+          testID="no-matching-bills"
+        />
       }
       ListHeaderComponent={bills.length > 0 ? header : null}
       renderItem={({ item }) => <SendListRow bill={item} onSend={onSend} />}
@@ -80,7 +85,7 @@ function SendList({ bills, filter, channelControl, onSend }: ListProps): ReactNo
   );
 }
 
-/** The main button always offers the first unsent bill, so the owner resumes where they stopped. */
+/** The main button always offers the next unsent bill, so the owner resumes where they stopped. */
 export function BillSendListScreen({ route }: ScreenProps<'BillSendList'>): ReactNode {
   const { t } = useTranslation();
   const filter = route.params;
@@ -89,7 +94,7 @@ export function BillSendListScreen({ route }: ScreenProps<'BillSendList'>): Reac
   const billsQuery = useLedgerQuery(['batchBills', filter], services =>
     services.billBatches.listBatchBills(filter),
   );
-  const nextBill = billsQuery.data?.find(STATUS_PREDICATES.unsent);
+  const nextBill = findNextUnsentBill(billsQuery.isSuccess ? billsQuery.data : []);
   const sendNextAction = nextBill && {
     icon: CHANNEL_ICONS[channel],
     label: t('bills.sendList.sendTo', { name: nextBill.customerName }),

@@ -33,7 +33,9 @@ export function IssuedBillActions({ bill }: { bill: BillSummary }): ReactNode {
         <AppButton
           icon="currency-inr"
           label={t('bills.detail.addPayment')}
-          onPress={() => navigation.navigate('Payment', { customerId })}
+          onPress={() =>
+            navigation.navigate('Payment', { customerId, amountPaise: currentDuePaise })
+          }
           testID="pay-bill"
           variant="secondary"
         />

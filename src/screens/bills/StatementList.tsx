@@ -1,17 +1,18 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { InlineNotice } from '../../components/InlineNotice';
 import { RowList } from '../../components/layout/RowList';
 import { RecordRow } from '../../components/RecordRow';
 import { SectionTitle } from '../../components/SectionTitle';
-import type { BillStatement } from '../../domain/billStatement';
+import { type BillStatement, listMoneyRecords } from '../../domain/billStatement';
 import type { LanguageCode } from '../../domain/business';
-import { mergeRecords } from '../../domain/records';
 import { useToday } from '../../hooks/useToday';
 import { formatDateTime, formatShortDate } from '../../i18n/formatters';
 import { GAP } from '../../styles/metrics';
+import { BillEntryRow } from './BillEntryRow';
 import { BillSlip } from './BillSlip';
 import { IssuedBillActions } from './IssuedBillActions';
 
@@ -21,6 +22,7 @@ function StatementHeader({ statement, language }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { bill } = statement;
+  const entryCount = statement.records.entries.length;
   return (
     <View style={styles.header}>
       {bill?.status === 'outdated' && (
@@ -35,25 +37,51 @@ function StatementHeader({ statement, language }: Props): ReactNode {
         />
       )}
       {bill && <IssuedBillActions bill={bill} />}
-      <SectionTitle title={t('bills.statement.entries')} />
+      {entryCount > 0 && (
+        <View style={styles.entriesHeading}>
+          <AppText role="heading" variant="subheading">
+            {t('bills.statement.entries')}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {entryCount}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function MoneyRecords({ statement }: { statement: BillStatement }): ReactNode {
+  const { t } = useTranslation();
+  const records = listMoneyRecords(statement);
+  if (records.length === 0) {
+    return null;
+  }
+  return (
+    <View style={styles.moneyRecords}>
+      <SectionTitle title={t('bills.statement.moneyRecords')} />
+      {records.map(record => (
+        <RecordRow key={record.id} record={record} dateText={formatShortDate(t, record.date)} />
+      ))}
     </View>
   );
 }
 
 /** The slip, and under it every record of the period. */
 export function StatementList({ statement, language }: Props): ReactNode {
-  const { t } = useTranslation();
-  const records = useMemo(() => mergeRecords(statement.records), [statement.records]);
   return (
     <RowList
-      data={records}
-      keyExtractor={record => record.id}
+      data={statement.records.entries}
+      keyExtractor={entry => entry.id}
       ListHeaderComponent={<StatementHeader statement={statement} language={language} />}
-      renderItem={({ item }) => (
-        <RecordRow record={item} dateText={formatShortDate(t, item.date)} />
-      )}
+      ListFooterComponent={<MoneyRecords statement={statement} />}
+      renderItem={({ item }) => <BillEntryRow entry={item} />}
     />
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: GAP } });
+const styles = StyleSheet.create({
+  header: { gap: GAP },
+  entriesHeading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  moneyRecords: { paddingTop: GAP },
+});

@@ -51,9 +51,14 @@ export function PayoutList({ sheet, cycle, form }: Props): ReactNode {
 
   if (payouts.length === 0) {
     const message =
-      excludedCustomers.length > 0 ? t('bills.errors.periodOverlap') : t('payout.emptyMessage');
+      excludedCustomers.length > 0 ? t('payout.allExcluded') : t('payout.emptyMessage');
     return (
-      <StatusPage icon="account-cash-outline" title={t('payout.emptyTitle')} message={message} />
+      <StatusPage
+        icon="account-cash-outline"
+        title={t('payout.emptyTitle')}
+        message={message}
+        testID="empty-payout"
+      />
     );
   }
   return (
