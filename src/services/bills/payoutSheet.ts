@@ -96,8 +96,10 @@ export async function loadPayoutSheet(sql: SqlExecutor, cycle: DateRange): Promi
 
   // Only a farmer's last segment can be paid, because its balance includes the earlier ones.
   const lastDrafts = new Map(drafts.map(draft => [draft.customer.id, draft]));
-  const recordedBills = new Set<Bill | null>(recordedPayouts.map(payout => payout.bill));
-  const unpaidDrafts = [...lastDrafts.values()].filter(draft => !recordedBills.has(draft.bill));
+  const recordedBillIds = new Set(recordedPayouts.map(payout => payout.bill.id));
+  const unpaidDrafts = [...lastDrafts.values()].filter(
+    ({ bill }) => !bill || !recordedBillIds.has(bill.id),
+  );
 
   // A later payout has paid this cycle's milk as arrears, or set it against the advance.
   const settledIds = new Set(await selectCustomerIdsPaidAfter(sql, cycle.toDate));

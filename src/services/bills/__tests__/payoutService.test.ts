@@ -158,6 +158,14 @@ describe('recording', () => {
     expect(await getReceivablePaise(services, seller)).toBe(-710_000);
   });
 
+  it('leaves no farmer pending', async () => {
+    const ledger = await createLedgerWithAdvance();
+
+    await recordPayout(ledger, 100_000);
+
+    expect((await ledger.services.payouts.getSheet(LAST_CYCLE)).pendingPayouts).toEqual([]);
+  });
+
   it('rejects a second confirmation of the same payout', async () => {
     const { services } = await createLedgerWithCycleMilk();
     const request = await buildPayoutRequest(services, LAST_CYCLE);
