@@ -1,12 +1,11 @@
 import type { PdfRenderer } from '../../../src/platform/files';
 import type { AppPlatform, SecureStorage } from '../../../src/platform/platform';
 import { createBlobFileStore } from '../../standIns/blobFileStore';
-import { FakeAdSlot } from '../../standIns/FakeAdSlot';
-import { createFakeBilling } from '../../standIns/fakeBilling';
 import { createPhoneFetch } from '../../standIns/phoneFetch';
 import { createSwitchableNetwork } from '../../standIns/switchableNetwork';
 import { indexedDbStorage } from './indexedDbStorage';
 import { offsetClock } from './offsetClock';
+import { createStoreOptions } from './storeMode';
 import { browserDocumentPicker, browserLinkOpener, browserShareSheet } from './systemSheets';
 import { wasmDatabaseDriver } from './wasmDatabaseDriver';
 
@@ -31,7 +30,6 @@ const localSecureStorage: SecureStorage = {
   clearItems: async () => localStorage.clear(),
 };
 
-export const browserBilling = createFakeBilling();
 export const browserNetwork = createSwitchableNetwork();
 window.addEventListener('online', () => browserNetwork.setOnline(true));
 window.addEventListener('offline', () => browserNetwork.setOnline(false));
@@ -48,7 +46,6 @@ export const browserPlatform: AppPlatform = {
   fetch: createPhoneFetch(browserNetwork),
   locale: { getLanguageCodes: () => navigator.languages.map(tag => tag.split('-')[0]) },
   clock: offsetClock,
-  billing: browserBilling,
-  AdSlot: FakeAdSlot,
+  ...createStoreOptions(),
   apiUrl: `${window.location.origin}/api`,
 };

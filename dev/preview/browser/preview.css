@@ -27,53 +27,113 @@ input {
   align-items: center;
   justify-content: center;
   gap: 48px;
-  background: #dad7cf;
+  background: #ebe8e1;
 }
 .workbench iframe {
-  width: 390px;
-  height: min(844px, 100vh - 48px);
-  border: 0;
+  max-height: calc(100vh - 40px);
+  border: 8px solid #1b1f24;
   border-radius: 28px;
+  background: #fbf9f5;
   box-shadow: 0 12px 40px rgb(0 0 0 / 20%);
 }
-.workbench aside {
+.controls {
   display: grid;
-  gap: 8px;
-  width: 280px;
-  max-height: 100vh;
+  gap: 10px;
+  width: 400px;
+  max-height: calc(100vh - 24px);
   overflow-y: auto;
 }
-.workbench :is(h1, h2) {
-  margin: 12px 0 0;
+.controls header {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  margin-bottom: 4px;
+}
+.controls img {
+  width: 48px;
+  border-radius: 12px;
+}
+.controls section {
+  display: grid;
+  gap: 8px;
+  padding: 14px 16px;
+  border-radius: 14px;
+  background: #fff;
+}
+.controls :is(h1, h2, output) {
+  margin: 0;
   color: #17406d;
   font:
     16px Manrope-Bold,
     sans-serif;
 }
-.workbench h1 {
+.controls :is(h1, output) {
   font-size: 22px;
 }
-.workbench p {
-  margin: 0;
-}
-.workbench code {
-  padding: 2px 6px;
-  border-radius: 6px;
-  background: #fff;
-  font-size: 13px;
+.controls output {
+  margin-right: 4px;
+  letter-spacing: 3px;
   user-select: all;
 }
-
-.workbench button {
-  padding: 10px;
+.controls :is(p, label, th) {
+  margin: 0;
+  color: #5a636e;
+  font-size: 13px;
+  font-weight: normal;
+  text-align: left;
+}
+.controls .warning {
+  padding: 10px 12px;
+  border-radius: 10px;
+  background: #fdf1d3;
+  color: #755000;
+  overflow-wrap: anywhere;
+}
+.controls table {
+  border-spacing: 0 4px;
+}
+.controls code {
+  padding: 2px 6px;
+  border-radius: 6px;
+  background: #f2efe9;
+  color: #1b1f24;
+  font-size: 13px;
+  white-space: nowrap;
+  user-select: all;
+}
+.controls .row {
+  display: flex;
+  gap: 8px;
+}
+.controls .row > * {
+  flex-grow: 1;
+}
+.controls label {
+  display: grid;
+  gap: 4px;
+}
+.controls :is(button, select) {
+  height: 40px;
+  padding: 0 10px;
   border: 0;
   border-radius: 10px;
-  background: #fff;
+  background: #e6eef7;
   color: #17406d;
   font:
-    15px Inter-SemiBold,
+    14px Inter-SemiBold,
     sans-serif;
   cursor: pointer;
+}
+.controls button:hover {
+  background: #d3e0f0;
+}
+.controls button[aria-pressed='true'] {
+  background: #17406d;
+  color: #fff;
+}
+.controls button:disabled {
+  opacity: 0.5;
+  cursor: progress;
 }
 .system-sheet {
   box-sizing: border-box;

@@ -8,6 +8,7 @@ import type { SampleName } from '../../samples/sampleContext';
 import { browserNetwork, browserPlatform } from './browserPlatform';
 import { setClockTime } from './offsetClock';
 import { setStorageFault } from './storageFault';
+import { setStoreMode } from './storeMode';
 import { saveDatabaseFile } from './wasmDatabaseDriver';
 
 async function resetStorage(): Promise<void> {
@@ -33,7 +34,7 @@ async function openServices(): Promise<Services> {
 
 /**
  * For the workbench and for browser tests, as `window.preview`. The app sees the effect of
- * `resetStorage`, `loadSample` and `openServices` after a reload.
+ * `resetStorage`, `loadSample`, `openServices` and `setStoreMode` after a reload.
  */
 export const previewControls = {
   resetStorage,
@@ -41,6 +42,7 @@ export const previewControls = {
   openServices,
   setClockTime,
   setStorageFault,
+  setStoreMode,
   setOnline: browserNetwork.setOnline,
 };
 
