@@ -1,4 +1,6 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import { findTestId } from './app';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const TRANSITION_DURATION_MS = 250;
@@ -10,4 +12,9 @@ export async function captureScreen(page: Page, name: string) {
     await page.waitForTimeout(TRANSITION_DURATION_MS);
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${colorScheme}.png` });
   }
+}
+
+export async function captureWhenVisible(page: Page, testId: string, name: string) {
+  await expect(findTestId(page, testId)).toBeVisible();
+  await captureScreen(page, name);
 }

@@ -1,7 +1,7 @@
 import { onlineManager, useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { ApiError, hasApiErrorCode } from '../api/apiError';
+import { ApiError, type ApiErrorCode, hasApiErrorCode } from '../api/apiError';
 import type { Services } from '../services/createServices';
 import { useCountdown } from './useCountdown';
 import { useInvalidateServerQueries } from './useServerQuery';
@@ -19,6 +19,8 @@ export type ServerMutation<Variables> = ServerCallState & {
   mutate: (variables: Variables) => void;
   /** Also cancels the retry on reconnection. Call it when the owner edits the input. */
   clearError: () => void;
+  /** Repeats the last call if its error has `code`. */
+  retryIfFailedWith: (code: ApiErrorCode) => void;
 };
 
 type MutationCallbacks<Variables, Result> = {
@@ -63,9 +65,15 @@ export function useServerMutation<Variables = void, Result = void>(
     }
   }
 
-  const handleNetworkChange = useEffectEvent((isOnline: boolean) => {
-    if (isOnline && mutation.isError && hasApiErrorCode(mutation.error, 'needsInternet')) {
+  function retryIfFailedWith(code: ApiErrorCode): void {
+    if (mutation.isError && hasApiErrorCode(mutation.error, code)) {
       startMutation(mutation.variables);
+    }
+  }
+
+  const handleNetworkChange = useEffectEvent((isOnline: boolean) => {
+    if (isOnline) {
+      retryIfFailedWith('needsInternet');
     }
   });
   useEffect(() => onlineManager.subscribe(isOnline => handleNetworkChange(isOnline)), []);
@@ -78,6 +86,7 @@ export function useServerMutation<Variables = void, Result = void>(
   return {
     mutate: startMutation,
     clearError,
+    retryIfFailedWith,
     isPending: mutation.isPending,
     error: hasBlockEnded ? null : mutation.error,
     blockedSeconds,

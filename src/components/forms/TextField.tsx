@@ -1,7 +1,8 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { TOUCH_TARGET_SIZE } from '../../styles/metrics';
 import { useColors } from '../../styles/theme';
 import { getTextStyle } from '../../styles/typography';
 import { useKeypad } from '../keypad/KeypadProvider';
@@ -13,6 +14,8 @@ type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> &
   FieldFrameOptions &
   Omit<TextInputProps, 'style' | 'value' | 'onChangeText' | 'onFocus' | 'onBlur'> & {
     errorText?: string;
+    /** An `IconAction` inside the end of the box. */
+    action?: ReactNode;
   };
 
 /** Text typed on the system keyboard. */
@@ -23,6 +26,7 @@ export function TextField<Values extends FieldValues, Output>({
   hint,
   isOptional,
   errorText,
+  action,
   style,
   ...inputProps
 }: Props<Values, Output>): ReactNode {
@@ -60,25 +64,34 @@ export function TextField<Values extends FieldValues, Output>({
       errorText={errorText}
       style={style}
     >
-      <TextInput
-        ref={inputRef}
-        aria-label={label}
-        autoCorrect={false}
-        placeholderTextColor={colors.muted}
-        testID={name}
-        {...inputProps}
-        onBlur={handleBlur}
-        onChangeText={field.onChange}
-        onFocus={handleFocus}
-        style={[
-          styles.box,
-          styles.text,
-          { fontFamily, fontSize },
-          isFocused && styles.focused,
-          hasError && styles.invalid,
-        ]}
-        value={field.value}
-      />
+      <View>
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          autoCorrect={false}
+          placeholderTextColor={colors.muted}
+          testID={name}
+          {...inputProps}
+          onBlur={handleBlur}
+          onChangeText={field.onChange}
+          onFocus={handleFocus}
+          style={[
+            styles.box,
+            styles.text,
+            { fontFamily, fontSize },
+            isFocused && styles.focused,
+            hasError && styles.invalid,
+            action !== undefined && actionStyles.input,
+          ]}
+          value={field.value}
+        />
+        {action && <View style={actionStyles.action}>{action}</View>}
+      </View>
     </FieldFrame>
   );
 }
+
+const actionStyles = StyleSheet.create({
+  input: { paddingRight: TOUCH_TARGET_SIZE },
+  action: { position: 'absolute', top: 0, right: 2, bottom: 0, justifyContent: 'center' },
+});

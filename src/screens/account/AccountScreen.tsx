@@ -19,9 +19,10 @@ import { requestConfirmation } from '../../stores/dialogStore';
 import { PremiumRow } from './AccountSettingsRows';
 import { HeroHeading } from './HeroHeading';
 import { InlineQueryFailure } from './InlineQueryFailure';
+import { PendingRow } from './PendingRow';
 import { SignedOutPage } from './SignedOutPage';
 
-function SignOutButton(): ReactNode {
+function SignOutButton({ isPremium }: { isPremium: boolean }): ReactNode {
   const { t } = useTranslation();
   const signOutMutation = useServerMutation(services => services.session.endSession(), {
     onError: showErrorToast,
@@ -30,7 +31,7 @@ function SignOutButton(): ReactNode {
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('account.signOut.title'),
-      message: t('account.signOut.message'),
+      message: t(isPremium ? 'account.signOut.premiumMessage' : 'account.signOut.message'),
       confirmLabel: t('account.signOut.action'),
     });
     if (isConfirmed) {
@@ -70,12 +71,13 @@ function AccountDetails({ session }: { session: Session }): ReactNode {
             icon="cellphone-check"
             tone="warning"
             title={t('account.phoneCheck.title')}
+            subtitle={t('security.phoneCheckHint')}
             onPress={() => navigation.navigate('PhoneCheck')}
             testID="open-phone-check"
           />
         )}
         <PremiumRow />
-        {account && (
+        {account ? (
           <LinkRow
             icon="key-outline"
             title={t(`account.password.${account.hasPassword ? 'change' : 'set'}`)}
@@ -83,9 +85,16 @@ function AccountDetails({ session }: { session: Session }): ReactNode {
             onPress={() => navigation.navigate('AccountPassword')}
             testID="open-account-password"
           />
+        ) : (
+          <PendingRow
+            icon="key-outline"
+            title={t('account.password.label')}
+            subtitle={t('account.password.purpose')}
+            isLoading={!accountQuery.error}
+          />
         )}
       </RowCard>
-      <SignOutButton />
+      <SignOutButton isPremium={session.isPremium} />
     </ScrollContent>
   );
 }

@@ -1,8 +1,10 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { hasApiErrorCode } from '../../api/apiError';
 import { OTP_CODE_LENGTH, type OtpVerifyRequest } from '../../api/contract';
+import { AppText } from '../../components/AppText';
 import { AppButton } from '../../components/buttons/AppButton';
 import { BackHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
@@ -72,10 +74,6 @@ export function OtpCodeStep({ phone, verifyCode, onVerified, onBack }: Props): R
     isLoading: verifyMutation.isPending,
     testID: 'verify-code',
   };
-  const resendLabel =
-    resendSeconds > 0
-      ? t('account.code.resendIn', { time: formatCountdown(resendSeconds) })
-      : t('account.code.resend');
 
   return (
     <Screen primaryAction={verifyAction}>
@@ -94,13 +92,18 @@ export function OtpCodeStep({ phone, verifyCode, onVerified, onBack }: Props): R
           error={failedMutation.error}
           blockedSeconds={failedMutation.blockedSeconds}
         />
-        {!isBlocked && (
+        {!isBlocked && resendSeconds > 0 && (
+          <AppText color="muted" align="center" style={styles.countdown}>
+            {t('account.code.resendIn', { time: formatCountdown(resendSeconds) })}
+          </AppText>
+        )}
+        {!isBlocked && resendSeconds === 0 && (
           <AppButton
-            variant="secondary"
+            variant="text"
             icon="refresh"
-            label={resendLabel}
+            label={t('account.code.resend')}
             onPress={resendCode}
-            isDisabled={resendSeconds > 0 || resendMutation.blockedSeconds > 0}
+            isDisabled={resendMutation.blockedSeconds > 0}
             isLoading={resendMutation.isPending}
             testID="resend-code"
           />
@@ -109,3 +112,5 @@ export function OtpCodeStep({ phone, verifyCode, onVerified, onBack }: Props): R
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { paddingVertical: 14 } });

@@ -105,7 +105,11 @@ export function OperatorActions({ session }: { session: Session }): ReactNode {
     <>
       <ServerErrorNotice error={checkMutation.error} />
       {hasChecked && !session.isPremium && (
-        <InlineNotice tone="warning" message={t('account.premium.notGranted')} />
+        <InlineNotice
+          tone="warning"
+          message={t('account.premium.notGranted')}
+          testID="premium-not-granted"
+        />
       )}
       <InlineNotice
         icon="face-agent"

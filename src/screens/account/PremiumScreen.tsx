@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../components/Badges';
 import { RowCard } from '../../components/Card';
 import { HeroCard } from '../../components/HeroCard';
-import { Icon } from '../../components/Icon';
 import { StackHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ListRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/states/QueryContent';
-import { useAccount, useSession } from '../../hooks/accountQueries';
+import { useAccount, useAppLock, useSession } from '../../hooks/accountQueries';
 import { usePlatform } from '../../hooks/useServices';
 import type { Billing } from '../../platform/platform';
 import type { Session } from '../../services/account/sessionService';
+import { SetAppPasswordButton } from '../security/AppPasswordSettings';
 import { HeroHeading } from './HeroHeading';
 import { OperatorActions, SignInAction, StoreActions } from './PremiumActions';
 import { describePremiumStatus } from './premiumStatus';
@@ -33,7 +33,7 @@ const BENEFITS = [
   },
 ] as const;
 
-function BenefitList({ isPremium }: { isPremium: boolean }): ReactNode {
+function BenefitList(): ReactNode {
   const { t } = useTranslation();
   return (
     <RowCard>
@@ -43,7 +43,6 @@ function BenefitList({ isPremium }: { isPremium: boolean }): ReactNode {
           title={t(titleKey)}
           subtitle={t(textKey)}
           leading={<IconBadge icon={icon} />}
-          trailing={isPremium && <Icon name="check-circle" color="moneyIn" />}
         />
       ))}
     </RowCard>
@@ -64,6 +63,7 @@ export function PremiumScreen(): ReactNode {
   const { t } = useTranslation();
   const { billing } = usePlatform();
   const sessionQuery = useSession();
+  const { data: appLock } = useAppLock();
   // Fetching the account updates the session's premium status.
   useAccount();
   const session = sessionQuery.data;
@@ -87,8 +87,9 @@ export function PremiumScreen(): ReactNode {
             title={t(isPremium ? 'account.premium.active' : 'account.premium.pitch')}
             caption={describePremiumStatus(t, session)}
           />
+          {session?.isPremium && appLock === null && <SetAppPasswordButton owner={session} />}
         </HeroCard>
-        <BenefitList isPremium={isPremium} />
+        <BenefitList />
       </ScrollContent>
     </Screen>
   );

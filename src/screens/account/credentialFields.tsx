@@ -3,9 +3,9 @@ import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
+import { IconAction } from '../../components/buttons/IconAction';
 import type { FieldProps } from '../../components/forms/fieldProps';
 import { TextField } from '../../components/forms/TextField';
-import { SwitchRow } from '../../components/SwitchRow';
 
 type Props<Values extends FieldValues, Output> = Omit<FieldProps<Values, Output>, 'label'> &
   Pick<TextInputProps, 'autoFocus' | 'onChange' | 'onSubmitEditing' | 'readOnly'>;
@@ -27,19 +27,19 @@ export function PasswordField<Values extends FieldValues, Output>(
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(false);
   return (
-    <>
-      <TextField
-        {...props}
-        label={t('account.password.label')}
-        autoCapitalize="none"
-        secureTextEntry={!isVisible}
-      />
-      <SwitchRow
-        title={t('account.password.show')}
-        value={isVisible}
-        onChange={setIsVisible}
-        testID="show-password"
-      />
-    </>
+    <TextField
+      {...props}
+      label={t('account.password.label')}
+      autoCapitalize="none"
+      secureTextEntry={!isVisible}
+      action={
+        <IconAction
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+          label={t(isVisible ? 'account.password.hide' : 'account.password.show')}
+          onPress={() => setIsVisible(!isVisible)}
+          testID="show-password"
+        />
+      }
+    />
   );
 }

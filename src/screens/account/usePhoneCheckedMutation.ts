@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
 
 import { hasApiErrorCode } from '../../api/apiError';
 import { useAccount } from '../../hooks/accountQueries';
 import { type ServerMutation, useServerMutation } from '../../hooks/useServerMutation';
 import type { Services } from '../../services/createServices';
 
-/** A server mutation that opens the phone check when the server asks for one. */
+/** Opens the phone check when the server asks for one, and repeats the call once it has passed. */
 export function usePhoneCheckedMutation<Variables>(
   callServer: (services: Services, variables: Variables) => Promise<void>,
   onSuccess?: () => void,
 ): ServerMutation<Variables> {
   const navigation = useNavigation();
-  const { data: account } = useAccount();
+  const isPhoneConfirmed = useAccount().data?.isPhoneCheckRequired === false;
   const mutation = useServerMutation(callServer, {
     onSuccess,
     onError: error => {
@@ -20,7 +21,13 @@ export function usePhoneCheckedMutation<Variables>(
       }
     },
   });
-  const isErrorResolved =
-    hasApiErrorCode(mutation.error, 'phoneCheckRequired') && !account?.isPhoneCheckRequired;
-  return isErrorResolved ? { ...mutation, error: null } : mutation;
+
+  const retryRefusedCall = useEffectEvent(() => mutation.retryIfFailedWith('phoneCheckRequired'));
+  useEffect(() => {
+    if (isPhoneConfirmed) {
+      retryRefusedCall();
+    }
+  }, [isPhoneConfirmed]);
+
+  return mutation;
 }

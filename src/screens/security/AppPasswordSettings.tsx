@@ -11,6 +11,24 @@ import { formatPhoneNumber } from '../../domain/numberFormat';
 import type { AppLockOwner } from '../../services/account/appLockService';
 import { HeroHeading } from '../account/HeroHeading';
 
+/** For a `HeroCard`. */
+export function SetAppPasswordButton({ owner }: { owner: AppLockOwner }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { userId, phone } = owner;
+  return (
+    <AppButton
+      variant="hero"
+      icon="lock-outline"
+      label={t('security.set')}
+      onPress={() =>
+        navigation.navigate('AppPassword', { action: 'set', owner: { userId, phone } })
+      }
+      testID="set-app-password"
+    />
+  );
+}
+
 type Props = { owner: AppLockOwner; hasPassword: boolean };
 
 export function AppPasswordSettings({ owner, hasPassword }: Props): ReactNode {
@@ -24,15 +42,7 @@ export function AppPasswordSettings({ owner, hasPassword }: Props): ReactNode {
           title={t(hasPassword ? 'security.isOn' : 'security.isOff')}
           caption={t(hasPassword ? 'security.whenAsked' : 'security.unprotected')}
         />
-        {!hasPassword && (
-          <AppButton
-            variant="hero"
-            icon="lock-outline"
-            label={t('security.set')}
-            onPress={() => navigation.navigate('AppPassword', { action: 'set', owner })}
-            testID="set-app-password"
-          />
-        )}
+        {!hasPassword && <SetAppPasswordButton owner={owner} />}
       </HeroCard>
       <InlineNotice message={t('security.resetHint', { phone: formatPhoneNumber(owner.phone) })} />
       {hasPassword && (

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { AppButton, type ButtonAction } from '../../components/buttons/AppButton';
+import { useIsShortWindow } from '../../components/layout/ActionLayout';
 import { Logo } from '../../components/Logo';
 import { MAX_APP_PASSWORD_LENGTH, MIN_APP_PASSWORD_LENGTH } from '../../domain/appLock';
 import { GAP, PILL_RADIUS, SCREEN_MARGIN } from '../../styles/metrics';
@@ -49,6 +50,8 @@ export function PinEntry({
 }: Props): ReactNode {
   const styles = useStyles();
   const [digits, setDigits] = useState('');
+  const isPadBeside = useIsShortWindow();
+  const secondaryButton = secondaryAction && <AppButton variant="text" {...secondaryAction} />;
 
   function submitDigits(): void {
     setDigits('');
@@ -56,8 +59,8 @@ export function PinEntry({
   }
 
   return (
-    <ScrollView contentContainerStyle={styles.page}>
-      <View style={styles.prompt}>
+    <ScrollView contentContainerStyle={[styles.page, isPadBeside && styles.row]}>
+      <View style={[styles.prompt, isPadBeside && styles.promptColumn]}>
         <Logo size={56} />
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -70,6 +73,7 @@ export function PinEntry({
             </AppText>
           ) : null}
         </View>
+        {isPadBeside && secondaryButton}
       </View>
       <PinPad
         onDigit={digit => setDigits(typed => (typed + digit).slice(0, MAX_APP_PASSWORD_LENGTH))}
@@ -79,7 +83,7 @@ export function PinEntry({
         isDisabled={isDisabled}
         isPending={isPending}
       />
-      {secondaryAction && <AppButton variant="text" {...secondaryAction} />}
+      {!isPadBeside && secondaryButton}
     </ScrollView>
   );
 }
@@ -87,6 +91,8 @@ export function PinEntry({
 const useStyles = makeStyles(({ colors }) => ({
   page: { flexGrow: 1, gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: GAP },
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GAP },
+  row: { flexDirection: 'row' },
+  promptColumn: { width: '45%' },
   dots: { flexDirection: 'row', gap: 14, marginTop: 4 },
   dot: {
     width: 16,

@@ -84,7 +84,15 @@ export function PinPad({
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  pad: { flexGrow: 1, alignSelf: 'center', gap: 8, width: '100%', maxWidth: 360, maxHeight: 296 },
+  pad: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'center',
+    gap: 8,
+    width: '100%',
+    maxWidth: 360,
+    maxHeight: 296,
+  },
   disabledPad: { opacity: 0.4 },
   row: { flexGrow: 1, flexDirection: 'row', gap: 8 },
   key: {

@@ -49,6 +49,8 @@ export const account = {
     action: 'Sign out',
     title: 'Sign out?',
     message: 'Your register stays on this phone.',
+    premiumMessage:
+      'Your register stays on this phone. Cloud backup stops until you sign in again.',
   },
   code: {
     signInMessage: 'We will send a code by SMS. A new number gets a new account.',
@@ -65,6 +67,7 @@ export const account = {
     useInstead: 'Sign in with a password',
     signInMessage: 'Forgot your password? Sign in with a code, then set a new one.',
     show: 'Show password',
+    hide: 'Hide password',
     set: 'Set a sign-in password',
     change: 'Change sign-in password',
     purpose: 'Sign in without waiting for an SMS',

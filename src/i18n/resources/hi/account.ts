@@ -36,6 +36,7 @@ export const account: Translation['account'] = {
     action: 'साइन आउट करें',
     title: 'साइन आउट करें?',
     message: 'आपकी बही इसी फ़ोन में रहेगी।',
+    premiumMessage: 'आपकी बही इसी फ़ोन में रहेगी। फिर साइन इन करने तक क्लाउड बैकअप बंद रहेगा।',
   },
   code: {
     signInMessage: 'हम SMS से कोड भेजेंगे। नए नंबर का नया अकाउंट बन जाएगा।',
@@ -52,6 +53,7 @@ export const account: Translation['account'] = {
     useInstead: 'पासवर्ड से साइन इन करें',
     signInMessage: 'पासवर्ड भूल गए? कोड से साइन इन करें, फिर नया बनाएँ।',
     show: 'पासवर्ड दिखाएँ',
+    hide: 'पासवर्ड छिपाएँ',
     set: 'साइन इन का पासवर्ड बनाएँ',
     change: 'साइन इन का पासवर्ड बदलें',
     purpose: 'SMS का इंतज़ार किए बिना साइन इन करें',
