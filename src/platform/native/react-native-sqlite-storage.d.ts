@@ -11,6 +11,11 @@ declare module 'react-native-sqlite-storage' {
       onSuccess: (result: { rows: { raw(): Record<string, SQLValue>[] } }) => void,
       onError: (error: SQLError) => void,
     ): void;
+    readTransaction(
+      addStatements: () => void,
+      onError: (error: SQLError) => void,
+      onSuccess: () => void,
+    ): void;
     close(onSuccess: () => void, onError: (error: SQLError) => void): void;
   }
 

@@ -24,7 +24,7 @@ export async function openSqliteConnection(fileName: string): Promise<SqlConnect
     // On iOS the default location is excluded from the device backup; Library is not.
     SQLite.openDatabase({ name: fileName, location: 'Library' }, onSuccess, onError),
   );
-  return {
+  const connection: SqlConnection = {
     execute: (sql, parameters = []) =>
       callNative<SqlRow[]>(STATEMENT_TIMEOUT_MS, (onSuccess, onError) =>
         database.executeSql(sql, parameters, result => onSuccess(result.rows.raw()), onError),
@@ -32,4 +32,14 @@ export async function openSqliteConnection(fileName: string): Promise<SqlConnect
     close: () =>
       callNative<void>(OPEN_TIMEOUT_MS, (onSuccess, onError) => database.close(onSuccess, onError)),
   };
+  try {
+    // executeSql prepends a statement, and invokes no callback if a damaged file fails that one.
+    await callNative<void>(OPEN_TIMEOUT_MS, (onSuccess, onError) =>
+      database.readTransaction(() => undefined, onError, onSuccess),
+    );
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  return connection;
 }
