@@ -36,6 +36,17 @@ async function configureConnection(sql: SqlExecutor): Promise<void> {
   }
 }
 
+/** A migration sets the version in its transaction, so tables without a version mean damage. */
+async function assertHasNoTables(sql: SqlExecutor): Promise<void> {
+  // Android adds android_metadata to every database that it opens.
+  const table = await sql.selectFirstRow<{ name: string }>(
+    "SELECT name FROM sqlite_master WHERE type = 'table' AND name <> 'android_metadata'",
+  );
+  if (table) {
+    throw new Error(`user_version is 0, but table ${table.name} exists`);
+  }
+}
+
 function toOpenError(error: unknown): StorageError {
   const isSpecific = error instanceof StorageError && error.code !== 'statementFailed';
   return isSpecific ? error : new StorageError('openFailed', String(error));
@@ -71,6 +82,7 @@ export function createLedgerDatabase(
       await configureConnection(sql);
       const storedVersion = await readDatabaseVersion(sql);
       if (storedVersion === 0) {
+        await assertHasNoTables(sql);
         await onCreate?.();
       }
       await migrateDatabase(sql, storedVersion);
