@@ -47,6 +47,11 @@ function createTestDatabaseDriver() {
       pendingFailure = { pattern, skipCount, message };
     },
 
+    /** Returns the content of a database as of its last close. */
+    readDatabaseFile(fileName) {
+      return databaseFiles.get(prefix + fileName);
+    },
+
     /** Sets the content of a closed database, for example to bytes that are not SQLite. */
     writeDatabaseFile(fileName, bytes) {
       databaseFiles.set(prefix + fileName, bytes);

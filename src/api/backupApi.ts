@@ -1,5 +1,3 @@
-import * as v from 'valibot';
-
 import {
   type ApiPlatform,
   type ApiRequest,
@@ -9,7 +7,7 @@ import {
 } from './apiClient';
 import {
   type BackupFile,
-  backupFileSchema,
+  backupPartSchema,
   backupResponseSchema,
   type BackupRevision,
   backupSavedResponseSchema,
@@ -19,8 +17,6 @@ import {
 } from './contract';
 
 const GZIP_HEADERS = { 'Content-Encoding': 'gzip' };
-
-const partSchema = v.pick(backupFileSchema, ['tables']);
 
 type SessionRequestSender = <Data>(
   request: Omit<ApiRequest<Data>, 'token'>,
@@ -51,7 +47,7 @@ export function createBackupApi(sendRequest: SessionRequestSender) {
       const { data } = await sendRequest({
         method: 'GET',
         path: `/backup/parts/${partId}`,
-        responseSchema: partSchema,
+        responseSchema: backupPartSchema,
       });
       return data.tables;
     },

@@ -10,6 +10,7 @@ import { milkPricesSchema, priceSettingsSchema } from '../../domain/prices';
 import { calculateAmountPaise, PRICING_MODES } from '../../domain/pricing';
 import { CHART_AXES } from '../../domain/rateChart';
 import { ADJUSTMENT_KINDS, PAYMENT_DIRECTIONS, PAYMENT_MODES } from '../../domain/records';
+import { ALL_WEEKDAYS_MASK, DELIVERY_FREQUENCIES } from '../../domain/schedule';
 import {
   amountSchema,
   clrSchema,
@@ -29,10 +30,12 @@ import { isValidChartGrid } from './chartGrid';
 
 // A row dated before ALL_DATES would be in no later backup.
 const dateSchema = v.pipe(ledgerDateSchema, v.minValue(ALL_DATES.fromDate));
+// Stored times are compared as strings, so another offset is converted to UTC.
 export const instantSchema = v.pipe(
   v.string(),
   v.isoTimestamp(),
   v.check(text => !Number.isNaN(Date.parse(text))),
+  v.transform(text => new Date(text).toISOString()),
 );
 const integerSchema = v.pipe(v.number(), v.safeInteger());
 const unsignedSchema = v.pipe(integerSchema, v.minValue(0));
@@ -172,8 +175,8 @@ export const ROW_SCHEMAS = {
     shift: shiftSchema,
     milkType: milkTypeSchema,
     quantityCentilitres: quantitySchema,
-    frequency: v.picklist(['daily', 'alternateDays', 'weekdays']),
-    weekdayMask: createIntegerSchema({ minimum: 0, maximum: 0b1111111 }),
+    frequency: v.picklist(DELIVERY_FREQUENCIES),
+    weekdayMask: createIntegerSchema({ minimum: 0, maximum: ALL_WEEKDAYS_MASK }),
     startDate: dateSchema,
   }),
   away_periods: v.pipe(
