@@ -61,7 +61,11 @@ export function AccountDeletionPage({ deletion, sendMutation, onClose }: Props):
       <StatusPage
         icon="account-remove-outline"
         tone="moneyOut"
-        title={t('backup.accountDeletion.title')}
+        title={t(
+          sendMutation.isPending
+            ? 'backup.accountDeletion.sending'
+            : 'backup.accountDeletion.title',
+        )}
         message={message}
         testID={`account-deletion-${status}`}
       >

@@ -8,12 +8,18 @@ import type { IconName } from '../../components/Icon';
 import type { Tone } from '../../styles/colors';
 import { GAP } from '../../styles/metrics';
 
-type Props = PropsWithChildren<{ icon: IconName; tone?: Tone; title: string; subtitle?: string }>;
+type Props = PropsWithChildren<{
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+  subtitle?: string;
+  testID?: string;
+}>;
 
 /** A card about one backup or about access to it. `children` are its details and actions. */
-export function BackupCard({ icon, tone, title, subtitle, children }: Props): ReactNode {
+export function BackupCard({ icon, tone, title, subtitle, testID, children }: Props): ReactNode {
   return (
-    <Card>
+    <Card testID={testID}>
       <View accessible style={styles.header}>
         <IconBadge icon={icon} tone={tone} size={44} />
         <View style={styles.text}>

@@ -22,21 +22,12 @@ const COUNT_ROWS = [
 
 const MISSING_VALUE = '–';
 
-type RowProps = {
-  label: string;
-  backupText: string;
-  phoneText: string;
-  variant: TextVariant;
-  testID?: string;
-};
+type CellProps = { backupText: string; phoneText: string; variant: TextVariant };
 
-function ComparisonRow({ label, backupText, phoneText, variant, testID }: RowProps): ReactNode {
+function ValueCells({ backupText, phoneText, variant }: CellProps): ReactNode {
   const styles = useStyles();
   return (
-    <View accessible style={styles.row} testID={testID}>
-      <AppText color="muted" style={styles.label}>
-        {label}
-      </AppText>
+    <>
       <View style={[styles.cell, styles.backupCell]}>
         <AppText variant={variant} color="primary" align="center">
           {backupText}
@@ -47,6 +38,39 @@ function ComparisonRow({ label, backupText, phoneText, variant, testID }: RowPro
           {phoneText}
         </AppText>
       </View>
+    </>
+  );
+}
+
+/** Hidden from screen readers, because the label of each row names its columns. */
+function HeadingRow(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.row}>
+      <ValueCells
+        backupText={t('backup.restore.backupColumn')}
+        phoneText={t('backup.restore.phoneColumn')}
+        variant="captionStrong"
+      />
+    </View>
+  );
+}
+
+function ComparisonRow({ label, ...cellProps }: CellProps & { label: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      aria-label={t('backup.restore.rowLabel', { label, ...cellProps })}
+      role="group"
+      style={styles.row}
+    >
+      <AppText color="muted" style={styles.label}>
+        {label}
+      </AppText>
+      <ValueCells {...cellProps} />
     </View>
   );
 }
@@ -75,12 +99,7 @@ export function BackupComparison({ icon, backup, phoneSummary }: Props): ReactNo
       subtitle={summary.businessName ?? undefined}
     >
       <View>
-        <ComparisonRow
-          label=""
-          backupText={t('backup.restore.backupColumn')}
-          phoneText={t('backup.restore.phoneColumn')}
-          variant="captionStrong"
-        />
+        <HeadingRow />
         {COUNT_ROWS.map(({ countKey, tableName }) => (
           <ComparisonRow
             key={countKey}
@@ -88,7 +107,6 @@ export function BackupComparison({ icon, backup, phoneSummary }: Props): ReactNo
             backupText={formatCount(summary[countKey])}
             phoneText={phoneSummary ? formatCount(phoneSummary[countKey]) : MISSING_VALUE}
             variant="subheading"
-            testID={`compare-${countKey}`}
           />
         ))}
         <ComparisonRow
@@ -103,7 +121,12 @@ export function BackupComparison({ icon, backup, phoneSummary }: Props): ReactNo
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
   label: { flex: 1, alignSelf: 'center', paddingVertical: 8, paddingRight: 4 },
   cell: { justifyContent: 'center', width: '31%', paddingHorizontal: 4, paddingVertical: 10 },
   backupCell: { backgroundColor: colors.primarySoft },

@@ -15,7 +15,6 @@ import { formatDateTime, joinDetails } from '../../i18n/formatters';
 import type { SafetyCopy } from '../../services/backup/backupState';
 import { useBackupStatus } from './backupQueries';
 import { formatBackupCounts } from './backupText';
-import { CloudAccess } from './CloudAccess';
 import { CloudBackupCard } from './CloudBackupCard';
 import { LastBackupCard } from './LastBackupCard';
 import { RestoreFileRow } from './RestoreFileRow';
@@ -49,9 +48,7 @@ export function BackupScreen(): ReactNode {
           <ScrollContent>
             <LastBackupCard status={status} />
             <SectionTitle title={t('backup.cloud.title')} />
-            <CloudAccess>
-              {revisions => <CloudBackupCard revisions={revisions} status={status} />}
-            </CloudAccess>
+            <CloudBackupCard status={status} />
             <SectionTitle title={t('backup.restore.title')} />
             <RowCard>
               <RestoreFileRow />

@@ -59,6 +59,7 @@ function FailureCard({ error, onRetry }: { error: unknown; onRetry: () => void }
       tone={needsInternet ? 'warning' : 'moneyOut'}
       title={t(needsInternet ? 'common.needsInternet' : 'common.loadFailed')}
       subtitle={needsInternet ? t('account.retriesOnline') : describeError(t, error)}
+      testID="cloud-failure"
     >
       {isOnline && (
         <AppButton

@@ -9,18 +9,16 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { ServerErrorNotice } from '../../components/ServerErrorNotice';
 import { type BackupStatus, isBasedOnRevision } from '../../services/backup/backupState';
 import { BackupCard } from './BackupCard';
+import { CloudAccess } from './CloudAccess';
 import { LatestRevisionCard, RestoreRevisionButton } from './CloudRevisionParts';
 import { TaskProgress } from './TaskProgress';
-import { useCloudUpload } from './useCloudUpload';
+import { type CloudUpload, useCloudUpload } from './useCloudUpload';
 
-type Props = { revisions: BackupRevision[]; status: BackupStatus };
+type Props = { revisions: BackupRevision[]; status: BackupStatus; upload: CloudUpload };
 
-export function CloudBackupCard({ revisions, status }: Props): ReactNode {
+function UploadCard({ revisions, status, upload }: Props): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { startUpload, progress, error } = useCloudUpload({
-    onConflict: () => navigation.navigate('BackupConflict'),
-  });
+  const { startUpload, progress, error } = upload;
   const [latestRevision] = revisions;
   const hasConflict = latestRevision && !isBasedOnRevision(status, latestRevision);
 
@@ -58,5 +56,16 @@ export function CloudBackupCard({ revisions, status }: Props): ReactNode {
     >
       {actions}
     </BackupCard>
+  );
+}
+
+export function CloudBackupCard({ status }: { status: BackupStatus }): ReactNode {
+  const navigation = useNavigation();
+  // CloudAccess unmounts its children while offline, which would cancel the retry on reconnection.
+  const upload = useCloudUpload({ onConflict: () => navigation.navigate('BackupConflict') });
+  return (
+    <CloudAccess>
+      {revisions => <UploadCard revisions={revisions} status={status} upload={upload} />}
+    </CloudAccess>
   );
 }

@@ -80,6 +80,7 @@ export const backup = {
     introMessage: 'Use a backup file that you saved, or your cloud backup.',
     backupColumn: 'Backup',
     phoneColumn: 'This phone',
+    rowLabel: '{{label}}: {{backupText}} in the backup, {{phoneText}} on this phone',
     lastEntry: 'Last entry',
     replaces: 'This replaces everything on this phone. A safety copy is kept, so you can go back.',
     hasFewer: 'This phone has more entries than the backup.',
@@ -112,6 +113,7 @@ export const backup = {
   },
   accountDeletion: {
     title: 'Your account is not deleted yet',
+    sending: 'Deleting your account',
     ready:
       'Account {{phone}} and its cloud backups are deleted as soon as the app reaches our server.',
     needsCode: 'To delete account {{phone}} and its cloud backups, confirm with an SMS code.',

@@ -76,6 +76,7 @@ export const backup: Translation['backup'] = {
     introMessage: 'सेव की हुई बैकअप फ़ाइल या अपना क्लाउड बैकअप चुनें।',
     backupColumn: 'बैकअप',
     phoneColumn: 'यह फ़ोन',
+    rowLabel: '{{label}}: बैकअप में {{backupText}}, इस फ़ोन में {{phoneText}}',
     lastEntry: 'आख़िरी एंट्री',
     replaces: 'इस फ़ोन का पूरा हिसाब बदल जाएगा। सुरक्षा कॉपी रहेगी, जिससे आप वापस जा सकते हैं।',
     hasFewer: 'इस फ़ोन में बैकअप से ज़्यादा एंट्री हैं।',
@@ -108,6 +109,7 @@ export const backup: Translation['backup'] = {
   },
   accountDeletion: {
     title: 'आपका खाता अभी मिटा नहीं है',
+    sending: 'आपका खाता मिटाया जा रहा है',
     ready: 'सर्वर से जुड़ते ही खाता {{phone}} और उसके क्लाउड बैकअप मिट जाएँगे।',
     needsCode: 'खाता {{phone}} और उसके क्लाउड बैकअप मिटाने के लिए SMS कोड से पुष्टि करें।',
     suspended: 'आपने खाता {{phone}} और उसके क्लाउड बैकअप मिटाने को कहा था। क्या अब भी मिटाना है?',
