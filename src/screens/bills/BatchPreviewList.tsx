@@ -20,8 +20,10 @@ import {
   type BillDraft,
   sumDraftDues,
 } from '../../domain/billDraft';
+import { isSamePeriod } from '../../domain/billPeriods';
 import { getDueTotal } from '../../domain/billStatement';
 import type { DateRange } from '../../domain/dates';
+import { formatRupees } from '../../domain/numberFormat';
 import { formatDateRange, joinDetails } from '../../i18n/formatters';
 import { GAP } from '../../styles/metrics';
 import { DueTotalsRow } from './DueTotalsRow';
@@ -31,7 +33,7 @@ type Section = (typeof SECTIONS)[number];
 
 type Props = { preview: BatchPreview; filter: BatchFilter };
 
-function DraftRow({ draft }: { draft: BillDraft }): ReactNode {
+function DraftRow({ draft, batchPeriod }: { draft: BillDraft; batchPeriod: DateRange }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { customer, period } = draft;
@@ -39,7 +41,10 @@ function DraftRow({ draft }: { draft: BillDraft }): ReactNode {
   return (
     <ListRow
       title={customer.name}
-      subtitle={formatDateRange(t, period)}
+      subtitle={joinDetails(
+        isSamePeriod(period, batchPeriod) ? t('ledger.milk') : formatDateRange(t, period),
+        formatRupees(Math.abs(draft.figures.milkTotalPaise)),
+      )}
       leading={<CustomerAvatar name={customer.name} />}
       trailing={
         <>
@@ -144,7 +149,7 @@ export function BatchPreviewList({ preview, filter }: Props): ReactNode {
         'reason' in item ? (
           <ExclusionRow {...item} period={filter.period} />
         ) : (
-          <DraftRow draft={item} />
+          <DraftRow draft={item} batchPeriod={filter.period} />
         )
       }
     />

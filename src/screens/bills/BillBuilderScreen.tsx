@@ -23,7 +23,13 @@ function OverlapOptions({ overlap, form }: { overlap: BillOverlap; form: PeriodF
   const { t } = useTranslation();
   return (
     <ScrollContent>
-      <InlineNotice message={t('bills.errors.periodOverlap')} />
+      <InlineNotice
+        message={
+          overlap.unbilledPeriods.length > 0
+            ? t('bills.errors.periodOverlap')
+            : t('bills.builder.fullyBilled')
+        }
+      />
       <RowCard>
         {overlap.bills.map(bill => (
           <BillRow key={bill.id} bill={bill} />

@@ -8,7 +8,7 @@ import { Touchable } from '../../components/buttons/Touchable';
 import { MoneyFigure } from '../../components/Figure';
 import type { MilkEntry } from '../../domain/records';
 import { formatShortDate, joinDetails } from '../../i18n/formatters';
-import { describeRecord } from '../../i18n/recordText';
+import { describeReadings, describeRecord } from '../../i18n/recordText';
 import { GAP, TOUCH_TARGET_SIZE } from '../../styles/metrics';
 
 /** One line of a bill's milk. A tap opens the entry for editing. */
@@ -16,7 +16,14 @@ export function BillEntryRow({ entry }: { entry: MilkEntry }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: entryId, customerId } = entry;
-  const { summary, details } = describeRecord(t, { ...entry, recordType: 'milkEntry' });
+  const { summary } = describeRecord(t, { ...entry, recordType: 'milkEntry' });
+  const lines = [
+    joinDetails(t(`ledger.shifts.${entry.shift}`), summary),
+    joinDetails(
+      entry.milkType !== 'mixed' && t(`ledger.milkTypes.${entry.milkType}`),
+      describeReadings(t, entry),
+    ),
+  ];
   return (
     <Touchable
       onPress={() => navigation.navigate('MilkEntry', { customerId, entryId })}
@@ -25,7 +32,7 @@ export function BillEntryRow({ entry }: { entry: MilkEntry }): ReactNode {
     >
       <AppText style={styles.date}>{formatShortDate(t, entry.date)}</AppText>
       <AppText variant="caption" color="muted" style={styles.details}>
-        {joinDetails(details, summary)}
+        {lines.filter(Boolean).join('\n')}
       </AppText>
       <MoneyFigure paise={entry.amountPaise} isExact />
     </Touchable>

@@ -46,7 +46,7 @@ export function IssuedBillActions({ bill }: { bill: BillSummary }): ReactNode {
         isLoading={cancelMutation.isPending}
         onPress={confirmCancellation}
         testID="cancel-bill"
-        variant="secondary"
+        variant="text"
       />
     </ButtonRow>
   );

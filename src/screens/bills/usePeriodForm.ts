@@ -32,9 +32,12 @@ export type PeriodForm = {
   selectPeriod: (period: DateRange) => void;
 };
 
+/** The other presets' chips start off screen, so those periods open as dates. */
+const MONTH_PRESETS: PeriodPreset[] = ['lastMonth', 'thisMonth'];
+
 function toPeriodValues(requestedPeriod: DateRange, today: LedgerDate): PeriodValues {
   const period = clampPeriod(requestedPeriod, today);
-  const preset = PERIOD_PRESETS.find(name => isSamePeriod(getPresetPeriod(name, today), period));
+  const preset = MONTH_PRESETS.find(name => isSamePeriod(getPresetPeriod(name, today), period));
   return { ...period, choice: preset ?? 'custom' };
 }
 

@@ -34,6 +34,14 @@ export function PayoutList({ sheet, cycle, form }: Props): ReactNode {
   }, [activeIndex]);
   useEffect(revealActiveRow, [revealActiveRow]);
 
+  // The next step after a payout, Send statements, is at the top of the list.
+  const isFullyPaid = pendingPayouts.length === 0;
+  useEffect(() => {
+    if (isFullyPaid) {
+      listRef.current?.scrollToTop();
+    }
+  }, [isFullyPaid]);
+
   function renderPayout({ item, index }: { item: Payout; index: number }) {
     if (!('basis' in item)) {
       return <RecordedPayoutRow payout={item} cycle={cycle} />;

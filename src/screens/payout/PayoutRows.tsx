@@ -15,6 +15,7 @@ import type { DateRange } from '../../domain/dates';
 import { formatRupees } from '../../domain/numberFormat';
 import {
   calculateAmountsForRecovery,
+  getCarryOverPaise,
   getDeductionsPaise,
   type PayoutLine,
   type PendingPayout,
@@ -25,12 +26,16 @@ import { GAP } from '../../styles/metrics';
 import { AmountLine } from '../bills/AmountLine';
 import { getRecoveryFieldId, type RecoveryForm } from './useRecoveries';
 
-type FarmerCardProps = PropsWithChildren<{ line: PayoutLine; cycle: DateRange; status: ReactNode }>;
+type FarmerCardProps = PropsWithChildren<{
+  line: PayoutLine;
+  cycle: DateRange;
+  status: ReactNode;
+  onPress: () => void;
+}>;
 
-/** A tap on the farmer opens their statement. `children` follow the milk and deduction lines. */
-function FarmerCard({ line, cycle, status, children }: FarmerCardProps): ReactNode {
+/** `children` follow the milk and deduction lines. */
+function FarmerCard({ line, cycle, status, onPress, children }: FarmerCardProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { customer, period, totals, amounts } = line;
   const deductionsPaise = getDeductionsPaise(line);
   return (
@@ -44,11 +49,11 @@ function FarmerCard({ line, cycle, status, children }: FarmerCardProps): ReactNo
         leading={<CustomerAvatar name={customer.name} />}
         trailing={
           <>
-            <MoneyFigure paise={amounts.paidPaise} size="medium" color="primary" />
+            <MoneyFigure paise={amounts.paidPaise} isExact size="medium" color="primary" />
             {status}
           </>
         }
-        onPress={() => navigation.navigate('BillBuilder', { customerId: customer.id, period })}
+        onPress={onPress}
         testID={`payout-${customer.number}`}
       />
       <AmountLine
@@ -75,6 +80,8 @@ type PendingProps = {
 
 export function PendingPayoutRow({ payout, cycle, form, onNext }: PendingProps): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const builderParams = { customerId: payout.customer.id, period: payout.period };
   const { advancePaise, arrearsPaise, paidSincePaise } = payout.basis;
   const field = form.getField(payout);
   const amounts = calculateAmountsForRecovery(payout.basis, field.paise);
@@ -88,7 +95,12 @@ export function PendingPayoutRow({ payout, cycle, form, onNext }: PendingProps):
     </AppText>
   );
   return (
-    <FarmerCard line={{ ...payout, amounts }} cycle={cycle} status={status}>
+    <FarmerCard
+      line={{ ...payout, amounts }}
+      cycle={cycle}
+      status={status}
+      onPress={() => navigation.navigate('BillBuilder', builderParams)}
+    >
       {arrearsPaise > 0 && (
         <AmountLine label={t('bills.lines.previousBalance')} operator="+" paise={arrearsPaise} />
       )}
@@ -129,9 +141,23 @@ export function RecordedPayoutRow({
   cycle: DateRange;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { recoveredPaise, remainingAdvancePaise } = payout.amounts;
+  const carryOverPaise = getCarryOverPaise(payout.figures, payout.amounts);
   return (
-    <FarmerCard line={payout} cycle={cycle} status={<BillStatusTag status={payout.bill.status} />}>
+    <FarmerCard
+      line={payout}
+      cycle={cycle}
+      status={<BillStatusTag status={payout.bill.status} />}
+      onPress={() => navigation.navigate('BillDetail', { billId: payout.bill.id })}
+    >
+      {carryOverPaise !== 0 && (
+        <AmountLine
+          label={t('payout.register.carryOver')}
+          operator={carryOverPaise > 0 ? '+' : '−'}
+          paise={Math.abs(carryOverPaise)}
+        />
+      )}
       {recoveredPaise > 0 && (
         <AmountLine label={t('bills.lines.advanceRecovered')} operator="−" paise={recoveredPaise} />
       )}

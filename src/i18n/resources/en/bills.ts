@@ -56,6 +56,7 @@ export const bills = {
     saved: 'Bill {{billNumber}} saved',
     emptyTitle: 'Nothing to bill',
     emptyMessage: 'There is no milk for {{period}}. Choose other dates.',
+    fullyBilled: 'The milk of these days is already billed.',
     billRemaining: 'Bill the remaining days',
   },
   detail: {

@@ -58,6 +58,7 @@ export const bills: Translation['bills'] = {
     saved: 'बिल {{billNumber}} सेव हो गया',
     emptyTitle: 'बिल बनाने को कुछ नहीं',
     emptyMessage: '{{period}} में दूध की कोई एंट्री नहीं है। दूसरी तारीख़ें चुनें।',
+    fullyBilled: 'इन दिनों के दूध का बिल बन चुका है।',
     billRemaining: 'बचे दिनों का बिल बनाएँ',
   },
   detail: {
