@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { generatePhone } from '../support/api';
 import { test } from '../support/app';
@@ -6,13 +6,20 @@ import { captureScreen } from '../support/screenshots';
 
 test.use({ viewport: { width: 1366, height: 700 } });
 
+/** The preview's server builds a sample on its first use, so only the test's timeout applies. */
+async function loadSample(page: Page, buttonName: string) {
+  const response = page.waitForResponse('/samples/**', { timeout: 0 });
+  await page.getByRole('button', { name: buttonName }).click();
+  await response;
+}
+
 test('workbench with the API', async ({ page }) => {
   const app = page.frameLocator('iframe');
   await page.goto('/');
   await expect(app.getByText('Choose your language')).toBeVisible();
   await captureScreen(page, 'workbench/first-visit');
 
-  await page.getByRole('button', { name: 'Milkman' }).click();
+  await loadSample(page, 'Milkman');
   await app.getByTestId('tab-settings').click();
   await app.getByTestId('open-account').click();
   await app.getByTestId('sign-in').click();
@@ -31,7 +38,7 @@ test('workbench without the API', async ({ page }) => {
   await page.goto('/');
 
   await page.getByRole('button', { name: 'Airplane mode' }).click();
-  await page.getByRole('button', { name: 'Collection centre' }).click();
+  await loadSample(page, 'Collection centre');
   await page.getByLabel('Screen').selectOption('320 × 568');
 
   await expect(page.getByText('The dev API is not running')).toBeVisible();

@@ -5,6 +5,7 @@ import { hasApiErrorCode } from '../api/apiError';
 import { formatCountdown } from '../hooks/useCountdown';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { describeError } from '../i18n/errorMessages';
+import { AppText } from './AppText';
 import { InlineNotice } from './InlineNotice';
 
 type Props = { error: unknown; blockedSeconds?: number };
@@ -20,16 +21,23 @@ export function ServerErrorNotice({ error, blockedSeconds = 0 }: Props): ReactNo
   if (!error) {
     return null;
   }
-  const reason = describeError(t, error);
+  const message = describeError(t, error);
   if (blockedSeconds > 0) {
-    const message = t('account.retryIn', { reason, time: formatCountdown(blockedSeconds) });
-    return <InlineNotice icon="timer-sand" tone="moneyOut" message={message} testID="blocked" />;
+    // The countdown is outside the notice's live region, which would announce every second.
+    return (
+      <>
+        <InlineNotice icon="timer-sand" tone="moneyOut" message={message} testID="blocked" />
+        <AppText variant="bodyStrong" align="center">
+          {t('account.retryIn', { time: formatCountdown(blockedSeconds) })}
+        </AppText>
+      </>
+    );
   }
   return (
     <InlineNotice
       icon="alert-circle-outline"
       tone="moneyOut"
-      message={reason}
+      message={message}
       testID="server-error"
     />
   );

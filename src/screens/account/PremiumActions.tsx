@@ -6,7 +6,7 @@ import { AppText } from '../../components/AppText';
 import { AppButton } from '../../components/buttons/AppButton';
 import { InlineNotice } from '../../components/InlineNotice';
 import { ServerErrorNotice } from '../../components/ServerErrorNotice';
-import { formatPhoneNumber, formatRupees } from '../../domain/numberFormat';
+import { formatRupees } from '../../domain/numberFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServerMutation } from '../../hooks/useServerMutation';
 import { useServerQuery } from '../../hooks/useServerQuery';
@@ -52,14 +52,21 @@ export function StoreActions({ billing }: { billing: Billing }): ReactNode {
     return <InlineQueryFailure query={offerQuery} />;
   }
   if (offer === null) {
-    const message = t('account.premium.errors.unavailable');
     return (
-      <InlineNotice
-        icon="store-off-outline"
-        tone="warning"
-        message={message}
-        testID="store-unavailable"
-      />
+      <>
+        <InlineNotice
+          icon="store-off-outline"
+          tone="warning"
+          message={t('account.premium.errors.unavailable')}
+          testID="store-unavailable"
+        />
+        <AppButton
+          variant="text"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={offerQuery.refetch}
+        />
+      </>
     );
   }
   return (
@@ -111,10 +118,6 @@ export function OperatorActions({ session }: { session: Session }): ReactNode {
           testID="premium-not-granted"
         />
       )}
-      <InlineNotice
-        icon="face-agent"
-        message={t('account.premium.askOperator', { phone: formatPhoneNumber(session.phone) })}
-      />
       <AppButton
         variant="secondary"
         icon="refresh"

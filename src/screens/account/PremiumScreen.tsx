@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge } from '../../components/Badges';
 import { RowCard } from '../../components/Card';
 import { HeroCard } from '../../components/HeroCard';
+import { InlineNotice } from '../../components/InlineNotice';
 import { StackHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ListRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/states/QueryContent';
+import { formatPhoneNumber } from '../../domain/numberFormat';
 import { useAccount, useAppLock, useSession } from '../../hooks/accountQueries';
 import { usePlatform } from '../../hooks/useServices';
 import type { Billing } from '../../platform/platform';
@@ -89,6 +91,12 @@ export function PremiumScreen(): ReactNode {
           />
           {session?.isPremium && appLock === null && <SetAppPasswordButton owner={session} />}
         </HeroCard>
+        {session && !billing && (
+          <InlineNotice
+            icon="face-agent"
+            message={t('account.premium.askOperator', { phone: formatPhoneNumber(session.phone) })}
+          />
+        )}
         <BenefitList />
       </ScrollContent>
     </Screen>

@@ -19,7 +19,8 @@ export function CurrentPasswordEntry({ onAccepted, onForgotten }: Props): ReactN
   );
   const lockoutDeadlineMs = appLock?.attempts.lockoutDeadlineMs ?? null;
   const lockoutSeconds = useCountdown(lockoutDeadlineMs);
-  const hasLockoutEnded = lockoutDeadlineMs !== null && lockoutSeconds === 0;
+  const isLockedOut = lockoutSeconds > 0;
+  const hasLockoutEnded = lockoutDeadlineMs !== null && !isLockedOut;
 
   // Reading the lock stores the end of its lockout, which a reboot would otherwise start again.
   useEffect(() => {
@@ -30,8 +31,8 @@ export function CurrentPasswordEntry({ onAccepted, onForgotten }: Props): ReactN
   }, [hasLockoutEnded, reset, reloadLock]);
 
   function getErrorText(): string | undefined {
-    if (lockoutSeconds > 0) {
-      return t('security.lockout', { count: lockoutSeconds });
+    if (isLockedOut) {
+      return t('security.errors.lockedOut');
     }
     return error ? describeError(t, error) : undefined;
   }
@@ -43,9 +44,9 @@ export function CurrentPasswordEntry({ onAccepted, onForgotten }: Props): ReactN
   };
   return (
     <PinEntry
-      title={t('security.enter')}
+      title={isLockedOut ? t('security.lockout', { count: lockoutSeconds }) : t('security.enter')}
       errorText={getErrorText()}
-      isDisabled={lockoutSeconds > 0}
+      isLockedOut={isLockedOut}
       isPending={isPending}
       onSubmit={password => mutate(password, { onSuccess: () => onAccepted() })}
       secondaryAction={forgottenAction}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
+import { IconBadge } from '../../components/Badges';
 import { AppButton, type ButtonAction } from '../../components/buttons/AppButton';
 import { useIsShortWindow } from '../../components/layout/ActionLayout';
 import { Logo } from '../../components/Logo';
@@ -33,7 +34,7 @@ type Props = {
   title: string;
   /** Shown until the next digit is typed. */
   errorText?: string;
-  isDisabled?: boolean;
+  isLockedOut?: boolean;
   isPending: boolean;
   onSubmit: (password: string) => void;
   secondaryAction?: ButtonAction;
@@ -43,7 +44,7 @@ type Props = {
 export function PinEntry({
   title,
   errorText,
-  isDisabled = false,
+  isLockedOut = false,
   isPending,
   onSubmit,
   secondaryAction,
@@ -61,7 +62,11 @@ export function PinEntry({
   return (
     <ScrollView contentContainerStyle={[styles.page, isPadBeside && styles.row]}>
       <View style={[styles.prompt, isPadBeside && styles.promptColumn]}>
-        <Logo size={56} />
+        {isLockedOut ? (
+          <IconBadge icon="timer-sand" tone="moneyOut" size={56} />
+        ) : (
+          <Logo size={56} />
+        )}
         <AppText role="heading" variant="heading" align="center">
           {title}
         </AppText>
@@ -80,7 +85,7 @@ export function PinEntry({
         onErase={() => setDigits(typed => typed.slice(0, -1))}
         onSubmit={submitDigits}
         canSubmit={digits.length >= MIN_APP_PASSWORD_LENGTH}
-        isDisabled={isDisabled}
+        isDisabled={isLockedOut}
         isPending={isPending}
       />
       {!isPadBeside && secondaryButton}

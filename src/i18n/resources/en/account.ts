@@ -44,7 +44,7 @@ export const account = {
   signInReason: 'An account is only for Premium and cloud backup. Your register works without one.',
   phone: 'Mobile number',
   retriesOnline: 'The app tries again when you are connected.',
-  retryIn: '{{reason}} Try again in {{time}}.',
+  retryIn: 'Try again in {{time}}',
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',

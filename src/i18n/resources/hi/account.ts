@@ -31,7 +31,7 @@ export const account: Translation['account'] = {
   signInReason: 'अकाउंट सिर्फ़ प्रीमियम और क्लाउड बैकअप के लिए है। बही इसके बिना भी चलती है।',
   phone: 'मोबाइल नंबर',
   retriesOnline: 'इंटरनेट आते ही ऐप फिर कोशिश करेगा।',
-  retryIn: '{{reason}} {{time}} बाद फिर कोशिश करें।',
+  retryIn: '{{time}} बाद फिर कोशिश करें',
   signOut: {
     action: 'साइन आउट करें',
     title: 'साइन आउट करें?',

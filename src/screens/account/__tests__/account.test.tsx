@@ -66,7 +66,7 @@ describe('signing in', () => {
 
     await pressTestId('send-code');
 
-    expect(await screen.findByText('Too many wrong tries. Try again in 15:00.')).toBeOnTheScreen();
+    expect(await screen.findByText('Try again in 15:00')).toBeOnTheScreen();
   });
 
   it('retries the code request on reconnection', async () => {

@@ -1,11 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { STAND_IN_LOGIN } from '../../../../dev/standIns/apiStandIn';
 import {
   enterText,
   launchApp,
   pressTestId,
+  setAppState,
   waitUntilRemoved,
 } from '../../../../dev/testing/appDriver';
 import {
@@ -62,7 +62,7 @@ describe('the lock screen', () => {
 
     await submitWrongPasswords(5);
 
-    expect(screen.getByText('Too many wrong tries. Try again in 60 seconds.')).toBeOnTheScreen();
+    expect(screen.getByText('Try again in 60 seconds')).toBeOnTheScreen();
     expect(screen.getByTestId('pin-2')).toBeDisabled();
     platform.clock.advanceTime(60_000);
     await submitPassword('2580');
@@ -77,7 +77,7 @@ describe('the lock screen', () => {
 
     await launchApp(platform);
 
-    expect(screen.getByText('Too many wrong tries. Try again in 40 seconds.')).toBeOnTheScreen();
+    expect(screen.getByText('Try again in 40 seconds')).toBeOnTheScreen();
   });
 
   it('continues the failure count after a relaunch', async () => {
@@ -111,19 +111,6 @@ describe('the lock screen', () => {
 });
 
 describe('the background', () => {
-  const listeners = new Set();
-
-  beforeAll(() => {
-    AppState.addEventListener.mockImplementation((_eventType, listener) => {
-      listeners.add(listener);
-      return { remove: () => listeners.delete(listener) };
-    });
-  });
-
-  function setAppState(appState) {
-    return act(async () => listeners.forEach(listener => listener(appState)));
-  }
-
   async function suspendApp(platform, durationMs) {
     await setAppState('background');
     platform.clock.advanceTime(durationMs);
