@@ -57,9 +57,24 @@ function readMilkType(cell: SheetCell): MilkType {
   return milkType;
 }
 
-/** Returns the first cell of the milk type column, if the file has one. */
+/** Returns the first cell that names a milk type, if the file has a column of them. */
 function findMilkTypeCell({ bodyRows }: ChartLayout): SheetCell | undefined {
-  return bodyRows[0]?.find(cell => findNamedMilkType(cell) !== null);
+  return bodyRows.flat().find(cell => !isNumberCell(cell) && findNamedMilkType(cell) !== null);
+}
+
+/** Returns the milk type of each body row. A merged cell has its text in its first row only. */
+function readRowMilkTypes(layout: ChartLayout, defaultMilkType: MilkType): MilkType[] {
+  const milkTypeCell = findMilkTypeCell(layout);
+  if (!milkTypeCell) {
+    return layout.bodyRows.map(() => defaultMilkType);
+  }
+  const milkTypes: MilkType[] = [];
+  for (const row of layout.bodyRows) {
+    const cell = getCell(row, milkTypeCell.columnIndex);
+    const previousMilkType = milkTypes.at(-1);
+    milkTypes.push(cell.text === '' && previousMilkType ? previousMilkType : readMilkType(cell));
+  }
+  return milkTypes;
 }
 
 /** A decimal comma in a comma-separated file splits a rate in two, and so lengthens its row. */
@@ -84,17 +99,14 @@ function isPastListEnd(row: SheetCell[], column: RateColumn): boolean {
 }
 
 function readRates(layout: ChartLayout, defaultMilkType: MilkType): ImportedRate[] {
-  const milkTypeCell = findMilkTypeCell(layout);
-  return layout.bodyRows.flatMap(row => {
-    const rowMilkType = milkTypeCell
-      ? readMilkType(getCell(row, milkTypeCell.columnIndex))
-      : defaultMilkType;
+  const rowMilkTypes = readRowMilkTypes(layout, defaultMilkType);
+  return layout.bodyRows.flatMap((row, bodyRowIndex) => {
     const columns = layout.rateColumns.filter(column => !isPastListEnd(row, column));
     return columns.map(({ columnIndex, milkType, readingSources }) => {
       const cell = getCell(row, columnIndex);
       return {
         cell,
-        milkType: milkType ?? rowMilkType,
+        milkType: milkType ?? rowMilkTypes[bodyRowIndex],
         readingsTenths: readReadings(row, readingSources),
         ratePaise: readRatePaise(cell),
       };

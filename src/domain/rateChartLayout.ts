@@ -72,15 +72,26 @@ function findListLayout(rows: SheetCell[][], headerIndex: number): ChartLayout |
   return { header, bodyRows: listBodyRows(rows.slice(headerIndex + 1), header), rateColumns };
 }
 
+/** Finds the heading of the first column of numbers, other than serial numbers, which start at 1. */
+function findCornerCell(header: SheetCell[], bodyRows: SheetCell[][]): SheetCell | undefined {
+  return header.find(({ columnIndex }) => {
+    const numberCell = bodyRows.map(row => getCell(row, columnIndex)).find(isNumberCell);
+    return numberCell !== undefined && numberCell.value !== 1;
+  });
+}
+
 /** Readings across the top, to the right of a corner cell that has readings below it. */
 function findGridLayout(rows: SheetCell[][], headerIndex: number): ChartLayout | null {
   const header = rows[headerIndex];
-  // A mistyped first reading, such as "8.O", must not become the corner. A corner of 0 is blank.
-  const corner = header[header.findIndex(cell => cell.value || /^[1-9]/.test(cell.text)) - 1];
-  if (!corner || header.filter(isReadingCell).length < 2) {
+  if (header.filter(isReadingCell).length < 2) {
     return null;
   }
   const bodyRows = listBodyRows(rows.slice(headerIndex + 1), header);
+  const corner = findCornerCell(header, bodyRows);
+  // A row of rates has a reading in the corner's column. Some exports write a blank corner as 0.
+  if (!corner || (corner.value ?? 0) > 0) {
+    return null;
+  }
   // A wide chart can repeat its side readings in a last column, headed "Fat".
   const top = header
     .slice(corner.columnIndex + 1)
