@@ -85,6 +85,15 @@ export function SettingsScreen(): ReactNode {
           <PremiumRow />
         </RowCard>
         <RowCard>
+          <LinkRow
+            icon="information-outline"
+            title={t('settings.about.title')}
+            subtitle={t('settings.about.subtitle')}
+            onPress={() => navigation.navigate('About')}
+            testID="open-about"
+          />
+        </RowCard>
+        <RowCard>
           <DeleteDataRow />
         </RowCard>
       </ScrollContent>

@@ -2,6 +2,9 @@ import type { Shift } from '../../domain/milk';
 import type { ChartCell, RateChart, RateChartKey, StoredRateChart } from '../../domain/rateChart';
 import type { RouteFilter, RouteSummary } from '../../domain/route';
 import { SHEET_OPTIONS } from '../../navigation/sheetOptions';
+import { AboutScreen } from '../about/AboutScreen';
+import { type LicenseNotice, LicensesScreen } from '../about/LicensesScreen';
+import { LicenseTextScreen } from '../about/LicenseTextScreen';
 import { PricesScreen } from '../prices/PricesScreen';
 import { RateChartCellSheet } from '../rateCharts/RateChartCellSheet';
 import { RateChartGeneratorScreen } from '../rateCharts/RateChartGeneratorScreen';
@@ -16,8 +19,11 @@ import { BusinessDetailsScreen } from './BusinessDetailsScreen';
 import { LanguageScreen } from './LanguageScreen';
 
 export type SettingsScreenParams = {
+  About: undefined;
   BusinessDetails: undefined;
   Language: undefined;
+  Licenses: undefined;
+  LicenseText: LicenseNotice;
   Prices: undefined;
   RateChart: RateChartKey;
   RateChartCell: { chart: StoredRateChart; cell: ChartCell };
@@ -31,8 +37,11 @@ export type SettingsScreenParams = {
 };
 
 export const settingsScreens = {
+  About: AboutScreen,
   BusinessDetails: BusinessDetailsScreen,
   Language: LanguageScreen,
+  Licenses: LicensesScreen,
+  LicenseText: LicenseTextScreen,
   Prices: PricesScreen,
   RateChart: RateChartScreen,
   RateChartCell: { screen: RateChartCellSheet, options: SHEET_OPTIONS },
