@@ -86,6 +86,17 @@ function PriceDefaultsForm({ defaults, customers }: FormProps): ReactNode {
           <PricingModeField form={form} name="buyPricingMode" />
           {visibility.buyRate && <PriceField form={form} priceName="buyRate" />}
         </TitledCard>
+        {visibility.rateCharts && (
+          <RowCard>
+            <LinkRow
+              icon="table-large"
+              title={t('rateCharts.title')}
+              subtitle={t('rateCharts.subtitle')}
+              onPress={() => navigation.navigate('RateCharts')}
+              testID="open-rate-charts"
+            />
+          </RowCard>
+        )}
         {visibility.fatRate && (
           <TitledCard
             icon="water-percent"
@@ -94,15 +105,6 @@ function PriceDefaultsForm({ defaults, customers }: FormProps): ReactNode {
             <PointRateFields form={form} milkType="mixed" hasSnfRate={visibility.snfRate} />
           </TitledCard>
         )}
-        <RowCard>
-          <LinkRow
-            icon="table-large"
-            title={t('rateCharts.title')}
-            subtitle={t('rateCharts.subtitle')}
-            onPress={() => navigation.navigate('RateCharts')}
-            testID="open-rate-charts"
-          />
-        </RowCard>
         {visibility.snfFromClr && <SnfFromClrFields form={form} />}
         <MilkTypePrices form={form} visibility={visibility} />
       </ScrollContent>

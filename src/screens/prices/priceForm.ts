@@ -36,7 +36,7 @@ export type PriceFormValues = PriceTexts & {
 };
 
 export type PriceForm = UseFormReturn<PriceFormValues, unknown, PriceDefaultsChange>;
-export type PriceVisibility = Record<PriceName | 'snfFromClr', boolean>;
+export type PriceVisibility = Record<PriceName | 'rateCharts' | 'snfFromClr', boolean>;
 
 const EMPTY_PRICE_TEXTS: PriceTexts = { sellRate: '', buyRate: '', fatRate: '', snfRate: '' };
 
@@ -85,6 +85,7 @@ export function getPriceVisibility(
     buyRate: buyModes.includes('flat'),
     fatRate: modes.has('fat') || modes.has('fatSnf'),
     snfRate: modes.has('fatSnf'),
+    rateCharts: modes.has('fat') || modes.has('fatSnf') || modes.has('chart'),
     snfFromClr: modes.has('fatSnf') || modes.has('chart'),
   };
 }

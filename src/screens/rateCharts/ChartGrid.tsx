@@ -14,7 +14,7 @@ import { AppText } from '../../components/AppText';
 import { IconAction } from '../../components/buttons/IconAction';
 import { RowCard } from '../../components/Card';
 import { RowList } from '../../components/layout/RowList';
-import { LinkRow } from '../../components/ListRow';
+import { LinkRow, RowSeparator } from '../../components/ListRow';
 import { splitIntoChunks } from '../../domain/collections';
 import type { ChartCell, RateChart } from '../../domain/rateChart';
 import { listIrregularCells } from '../../domain/rateChartReview';
@@ -128,6 +128,7 @@ export function ChartGrid({ chart, onPressCell, children }: Props): ReactNode {
         data={[HEADER_ROW_INDEX, ...chart.fatStepsTenths.keys()]}
         getItemType={rowIndex => (rowIndex === HEADER_ROW_INDEX ? 'header' : 'rates')}
         keyExtractor={String}
+        ListFooterComponent={RowSeparator}
         ListHeaderComponent={<View style={styles.introduction}>{children}</View>}
         renderItem={renderRow}
         stickyHeaderIndices={STICKY_ITEM_INDEXES}

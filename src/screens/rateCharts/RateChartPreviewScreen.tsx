@@ -89,6 +89,7 @@ function ChartPreview({
             control={control}
             name="milkType"
             label={t('ledger.milk')}
+            hint={milkType === 'mixed' ? t('rateCharts.preview.otherMilkHint') : undefined}
             options={milkTypeOptions}
           />
         )}

@@ -12,10 +12,11 @@ import { showSuccessToast } from '../../components/toasts/showToast';
 import type { RateChartKey } from '../../domain/rateChart';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
-import { formatFullDate } from '../../i18n/formatters';
+import { formatFullDate, joinDetails } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { ChartGrid } from './ChartGrid';
+import { describeChartAxes } from './chartText';
 
 function DeleteChartAction({ chartKey }: { chartKey: RateChartKey }): ReactNode {
   const { t } = useTranslation();
@@ -61,7 +62,10 @@ export function RateChartScreen({
   const chart = chartQuery.data;
   const headerText = {
     title: t('rateCharts.fromDate', { date: formatFullDate(t, chartKey.startDate) }),
-    subtitle: t(`rateCharts.milkTypes.${chartKey.milkType}`),
+    subtitle: joinDetails(
+      chartKey.milkType !== 'mixed' && t(`rateCharts.milkTypes.${chartKey.milkType}`),
+      chart && describeChartAxes(t, chart),
+    ),
   };
 
   if (!chart || chartQuery.error) {

@@ -15,6 +15,7 @@ import { StatusPage } from '../../components/states/StatusMessage';
 import { StatusTag } from '../../components/StatusTag';
 import { showSuccessToast } from '../../components/toasts/showToast';
 import { groupBy } from '../../domain/collections';
+import { MILK_TYPES } from '../../domain/milk';
 import type { StoredRateChart } from '../../domain/rateChart';
 import { type ChartStatus, getChartStatus } from '../../domain/rateChartReview';
 import { usePriceDefaults } from '../../hooks/ledgerQueries';
@@ -102,14 +103,17 @@ function ChartList({ charts }: { charts: StoredRateChart[] }): ReactNode {
       />
     );
   }
+  const chartsByMilkType = groupBy(charts, chart => chart.milkType);
+  const milkTypes = MILK_TYPES.filter(milkType => chartsByMilkType.has(milkType));
+  const hasMilkTypes = milkTypes.some(milkType => milkType !== 'mixed');
   return (
     <ScrollContent>
       <BuyingModeNotice />
-      {[...groupBy(charts, chart => chart.milkType)].map(([milkType, milkCharts]) => (
+      {milkTypes.map(milkType => (
         <Fragment key={milkType}>
-          <SectionTitle title={t(`rateCharts.milkTypes.${milkType}`)} />
+          {hasMilkTypes && <SectionTitle title={t(`rateCharts.milkTypes.${milkType}`)} />}
           <RowCard>
-            {milkCharts.map(chart => (
+            {chartsByMilkType.get(milkType)?.map(chart => (
               <ChartLinkRow
                 key={chart.id}
                 chart={chart}

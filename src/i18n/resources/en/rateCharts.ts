@@ -31,7 +31,7 @@ export const rateCharts = {
   blankCell: 'No rate',
   saved: 'Rate chart saved',
   deleted: 'Rate chart deleted',
-  milkTypes: { mixed: 'All milk', cow: 'Cow milk', buffalo: 'Buffalo milk' },
+  milkTypes: { mixed: 'Other milk', cow: 'Cow milk', buffalo: 'Buffalo milk' },
   axes: { fat: 'Fat only', fatSnf: 'Fat + SNF', fatClr: 'Fat + CLR' },
   statuses: { upcoming: 'Upcoming', current: 'Current', superseded: 'Old' },
   pager: {
@@ -52,6 +52,7 @@ export const rateCharts = {
   },
   preview: {
     title: 'Check the chart',
+    otherMilkHint: 'Used for any milk that has no chart of its own.',
     severalCharts: 'The file has a chart for each milk. All of them will be saved.',
     enablesMilkTypes:
       'The file has a chart for each milk. Saving turns on cow and buffalo milk; then choose the milk of each farmer.',

@@ -27,7 +27,7 @@ export const rateCharts: Translation['rateCharts'] = {
   blankCell: 'भाव नहीं है',
   saved: 'रेट चार्ट सेव हो गया',
   deleted: 'रेट चार्ट हटा दिया',
-  milkTypes: { mixed: 'सारा दूध', cow: 'गाय का दूध', buffalo: 'भैंस का दूध' },
+  milkTypes: { mixed: 'अन्य दूध', cow: 'गाय का दूध', buffalo: 'भैंस का दूध' },
   axes: { fat: 'सिर्फ़ फैट', fatSnf: 'फैट + SNF', fatClr: 'फैट + CLR' },
   statuses: { upcoming: 'आने वाला', current: 'चालू', superseded: 'पुराना' },
   pager: {
@@ -48,6 +48,7 @@ export const rateCharts: Translation['rateCharts'] = {
   },
   preview: {
     title: 'चार्ट जाँच लें',
+    otherMilkHint: 'जिस दूध का अपना चार्ट नहीं है, उस पर यह लगेगा।',
     severalCharts: 'फ़ाइल में हर दूध का अलग चार्ट है। सभी सेव होंगे।',
     enablesMilkTypes:
       'फ़ाइल में हर दूध का अलग चार्ट है। सेव करने पर गाय और भैंस का दूध चालू होगा; फिर हर किसान का दूध चुनें।',
