@@ -158,3 +158,8 @@ input {
   min-height: 48px;
   font: inherit;
 }
+
+/* Metro picks Platform.select's "native" branch on the web, which gives sortable rows iOS's shadow. */
+[style*='drop-shadow'] {
+  box-shadow: none !important;
+}

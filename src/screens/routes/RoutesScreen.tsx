@@ -31,7 +31,7 @@ function RouteRow({ route }: { route: RouteSummary }): ReactNode {
           onPress={() =>
             navigation.navigate('RouteOrder', { shift: route.shift, routeFilter: route.id })
           }
-          testID={`route-${route.id}`}
+          testID={`open-route-${route.id}`}
         />
       </View>
       <IconAction
