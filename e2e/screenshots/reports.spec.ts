@@ -11,7 +11,7 @@ for (const sample of ['milkman', 'centre'] as const) {
     await findTestId(page, 'milk-chart-bar-11').click();
     await captureScreen(page, `reports/${sample}-selected-day`);
 
-    await findTestId(page, 'due-2').scrollIntoViewIfNeeded();
+    await findTestId(page, 'reports-bill-all').scrollIntoViewIfNeeded();
     await captureScreen(page, `reports/${sample}-value`);
 
     await findTestId(page, 'year-chart').scrollIntoViewIfNeeded();

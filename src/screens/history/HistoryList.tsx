@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BillRow } from '../../components/BillRow';
 import { RowList } from '../../components/layout/RowList';
+import { RowSeparator } from '../../components/ListRow';
 import { RecordRow } from '../../components/RecordRow';
 import type { HistoryFilter } from '../../domain/history';
 import { useToday } from '../../hooks/useToday';
@@ -16,6 +17,10 @@ import type { HistoryListItem } from './useHistory';
 
 type Props = { filter: HistoryFilter; items: HistoryListItem[]; onEndReached: () => void };
 
+function HistorySeparator({ leadingItem }: { leadingItem: HistoryListItem }): ReactNode {
+  return leadingItem.recordType === 'totals' ? null : <RowSeparator />;
+}
+
 export function HistoryList({ filter, items, onEndReached }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -25,6 +30,9 @@ export function HistoryList({ filter, items, onEndReached }: Props): ReactNode {
   );
 
   function renderItem({ item, target }: { item: HistoryListItem; target: string }): ReactElement {
+    if (item.recordType === 'totals') {
+      return <HistoryTotalsStrip filter={filter} />;
+    }
     if (item.recordType === 'dateHeader') {
       // The sticky copy is drawn outside the list's padding.
       return (
@@ -45,8 +53,8 @@ export function HistoryList({ filter, items, onEndReached }: Props): ReactNode {
     <RowList
       data={items}
       getItemType={item => item.recordType}
+      ItemSeparatorComponent={HistorySeparator}
       keyExtractor={item => item.id}
-      ListHeaderComponent={<HistoryTotalsStrip filter={filter} />}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       renderItem={renderItem}

@@ -12,17 +12,23 @@ import { useServices } from '../../hooks/useServices';
 import type { HistoryItem, HistoryPage } from '../../services/reports/historyService';
 
 export type HistoryListItem =
-  HistoryItem | { recordType: 'dateHeader'; id: string; date: LedgerDate };
+  | HistoryItem
+  | { recordType: 'totals'; id: string }
+  | { recordType: 'dateHeader'; id: string; date: LedgerDate };
 
-function insertDateHeaders({ pages }: InfiniteData<HistoryPage>): HistoryListItem[] {
+// An item rather than the list's header, which a sticky item at index 0 would cover.
+const TOTALS_ITEM: HistoryListItem = { recordType: 'totals', id: 'totals' };
+
+function buildListItems({ pages }: InfiniteData<HistoryPage>): HistoryListItem[] {
   const itemsByDate = groupBy(
     pages.flatMap(page => page.items),
     item => item.date,
   );
-  return [...itemsByDate].flatMap(([date, items]) => [
+  const datedItems = [...itemsByDate].flatMap(([date, items]): HistoryListItem[] => [
     { recordType: 'dateHeader', id: date, date },
     ...items,
   ]);
+  return datedItems.length > 0 ? [TOTALS_ITEM, ...datedItems] : [];
 }
 
 export function useHistory(filter: HistoryFilter): UseInfiniteQueryResult<HistoryListItem[]> {
@@ -33,6 +39,6 @@ export function useHistory(filter: HistoryFilter): UseInfiniteQueryResult<Histor
     queryFn: ({ pageParam }) => services.history.getPage(filter, pageParam),
     initialPageParam: null as HistoryCursor | null,
     getNextPageParam: (page: HistoryPage) => page.nextCursor,
-    select: insertDateHeaders,
+    select: buildListItems,
   });
 }

@@ -15,6 +15,7 @@ import { ChartPlot, type PlotGroup } from './ChartPlot';
 
 // Centilitres to a litre, and paise to a rupee.
 const MINOR_UNIT_COUNT = 100;
+const DIMMED_ALPHA_HEX = '59';
 
 export type ChartData = {
   unit: 'centilitres' | 'paise';
@@ -37,6 +38,11 @@ export function ChartCard({ chart, testID }: { chart: ChartData; testID: string 
     return isMoney ? formatRupees(value) : formatLitres(t, value);
   }
 
+  function getBarColor(color: ColorName, groupIndex: number): string {
+    const isDimmed = selectedIndex !== null && selectedIndex !== groupIndex;
+    return isDimmed ? colors[color] + DIMMED_ALPHA_HEX : colors[color];
+  }
+
   const plotGroups: PlotGroup[] = chart.groups.map(({ name, axisLabel }, groupIndex) => ({
     axisLabel,
     description: joinDetails(
@@ -45,7 +51,7 @@ export function ChartCard({ chart, testID }: { chart: ChartData; testID: string 
     ),
     bars: plottedSeries.map(({ color, values }) => ({
       value: values[groupIndex] / MINOR_UNIT_COUNT,
-      color: colors[color],
+      color: getBarColor(color, groupIndex),
     })),
   }));
 

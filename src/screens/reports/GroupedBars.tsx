@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 const MAX_BAR_WIDTH = 22;
@@ -27,25 +28,27 @@ export function GroupedBars({ groups, axisMaximum, width }: Props): ReactNode {
     })),
   );
   return (
-    <BarChart
-      barBorderTopLeftRadius={Math.min(barWidth / 2, 4)}
-      barBorderTopRightRadius={Math.min(barWidth / 2, 4)}
-      barWidth={barWidth}
-      data={bars}
-      disablePress
-      disableScroll
-      endSpacing={0}
-      height={PLOT_HEIGHT}
-      hideAxesAndRules
-      initialSpacing={groupSpacing / 2}
-      maxValue={axisMaximum}
-      noOfSections={2}
-      width={width}
-      xAxisLabelsHeight={0}
-      xAxisThickness={0}
-      yAxisExtraHeight={0}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-    />
+    <View style={{ marginLeft: groupSpacing / 2 }}>
+      <BarChart
+        barBorderTopLeftRadius={Math.min(barWidth / 2, 4)}
+        barBorderTopRightRadius={Math.min(barWidth / 2, 4)}
+        barWidth={barWidth}
+        data={bars}
+        disablePress
+        disableScroll
+        endSpacing={0}
+        height={PLOT_HEIGHT}
+        hideAxesAndRules
+        initialSpacing={0}
+        maxValue={axisMaximum}
+        noOfSections={2}
+        width={width}
+        xAxisLabelsHeight={0}
+        xAxisThickness={0}
+        yAxisExtraHeight={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+      />
+    </View>
   );
 }
