@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BackupRevision, BackupSummary } from '../../api/contract';
+import type { BackupRevision } from '../../api/contract';
 import { AppButton } from '../../components/buttons/AppButton';
 import { InlineNotice } from '../../components/InlineNotice';
 import { StackHeader } from '../../components/layout/Headers';
@@ -12,15 +12,13 @@ import { ServerErrorNotice } from '../../components/ServerErrorNotice';
 import { QueryContent } from '../../components/states/QueryContent';
 import { useInvalidateServerQueries } from '../../hooks/useServerQuery';
 import { BackupComparison } from './BackupComparison';
-import { useLedgerSummary } from './backupQueries';
+import { useCloudRevisions, useLedgerSummary } from './backupQueries';
 import { ExistingRevisions } from './CloudAccess';
 import { useOpenRevision } from './CloudRevisionParts';
 import { TaskProgress } from './TaskProgress';
 import { useCloudUpload } from './useCloudUpload';
 
-type ChoiceProps = { revision: BackupRevision; phoneSummary: BackupSummary };
-
-function ConflictChoice({ revision, phoneSummary }: ChoiceProps): ReactNode {
+function ConflictActions({ revision }: { revision: BackupRevision }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openRevision = useOpenRevision();
@@ -32,8 +30,6 @@ function ConflictChoice({ revision, phoneSummary }: ChoiceProps): ReactNode {
   });
   return (
     <>
-      <BackupComparison icon="cloud-outline" backup={revision} phoneSummary={phoneSummary} />
-      <InlineNotice message={t('backup.conflict.message')} />
       <ServerErrorNotice error={error} />
       {progress ? (
         <TaskProgress progress={progress} />
@@ -61,18 +57,29 @@ function ConflictChoice({ revision, phoneSummary }: ChoiceProps): ReactNode {
 export function BackupConflictScreen(): ReactNode {
   const { t } = useTranslation();
   const summaryQuery = useLedgerSummary();
+  const { data: revisions, error } = useCloudRevisions();
+  const shownRevision = error ? undefined : revisions?.at(0);
   return (
-    <Screen>
-      <StackHeader
-        title={t('backup.conflict.title')}
-        subtitle={t('account.errors.backupConflict')}
-      />
+    <Screen footer={shownRevision && <ConflictActions revision={shownRevision} />}>
+      <StackHeader title={t('backup.conflict.title')} />
       <QueryContent query={summaryQuery}>
         {phoneSummary => (
           <ScrollContent>
+            <InlineNotice
+              icon="alert-outline"
+              tone="warning"
+              message={t('account.errors.backupConflict')}
+            />
             <ExistingRevisions>
-              {([revision]) => <ConflictChoice revision={revision} phoneSummary={phoneSummary} />}
+              {([revision]) => (
+                <BackupComparison
+                  icon="cloud-outline"
+                  backup={revision}
+                  phoneSummary={phoneSummary}
+                />
+              )}
             </ExistingRevisions>
+            <InlineNotice message={t('backup.conflict.message')} />
           </ScrollContent>
         )}
       </QueryContent>

@@ -11,7 +11,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { LoadingSkeleton } from '../../components/states/LoadingSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
 import { useToday } from '../../hooks/useToday';
-import { formatDateTime, joinDetails } from '../../i18n/formatters';
+import { formatDateTime } from '../../i18n/formatters';
 import type { SafetyCopy } from '../../services/backup/backupState';
 import { useBackupStatus } from './backupQueries';
 import { formatBackupCounts } from './backupText';
@@ -27,7 +27,7 @@ function SafetyCopyRow({ copy: { path, exportedAt, summary } }: { copy: SafetyCo
     <LinkRow
       icon="undo-variant"
       title={t('backup.restore.goBack')}
-      subtitle={joinDetails(formatDateTime(t, exportedAt, today), formatBackupCounts(t, summary))}
+      subtitle={`${formatDateTime(t, exportedAt, today)}\n${formatBackupCounts(t, summary)}`}
       onPress={() => navigation.navigate('Restore', { source: { kind: 'safetyCopy', path } })}
       testID="restore-safety-copy"
     />

@@ -19,7 +19,7 @@ export function CloudRevisionsScreen(): ReactNode {
   const openRevision = useOpenRevision();
   return (
     <Screen>
-      <StackHeader title={t('backup.cloud.revisions')} subtitle={t('backup.file.restoreHint')} />
+      <StackHeader title={t('backup.cloud.revisions')} />
       <ScrollContent>
         <ExistingRevisions>
           {revisions => (

@@ -8,7 +8,6 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { StackHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { ProgressBar } from '../../components/ProgressBar';
 import { ServerFailure } from '../../components/states/ServerFailure';
 import { StatusPage } from '../../components/states/StatusMessage';
 import { describeError } from '../../i18n/errorMessages';
@@ -16,6 +15,7 @@ import type { ScreenProps } from '../../navigation/screenParams';
 import type { BackupProgress } from '../../services/backup/backupTask';
 import type { RestorePreview } from '../../services/backup/restoreService';
 import { BackupComparison } from './BackupComparison';
+import { TaskProgress } from './TaskProgress';
 import { type Restore, useRestore } from './useRestore';
 
 const SOURCE_ICONS = {
@@ -24,17 +24,11 @@ const SOURCE_ICONS = {
   cloud: 'cloud-download-outline',
 } as const;
 
-function ProgressPage({ progress: { phase, ...counts } }: { progress: BackupProgress }): ReactNode {
+function ProgressPage({ progress }: { progress: BackupProgress }): ReactNode {
   const { t } = useTranslation();
-  const title = t(`backup.phases.${phase}`);
   return (
-    <StatusPage
-      icon="backup-restore"
-      title={title}
-      message={t('backup.keepOpen')}
-      testID="restore-progress"
-    >
-      <ProgressBar {...counts} label={title} />
+    <StatusPage icon="backup-restore" title={t('backup.keepOpen')} testID="restore-progress">
+      <TaskProgress progress={progress} />
     </StatusPage>
   );
 }

@@ -83,6 +83,7 @@ export function replaceLedger(
   return runLedgerTransaction(context, async transaction => {
     const { sql } = transaction;
     const safetyCopies = await saveSafetyCopy(transaction, files, task);
+    advanceTask(task, 'restoring', 0, 1);
     await deleteLedgerRows(sql);
     await insertStagedRows(sql, files, backup, task);
     const checkpoint = { exportedAt: backup.exportedAt, changeCount: await selectChangeCount(sql) };

@@ -46,13 +46,13 @@ export const backup = {
   onlyCopy: 'This phone has the only copy of your register.',
   upToDate: 'Everything is in this backup.',
   hasChanges: 'Your newer changes are not in it.',
-  keepOpen: 'Keep the app open.',
+  keepOpen: 'Keep the app open',
   file: {
     save: 'Save file',
     saved: 'Backup file saved',
     hint: 'Keep the file outside this phone: send it to yourself on WhatsApp or Drive.',
     restore: 'Restore from a file',
-    restoreHint: 'You see what is in it before anything changes',
+    restoreHint: 'You see what is in it first',
   },
   cloud: {
     title: 'Cloud backup',
@@ -64,14 +64,13 @@ export const backup = {
     saved: 'Backed up to the cloud',
     revisions: 'Earlier backups',
     latest: 'Latest',
-    differs:
-      'This backup is not from the register on this phone. Daily backup waits until you choose one.',
+    differs: 'This phone has a different register. Daily backup waits until you choose one.',
   },
   conflict: {
     title: 'Which one do you keep?',
-    message: 'A replaced cloud backup stays under Earlier backups for the next few backups.',
+    message: 'The cloud keeps your last 7 backups, so a replaced one stays for a few days.',
     restoreCloud: 'Restore the cloud backup',
-    replaceCloud: 'Replace it with this phone’s',
+    replaceCloud: 'Keep this phone’s register',
   },
   restore: {
     title: 'Restore a backup',

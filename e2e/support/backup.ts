@@ -1,0 +1,31 @@
+import { expect, type Page } from '@playwright/test';
+
+import { readLatestOtpCode, type TestAccount } from './api';
+import { findTestId } from './app';
+
+export async function openBackupScreen(page: Page) {
+  await findTestId(page, 'tab-settings').click();
+  await findTestId(page, 'open-backup').click();
+}
+
+/** Starts on a screen that shows the signed-out cloud backup card. */
+export async function signInByPassword(page: Page, { phone, password }: TestAccount) {
+  await findTestId(page, 'cloud-open-SignIn').click();
+  await findTestId(page, 'use-password').click();
+  await findTestId(page, 'password').fill(password);
+  await findTestId(page, 'phone').fill(phone);
+  await findTestId(page, 'submit-password').click();
+}
+
+export async function confirmPhoneCheck(page: Page, { phone }: TestAccount) {
+  await findTestId(page, 'cloud-open-PhoneCheck').click();
+  await findTestId(page, 'send-code').click();
+  await expect(findTestId(page, 'verify-code')).toBeVisible();
+  await page.getByTestId('otp-code').fill(await readLatestOtpCode(page, phone));
+}
+
+export async function pickBackupFile(page: Page, buffer: Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await findTestId(page, 'restore-file').click();
+  await (await fileChooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+}
