@@ -128,6 +128,7 @@ test('form errors', async ({ page }) => {
   await findTestId(page, 'phone').fill('12345');
   await captureAt(page, 'duplicate-name', 'form-errors');
 
+  await findTestId(page, 'type-buyer').click();
   await findTestId(page, 'milkTypes-buffalo').click();
   await findTestId(page, 'more-details').click();
   await findTestId(page, 'buffaloRate').fill('72');

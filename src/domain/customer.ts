@@ -87,8 +87,8 @@ export function getRouteId(customer: RouteAssignment, shift: Shift): string | nu
 /** A name that both of the customer's routes have is listed once. */
 export function listRouteNames(customer: RouteAssignment, routes: Route[]): string[] {
   const routeIds = listCustomerShifts(customer).map(shift => getRouteId(customer, shift));
-  const names = routes.filter(route => routeIds.includes(route.id)).map(route => route.name);
-  return [...new Set(names)];
+  const customerRoutes = routeIds.flatMap(routeId => routes.filter(route => route.id === routeId));
+  return [...new Set(customerRoutes.map(route => route.name))];
 }
 
 /** With `shift`, only that shift's route counts; without it, either of the customer's routes. */

@@ -7,6 +7,7 @@ import {
   type ImportRow,
   type ValidImportRow,
 } from '../../domain/customerImport/importPreview';
+import { getMajorityType } from '../../domain/customerList';
 import type { ImportSource } from '../../services/customers/customerImportService';
 
 export type ImportSelection = {
@@ -23,7 +24,7 @@ export type ImportSelection = {
 export function useImportSelection(source: ImportSource): ImportSelection {
   const { table, savedCustomers, routes, priceSettings } = source;
   const [type, setDefaultType] = useState<CustomerType>(
-    table.hasSellerHeading ? 'seller' : 'buyer',
+    table.hasSellerHeading ? 'seller' : getMajorityType(savedCustomers),
   );
   const [choicesByRowNumber, setChoicesByRowNumber] = useState<Record<number, boolean>>({});
   const rows = useMemo(

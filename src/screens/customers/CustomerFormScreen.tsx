@@ -28,9 +28,9 @@ export function CustomerFormScreen({ route: { params } }: ScreenProps<'CustomerF
       </Screen>
     );
   }
-  const { customer, routes, priceBook } = formQuery.data;
+  const { customer, routes } = formQuery.data;
   const initialValues = customer
     ? toCustomerFormValues(customer, routes)
-    : createNewCustomerValues(routes, priceBook.hasMilkTypes, params);
+    : createNewCustomerValues(formQuery.data, params);
   return <CustomerForm {...formQuery.data} title={title} initialValues={initialValues} />;
 }

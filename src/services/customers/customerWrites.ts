@@ -14,12 +14,12 @@ import {
   getRouteId,
   listCustomerShifts,
 } from '../../domain/customer';
+import { listFreeCustomerNumbers } from '../../domain/customerNumbers';
 import { ALL_DATES } from '../../domain/dates';
 import { LedgerError } from '../../domain/errors';
 import { createId } from '../../domain/ids';
-import { listFreeCustomerNumbers } from '../../domain/customerNumbers';
-import type { Route } from '../../domain/route';
 import type { Shift } from '../../domain/milk';
+import type { Route } from '../../domain/route';
 import { validateInput } from '../../domain/schemas';
 import { type BillChangeOptions, outdateBills } from '../bills/billInvalidation';
 import type { LedgerTransaction } from '../serviceContext';

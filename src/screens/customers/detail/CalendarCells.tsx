@@ -14,6 +14,10 @@ import { PILL_RADIUS, SCREEN_MARGIN } from '../../../styles/metrics';
 /** A longer quantity, such as "12.75", fits a seventh of a small screen only in the smallest font. */
 const MAX_LARGE_QUANTITY_LENGTH = 3;
 
+export function hasLongQuantity({ quantityCentilitres }: MilkCalendarDay): boolean {
+  return formatQuantity(quantityCentilitres).length > MAX_LARGE_QUANTITY_LENGTH;
+}
+
 function DayNumber({ date }: { date: LedgerDate }): ReactNode {
   return (
     <AppText variant="caption" color="muted" allowFontScaling={false}>
@@ -35,10 +39,11 @@ type Props = {
   date: LedgerDate;
   day: MilkCalendarDay;
   isToday: boolean;
+  hasSmallFont: boolean;
   onPress: (date: LedgerDate) => void;
 };
 
-export function CalendarDayCell({ date, day, isToday, onPress }: Props): ReactNode {
+export function CalendarDayCell({ date, day, isToday, hasSmallFont, onPress }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { quantityCentilitres, isUnusual, hasOtherRecords } = day;
@@ -63,7 +68,7 @@ export function CalendarDayCell({ date, day, isToday, onPress }: Props): ReactNo
     >
       <DayNumber date={date} />
       <AppText
-        variant={quantityText.length > MAX_LARGE_QUANTITY_LENGTH ? 'tag' : 'label'}
+        variant={hasSmallFont ? 'tag' : 'label'}
         color={isUnusual ? 'warning' : 'primary'}
         adjustsFontSizeToFit
         allowFontScaling={false}

@@ -12,7 +12,7 @@ import type { LedgerDate } from '../../../domain/dates';
 import { buildMilkCalendar } from '../../../domain/milkCalendar';
 import { useToday } from '../../../hooks/useToday';
 import { joinDetails } from '../../../i18n/formatters';
-import { CalendarDayCell, CalendarLegend, FutureDayCell } from './CalendarCells';
+import { CalendarDayCell, CalendarLegend, FutureDayCell, hasLongQuantity } from './CalendarCells';
 
 type Props = { customer: Customer; customerMonth: CustomerMonth };
 
@@ -21,6 +21,8 @@ export function CustomerCalendar({ customer, customerMonth }: Props): ReactNode 
   const navigation = useNavigation();
   const today = useToday();
   const { daysByDate, milkDayCount, noMilkDayCount } = buildMilkCalendar(customerMonth, today);
+  const days = [...daysByDate.values()];
+  const hasSmallFont = days.some(hasLongQuantity);
 
   function openDay(date: LedgerDate): void {
     const hasRecords = customerMonth.lines.some(line => line.record.date === date);
@@ -33,7 +35,15 @@ export function CustomerCalendar({ customer, customerMonth }: Props): ReactNode 
     if (!day) {
       return <FutureDayCell date={date} />;
     }
-    return <CalendarDayCell date={date} day={day} isToday={date === today} onPress={openDay} />;
+    return (
+      <CalendarDayCell
+        date={date}
+        day={day}
+        isToday={date === today}
+        hasSmallFont={hasSmallFont}
+        onPress={openDay}
+      />
+    );
   }
 
   return (
@@ -48,7 +58,7 @@ export function CustomerCalendar({ customer, customerMonth }: Props): ReactNode 
             noMilkDayCount > 0 && t('customers.calendar.noMilkDayCount', { count: noMilkDayCount }),
           )}
         </AppText>
-        <CalendarLegend days={[...daysByDate.values()]} />
+        <CalendarLegend days={days} />
       </View>
     </>
   );

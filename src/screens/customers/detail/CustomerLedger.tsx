@@ -31,6 +31,8 @@ export function CustomerLedger({ customer, customerMonth, onMonthChange }: Props
   const [view, setView] = useState<MonthView>('ledger');
   const { id: customerId, type, status } = customer;
   const isLedgerView = view === 'ledger';
+  const lines = isLedgerView ? customerMonth.lines : [];
+  const scheduleRow = status === 'active' && <ScheduleRow customerId={customerId} />;
 
   function openAdjustment(): void {
     navigation.navigate('Adjustment', { customerId });
@@ -47,11 +49,7 @@ export function CustomerLedger({ customer, customerMonth, onMonthChange }: Props
           />
         )}
         <BalanceHero customer={customer} />
-        {status === 'active' && (
-          <RowCard>
-            <ScheduleRow customerId={customerId} />
-          </RowCard>
-        )}
+        {type === 'buyer' && scheduleRow && <RowCard>{scheduleRow}</RowCard>}
         <MonthSummary
           customerMonth={customerMonth}
           view={view}
@@ -61,7 +59,7 @@ export function CustomerLedger({ customer, customerMonth, onMonthChange }: Props
         {!isLedgerView && <CustomerCalendar customer={customer} customerMonth={customerMonth} />}
         <CustomerBills customerId={customerId} month={customerMonth.month} />
       </View>
-      {isLedgerView && (
+      {lines.length > 0 && (
         <SectionTitle
           title={t('customers.detail.ledger')}
           action={{
@@ -78,12 +76,16 @@ export function CustomerLedger({ customer, customerMonth, onMonthChange }: Props
       {isLedgerView && <LedgerFooterRows customerType={type} customerMonth={customerMonth} />}
       <View style={styles.links}>
         <RowCard>
-          <LinkRow
-            icon="basket-outline"
-            title={t('customers.detail.addAdjustment')}
-            subtitle={t('customers.detail.adjustmentHint')}
-            onPress={openAdjustment}
-          />
+          {lines.length === 0 && (
+            <LinkRow
+              icon="basket-outline"
+              title={t('customers.detail.addAdjustment')}
+              subtitle={t('customers.detail.adjustmentHint')}
+              onPress={openAdjustment}
+              testID="add-adjustment"
+            />
+          )}
+          {type === 'seller' && scheduleRow}
           <LinkRow
             icon="history"
             title={t('customers.detail.history')}
@@ -97,7 +99,7 @@ export function CustomerLedger({ customer, customerMonth, onMonthChange }: Props
 
   return (
     <RowList
-      data={isLedgerView ? customerMonth.lines : []}
+      data={lines}
       keyExtractor={line => line.record.id}
       renderItem={({ item }) => <LedgerLineRow customerType={type} line={item} />}
       ListHeaderComponent={header}

@@ -22,7 +22,6 @@ import { GAP } from '../../../styles/metrics';
 import { type CustomerFormApi, getUsualDirection } from './customerFormSchema';
 
 const MILK_TYPE_OPTIONS: MilkType[] = ['cow', 'buffalo', 'mixed'];
-const CUSTOMER_SHIFT_ICONS = { ...SHIFT_ICONS, both: 'theme-light-dark' } as const;
 
 type FormProps = { form: CustomerFormApi };
 
@@ -118,7 +117,7 @@ export function RoundFields({ form, routes, hasMilkTypes }: Props): ReactNode {
   const shiftOptions = CUSTOMER_SHIFTS.map(shift => ({
     value: shift,
     label: t(`ledger.shifts.${shift}`),
-    icon: CUSTOMER_SHIFT_ICONS[shift],
+    icon: shift === 'both' ? undefined : SHIFT_ICONS[shift],
   }));
   return (
     <>
@@ -137,5 +136,5 @@ export function RoundFields({ form, routes, hasMilkTypes }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   routes: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: GAP },
-  route: { flexGrow: 1, flexBasis: 150 },
+  route: { flexGrow: 1, flexBasis: 220 },
 });

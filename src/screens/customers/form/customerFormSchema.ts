@@ -12,6 +12,7 @@ import {
   getRouteId,
   listCustomerShifts,
 } from '../../../domain/customer';
+import { getMajorityType } from '../../../domain/customerList';
 import {
   allowEmpty,
   allowZero,
@@ -26,6 +27,7 @@ import { toAmountText } from '../../../domain/numberFormat';
 import { PRICING_MODES } from '../../../domain/pricing';
 import { NO_ROUTE, type Route } from '../../../domain/route';
 import { createFieldSchema } from '../../../domain/schemas';
+import type { CustomerFormData } from './useCustomerFormData';
 
 /** The picker value of a pricing mode or language that follows the business's setting. */
 export const DEFAULT_OPTION = 'default';
@@ -73,26 +75,26 @@ function getFirstRouteId(routes: Route[], shift: Shift): string {
 }
 
 export function createNewCustomerValues(
-  routes: Route[],
-  hasMilkTypes: boolean,
+  { routes, priceBook, otherCustomers }: CustomerFormData,
   { shift = 'morning', routeId }: { shift?: Shift; routeId?: string },
 ): CustomerFormValues {
+  const type = getMajorityType(otherCustomers);
   const requestedRoute = routes.find(route => route.id === routeId);
   const preferredRoutes = requestedRoute ? [requestedRoute, ...routes] : routes;
   return {
     name: '',
     phone: '',
-    type: 'buyer',
+    type,
     shift: requestedRoute?.shift ?? shift,
     morningRoute: getFirstRouteId(preferredRoutes, 'morning'),
     eveningRoute: getFirstRouteId(preferredRoutes, 'evening'),
-    milkTypes: [hasMilkTypes ? 'cow' : 'mixed'],
+    milkTypes: [priceBook.hasMilkTypes ? 'cow' : 'mixed'],
     pricingMode: DEFAULT_OPTION,
     mixedRate: '',
     cowRate: '',
     buffaloRate: '',
     openingBalance: '',
-    openingDirection: 'toGet',
+    openingDirection: getUsualDirection(type),
     number: '',
     language: DEFAULT_OPTION,
   };

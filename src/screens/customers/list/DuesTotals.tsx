@@ -10,14 +10,20 @@ import { Card } from '../../../components/Card';
 import { MoneyFigure } from '../../../components/Figure';
 import type { Customer } from '../../../domain/customer';
 import { sumDuesPaise } from '../../../domain/customerList';
+import { formatAmount } from '../../../domain/numberFormat';
 import type { ColorName } from '../../../styles/colors';
 import { GAP } from '../../../styles/metrics';
+
+/** A longer total, such as 1,12,480.50, fits half of a small screen only in the small font. */
+const MAX_MEDIUM_AMOUNT_LENGTH = 10;
 
 export function DuesTotals({ customers }: { customers: Customer[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
   const duesPaise = sumDuesPaise(customers);
+  const amountLengths = Object.values(duesPaise).map(paise => formatAmount(paise).length);
+  const size = Math.max(...amountLengths) > MAX_MEDIUM_AMOUNT_LENGTH ? 'small' : 'medium';
 
   function renderTotal(direction: keyof typeof duesPaise, color: ColorName): ReactNode {
     const paise = duesPaise[direction];
@@ -27,7 +33,7 @@ export function DuesTotals({ customers }: { customers: Customer[] }): ReactNode 
         style={styles.total}
         testID={`total-${direction}`}
       >
-        <MoneyFigure paise={paise} size="medium" color={paise > 0 ? color : 'text'} />
+        <MoneyFigure paise={paise} size={size} color={paise > 0 ? color : 'text'} />
         <AppText variant="caption" color="muted" align="center">
           {t(`ledger.balance.${direction}`)}
         </AppText>
