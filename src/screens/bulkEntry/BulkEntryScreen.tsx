@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -21,7 +21,7 @@ import { BulkFooter } from './BulkFooter';
 import { BulkRowList } from './BulkRowList';
 import { createBulkStore } from './bulkStore';
 import { BulkToolbar, NoRowsMessage } from './BulkToolbar';
-import { filterRows, NO_ROW_FILTER } from './rowFilter';
+import { NO_ROW_FILTER } from './rowFilter';
 
 type HeaderProps = PropsWithChildren<{ round: RoundKey; shiftRoutes: Route[] }>;
 
@@ -47,7 +47,6 @@ function BulkEntryForm({ round, bulkRound }: { round: RoundKey; bulkRound: BulkR
   const [store] = useState(() => createBulkStore(bulkRound.rows));
   const [filter, setFilter] = useState(NO_ROW_FILTER);
   const rows = useStore(store, state => state.rows);
-  const visibleRows = useMemo(() => filterRows(rows, filter), [rows, filter]);
   const isSearchOpen = filter.searchText !== null;
 
   useEffect(() => store.getState().replaceRows(bulkRound.rows), [store, bulkRound.rows]);
@@ -73,7 +72,7 @@ function BulkEntryForm({ round, bulkRound }: { round: RoundKey; bulkRound: BulkR
       <BulkRowList
         store={store}
         round={round}
-        rows={visibleRows}
+        filter={filter}
         emptyMessage={<NoRowsMessage filter={filter} onFilterChange={setFilter} />}
       />
     </Screen>

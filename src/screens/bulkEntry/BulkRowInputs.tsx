@@ -82,8 +82,16 @@ export function ReadingInputs({ hasLabels, ...props }: Props & { hasLabels: bool
 }
 
 export function RateInput(props: Props): ReactNode {
+  const { row, input, text } = props.state;
   const { t } = useTranslation();
   const styles = useStyles();
+  const isReadingActive = useKeypad(keypad =>
+    input.readingFields.some(field => getFieldId(row, field) === keypad.activeFieldId),
+  );
+  // The "8" of "8.8" can be outside the chart, and the rows should not jump while it is typed.
+  if (isReadingActive && text.rate === '') {
+    return null;
+  }
   return (
     <View style={styles.rate}>
       <AppText variant="captionStrong" color="muted" align="right" style={styles.fill}>

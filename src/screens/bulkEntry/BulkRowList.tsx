@@ -1,24 +1,27 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { useKeypad } from '../../components/keypad/KeypadProvider';
 import { RowList } from '../../components/layout/RowList';
-import type { BulkRow } from '../../domain/bulkRow';
 import type { DatedShift } from '../../domain/round';
 import { SCREEN_MARGIN } from '../../styles/metrics';
 import { findSharedColumns } from './bulkFields';
 import { ColumnHeader } from './BulkRowInputs';
 import { BulkRowItem } from './BulkRowItem';
 import type { BulkStore } from './bulkStore';
+import { filterRows, type RowFilter } from './rowFilter';
 import { useFieldHandlers } from './useFieldHandlers';
-import { useRevealActiveRow } from './useRevealActiveRow';
+import { useRowScrolling } from './useRowScrolling';
 
-type Props = { store: BulkStore; round: DatedShift; rows: BulkRow[]; emptyMessage: ReactElement };
+type Props = { store: BulkStore; round: DatedShift; filter: RowFilter; emptyMessage: ReactElement };
 
-export function BulkRowList({ store, round, rows, emptyMessage }: Props): ReactNode {
+export function BulkRowList({ store, round, filter, emptyMessage }: Props): ReactNode {
+  const allRows = useStore(store, state => state.rows);
+  const rows = useMemo(() => filterRows(allRows, filter), [allRows, filter]);
   const closeKeypad = useKeypad(keypad => keypad.closeKeypad);
   const handlers = useFieldHandlers(store, round, rows);
-  const { listRef, onViewportLayout } = useRevealActiveRow(rows);
+  const scrolling = useRowScrolling(rows, filter);
   const columns = findSharedColumns(rows);
   return (
     <>
@@ -27,9 +30,9 @@ export function BulkRowList({ store, round, rows, emptyMessage }: Props): ReactN
           <ColumnHeader columns={columns} />
         </View>
       )}
-      <View onLayout={onViewportLayout} style={styles.viewport}>
+      <View onLayout={scrolling.onViewportLayout} style={styles.viewport}>
         <RowList
-          ref={listRef}
+          ref={scrolling.listRef}
           data={rows}
           keyExtractor={row => row.key}
           getItemType={row => row.rules.basis.pricingMode}
@@ -37,6 +40,9 @@ export function BulkRowList({ store, round, rows, emptyMessage }: Props): ReactN
             <BulkRowItem store={store} rowKey={item.key} handlers={handlers} hasLabels={!columns} />
           )}
           ListEmptyComponent={emptyMessage}
+          // The active row grows when it shows an error or a rate field.
+          onContentSizeChange={scrolling.revealActiveRow}
+          onLoad={scrolling.revealUnfinishedRows}
           // Otherwise the focused input would be recycled for another customer's row.
           onScrollBeginDrag={closeKeypad}
           testID="bulk-rows"

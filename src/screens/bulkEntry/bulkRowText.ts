@@ -37,11 +37,12 @@ function describeRowError(t: TFunction, state: BulkRowState): string {
     : describeInputError(t, errorCode);
 }
 
-function describePrice(t: TFunction, { row, input, hasRateField }: BulkRowState): string {
+function describePrice(t: TFunction, { row, input, hasRateField, change }: BulkRowState): string {
   const ratePaise = input.ratePaise ?? 0;
   const amount = formatRupees(input.amountPaise ?? 0);
   if (input.readingFields.length > 0) {
-    return joinDetails(formatRatePerLitre(t, ratePaise), amount);
+    // An unchanged row has the Saved tag, which leaves no room for the rate.
+    return joinDetails(change !== 'none' && formatRatePerLitre(t, ratePaise), amount);
   }
   const isOwnRate =
     ratePaise !== input.calculatedRatePaise ||

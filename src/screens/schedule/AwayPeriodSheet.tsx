@@ -15,7 +15,7 @@ import { useCustomer } from '../../hooks/ledgerQueries';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { useToday } from '../../hooks/useToday';
-import { formatWeekdayDate, joinDetails } from '../../i18n/formatters';
+import { formatWeekdayDate } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { describeAwayDuration } from './scheduleText';
 
@@ -48,7 +48,10 @@ export function AwayPeriodSheet({ route }: ScreenProps<'AwayPeriod'>): ReactNode
     }
   }, [range.fromDate, range.toDate, setValue]);
 
-  const resumeDate = formatWeekdayDate(t, addDays(range.toDate, 1));
+  const summaryLines = [
+    describeAwayDuration(t, range),
+    t('schedule.away.resumeDate', { date: formatWeekdayDate(t, addDays(range.toDate, 1)) }),
+  ];
   const fieldProps = { control, maxDate: ALL_DATES.toDate, style: styles.field };
   return (
     <Sheet primaryAction={saveAction}>
@@ -72,12 +75,7 @@ export function AwayPeriodSheet({ route }: ScreenProps<'AwayPeriod'>): ReactNode
             minDate={range.fromDate}
           />
         </View>
-        <InlineNotice
-          message={joinDetails(
-            describeAwayDuration(t, range),
-            t('schedule.away.resumeDate', { date: resumeDate }),
-          )}
-        />
+        <InlineNotice message={summaryLines.join('\n')} />
       </ScrollContent>
     </Sheet>
   );

@@ -58,12 +58,12 @@ function ScheduleForm({ schedule }: { schedule: CustomerSchedule }): ReactNode {
     <Screen primaryAction={saveAction}>
       <StackHeader title={t('schedule.title')} subtitle={customer.name} />
       <ScrollContent>
+        <AwayPeriodList schedule={schedule} />
         <SectionTitle title={t('schedule.usual.title')} />
         {slots.map((slot, slotIndex) => (
           <UsualQuantityCard key={slotIndex} slot={slot} slotIndex={slotIndex} control={control} />
         ))}
         <InlineNotice message={t('schedule.usual.hint')} />
-        <AwayPeriodList schedule={schedule} />
       </ScrollContent>
     </Screen>
   );

@@ -9,6 +9,7 @@ import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { Figure } from '../../components/Figure';
 import { HeroCard } from '../../components/HeroCard';
 import { Icon } from '../../components/Icon';
+import { useIsShortWindow } from '../../components/layout/ActionLayout';
 import { getOptionLabel, OptionPicker } from '../../components/OptionPicker';
 import { ProgressBar } from '../../components/ProgressBar';
 import { listRouteFilterOptions } from '../../components/routeOptions';
@@ -44,11 +45,29 @@ function RoutePicker({ overview: { round, shiftRoutes }, onRouteChange }: Props)
   );
 }
 
+function LitreSummary({ progress }: { progress: RoundProgress }): ReactNode {
+  const { t } = useTranslation();
+  const { neededCentilitres, remainingCentilitres } = progress;
+  const isDelivered = remainingCentilitres === 0;
+  const litres = formatLitres(t, neededCentilitres);
+  return (
+    <View style={styles.litres}>
+      <AppText variant="caption" color="heroCaption">
+        {t(isDelivered ? 'today.litresDelivered' : 'today.litresNeeded', { litres })}
+      </AppText>
+      {!isDelivered && remainingCentilitres < neededCentilitres && (
+        <AppText variant="captionStrong" color="onHero">
+          {t('today.litresRemaining', { litres: formatLitres(t, remainingCentilitres) })}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 function ProgressSummary({ progress }: { progress: RoundProgress }): ReactNode {
   const { t } = useTranslation();
-  const { doneCount, dueCount, neededCentilitres, remainingCentilitres } = progress;
+  const { doneCount, dueCount } = progress;
   const caption = t('today.progress', { count: dueCount });
-  const isPartlyDelivered = remainingCentilitres > 0 && remainingCentilitres < neededCentilitres;
   return (
     <View style={styles.progress}>
       <View style={styles.count} testID="round-progress">
@@ -63,57 +82,64 @@ function ProgressSummary({ progress }: { progress: RoundProgress }): ReactNode {
         completedCount={doneCount}
         totalCount={dueCount}
       />
-      {neededCentilitres > 0 && (
-        <View style={styles.litres}>
-          <AppText variant="caption" color="heroCaption">
-            {t('today.litresNeeded', { litres: formatLitres(t, neededCentilitres) })}
-          </AppText>
-          {isPartlyDelivered && (
-            <AppText variant="captionStrong" color="onHero">
-              {t('today.litresRemaining', { litres: formatLitres(t, remainingCentilitres) })}
-            </AppText>
-          )}
-        </View>
-      )}
+      {progress.neededCentilitres > 0 && <LitreSummary progress={progress} />}
     </View>
   );
 }
 
-export function RoundHero({ overview, onRouteChange }: Props): ReactNode {
+function RoundActions({ overview }: Pick<Props, 'overview'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  return (
+    <ButtonRow>
+      {overview.visits.length > 0 && (
+        <AppButton
+          variant="hero"
+          icon="playlist-edit"
+          label={t('today.bulkEntry')}
+          onPress={() => navigation.navigate('BulkEntry', overview.round)}
+          testID="open-bulk-entry"
+        />
+      )}
+      {overview.hasShiftSellers && (
+        <AppButton
+          variant="heroSecondary"
+          icon="human-queue"
+          label={t('today.queue')}
+          onPress={() => navigation.navigate('Queue', overview.round)}
+          testID="open-queue"
+        />
+      )}
+    </ButtonRow>
+  );
+}
+
+/** In a short window the actions sit beside the progress, where they need no scrolling. */
+export function RoundHero({ overview, onRouteChange }: Props): ReactNode {
+  const isShortWindow = useIsShortWindow();
+  const columnStyle = [styles.stack, isShortWindow && styles.column];
   const hasVisits = overview.visits.length > 0;
   return (
     <HeroCard>
-      <RoutePicker overview={overview} onRouteChange={onRouteChange} />
-      {hasVisits && <ProgressSummary progress={overview.progress} />}
-      {(hasVisits || overview.hasShiftSellers) && (
-        <ButtonRow>
-          {hasVisits && (
-            <AppButton
-              variant="hero"
-              icon="playlist-edit"
-              label={t('today.bulkEntry')}
-              onPress={() => navigation.navigate('BulkEntry', overview.round)}
-              testID="open-bulk-entry"
-            />
-          )}
-          {overview.hasShiftSellers && (
-            <AppButton
-              variant="heroSecondary"
-              icon="human-queue"
-              label={t('today.queue')}
-              onPress={() => navigation.navigate('Queue', overview.round)}
-              testID="open-queue"
-            />
-          )}
-        </ButtonRow>
-      )}
+      <View style={[styles.stack, isShortWindow && styles.columns]}>
+        <View style={columnStyle}>
+          <RoutePicker overview={overview} onRouteChange={onRouteChange} />
+          {hasVisits && <ProgressSummary progress={overview.progress} />}
+        </View>
+        {(hasVisits || overview.hasShiftSellers) && (
+          <View style={columnStyle}>
+            <RoundActions overview={overview} />
+          </View>
+        )}
+      </View>
     </HeroCard>
   );
 }
 
 const styles = StyleSheet.create({
+  stack: { gap: GAP },
+  columns: { flexDirection: 'row' },
+  column: { flex: 1 },
   // The touch target extends into the card's padding, so that the label aligns with its edge.
   routePicker: { alignSelf: 'flex-start', maxWidth: '100%', marginVertical: -10 },
   route: { flexDirection: 'row', alignItems: 'center', gap: 8, minHeight: TOUCH_TARGET_SIZE },

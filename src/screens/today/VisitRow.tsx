@@ -23,11 +23,18 @@ const STATUS_BADGES: Record<RoundRowStatus, { icon: IconName; tone: Tone }> = {
   notScheduled: { icon: 'calendar-remove-outline', tone: 'neutral' },
 };
 
+/** A buyer's row names the litres to pour. A seller's are unknown until they are measured. */
+function describePendingMilk(t: TFunction, { customer, pendingCentilitres }: RoundVisit): string {
+  return customer.type === 'buyer' && pendingCentilitres > 0
+    ? t('today.litresRemaining', { litres: formatLitres(t, pendingCentilitres) })
+    : t('today.status.pending');
+}
+
 function describeVisit(t: TFunction, visit: RoundVisit): string {
   if (visit.entries.length > 0) {
     return joinDetails(formatLitres(t, visit.savedCentilitres), formatRupees(visit.savedPaise));
   }
-  return visit.status === 'pending' ? t('today.status.pending') : describeNoMilk(t, visit);
+  return visit.status === 'pending' ? describePendingMilk(t, visit) : describeNoMilk(t, visit);
 }
 
 export function VisitRow({ visit, round }: { visit: RoundVisit; round: DatedShift }): ReactNode {

@@ -35,7 +35,7 @@ export const bulkEntry = {
   },
   leave: {
     message: 'What you typed is not in the register until you press Save all.',
-    keep: 'Keep for later',
+    keep: 'Finish later',
     discard: 'Discard changes',
   },
 };

@@ -14,7 +14,7 @@ export const schedule = {
   },
   away: {
     title: 'Days away',
-    hint: 'Going out of town? Add the dates, and bulk entry shows zero on those days.',
+    hint: 'Bulk entry shows zero on the days that the customer is away.',
     add: 'Add days away',
     dayCount_one: '{{count}} day without milk',
     dayCount_other: '{{count}} days without milk',

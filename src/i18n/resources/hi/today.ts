@@ -7,6 +7,7 @@ export const today: Translation['today'] = {
   progress_other: '/ {{count}} ग्राहक हो गए',
   litresNeeded: 'इस फेरे में {{litres}} लगेगा',
   litresRemaining: '{{litres}} देना बाकी',
+  litresDelivered: '{{litres}} दूध दिया',
   bulkEntry: 'सबकी एंट्री करें',
   queue: 'लाइन',
   onRoute: 'इस रूट पर',

@@ -35,7 +35,7 @@ describe('Today', () => {
 
     await returnToForeground(platform, '2027-01-09T05:00');
 
-    expect(await screen.findByText('Not entered yet')).toBeOnTheScreen();
+    expect(await screen.findByText('2.5 L to give')).toBeOnTheScreen();
     expect(screen.getByTestId('today-date')).toHaveTextContent(/Saturday, 9 January/);
   });
 
