@@ -18,7 +18,7 @@ import {
   type RateColumn,
   type ReadingSource,
 } from './rateChartLayout';
-import { parseCsvRows } from './spreadsheet';
+import { parseCsvRows, SpreadsheetError } from './spreadsheet';
 
 type ReadingsTenths = Partial<Record<ReadingName, number>>;
 
@@ -30,7 +30,14 @@ type ImportedRate = {
   ratePaise: number | null;
 };
 
+/** A list with every fat and SNF reading of all three milk types has 15,453 rows. */
+const MAX_ROW_COUNT = 20_000;
+
 function toSheetRows(textRows: string[][]): SheetCell[][] {
+  if (textRows.length > MAX_ROW_COUNT) {
+    const message = `rowCount ${textRows.length} exceeds ${MAX_ROW_COUNT}`;
+    throw new SpreadsheetError('fileTooLarge', message);
+  }
   return textRows
     .map((texts, rowIndex) =>
       texts.map((text, columnIndex) => createSheetCell(text, rowIndex, columnIndex)),

@@ -110,6 +110,12 @@ describe('a rejected file', () => {
     );
   });
 
+  it('is too large with more than 20,000 rows', () => {
+    expect(() => parseRateChartCsv('6,48\n'.repeat(20_001), 'cow')).toThrow(
+      'rowCount 20001 exceeds 20000',
+    );
+  });
+
   it('has the row, column and text in its message', () => {
     expect(() => parseRateChartCsv('Fat,8,8.5\n3.5,34,abc', 'cow')).toThrow(
       'row 2, column 3 ("abc")',
