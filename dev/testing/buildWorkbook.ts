@@ -21,7 +21,7 @@ function buildRowXml(cells: CellValue[], rowIndex: number): string {
 }
 
 /** Returns a compressed XLSX file with one sheet of at most 26 columns. */
-export function buildWorkbook(rows: WorkbookRows): Uint8Array {
+export function buildWorkbook(rows: WorkbookRows): Uint8Array<ArrayBuffer> {
   return zipSync({
     'xl/workbook.xml': strToU8(
       `<workbook xmlns:r="${RELATIONSHIP_NAMESPACE}">

@@ -11,7 +11,7 @@ import { type LedgerMutation, useLedgerMutation } from '../../hooks/useLedgerMut
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import {
   createPriceFormSchema,
-  EMPTY_PRICE_FORM_VALUES,
+  EMPTY_PRICE_INPUTS,
   PRICE_NAMES,
   type PriceForm,
 } from '../prices/priceForm';
@@ -49,7 +49,7 @@ export function useOnboardingForms(): OnboardingForms {
   const { t } = useTranslation();
   const language = usePreferencesStore(preferences => preferences.language);
   const nameForm = useSchemaForm(nameFormSchema, { businessName: '' });
-  const priceForm = useSchemaForm(priceFormSchema, EMPTY_PRICE_FORM_VALUES);
+  const priceForm = useSchemaForm(priceFormSchema, EMPTY_PRICE_INPUTS);
   const [isBuying, setIsBuying] = useState(false);
 
   function changeIsBuying(isNowBuying: boolean): void {

@@ -24,7 +24,7 @@ import {
   createPriceFormSchema,
   getPriceVisibility,
   type PriceForm,
-  toPriceFormValues,
+  toDefaultPriceInputs,
 } from './priceForm';
 import { PricingModeField } from './PricingModeField';
 import { SnfFromClrFields } from './SnfFromClrFields';
@@ -33,7 +33,7 @@ import { useSavePrices } from './useSavePrices';
 type FormProps = { defaults: PriceDefaults; customers: Customer[] };
 
 function usePriceForm({ defaults, customers }: FormProps): PriceForm {
-  const form = useSchemaForm(createPriceFormSchema(customers), toPriceFormValues(defaults));
+  const form = useSchemaForm(createPriceFormSchema(customers), toDefaultPriceInputs(defaults));
   const { resetField, watch } = form;
   const { sellPricingMode, buyPricingMode, hasMilkTypes, isSnfFromClr } = watch();
   const closeKeypad = useKeypad(keypad => keypad.closeKeypad);

@@ -24,7 +24,7 @@ export type PriceName = (typeof PRICE_NAMES)[number];
 type PriceTexts = Record<PriceName, string>;
 
 /** The prices at the top level are the common ones, which are stored as those of mixed milk. */
-export type PriceFormValues = PriceTexts & {
+export type DefaultPriceInputs = PriceTexts & {
   sellPricingMode: PricingMode;
   buyPricingMode: PricingMode;
   hasMilkTypes: boolean;
@@ -35,12 +35,12 @@ export type PriceFormValues = PriceTexts & {
   snfOffset: string;
 };
 
-export type PriceForm = UseFormReturn<PriceFormValues, unknown, PriceDefaultsChange>;
+export type PriceForm = UseFormReturn<DefaultPriceInputs, unknown, PriceDefaultsChange>;
 export type PriceVisibility = Record<PriceName | 'rateCharts' | 'snfFromClr', boolean>;
 
 const EMPTY_PRICE_TEXTS: PriceTexts = { sellRate: '', buyRate: '', fatRate: '', snfRate: '' };
 
-export const EMPTY_PRICE_FORM_VALUES: PriceFormValues = {
+export const EMPTY_PRICE_INPUTS: DefaultPriceInputs = {
   ...EMPTY_PRICE_TEXTS,
   sellPricingMode: 'flat',
   buyPricingMode: 'flat',
@@ -69,7 +69,7 @@ export function getPriceFieldName(
 
 /** A price is shown only when a default mode, or an active customer's own mode, uses it. */
 export function getPriceVisibility(
-  values: PriceFormValues,
+  values: DefaultPriceInputs,
   customers: Customer[],
 ): PriceVisibility {
   function listCustomerModes(customerType: CustomerType): (PricingMode | null)[] {
@@ -122,9 +122,9 @@ function toMilkPrices(prices: Record<PriceName, number | null | undefined>): Par
 }
 
 function createVisibleFieldsSchema(
-  values: PriceFormValues,
+  values: DefaultPriceInputs,
   customers: Customer[],
-): v.GenericSchema<PriceFormValues, PriceDefaultsChange> {
+): v.GenericSchema<DefaultPriceInputs, PriceDefaultsChange> {
   const visibility = getPriceVisibility(values, customers);
   const areConstantsVisible = visibility.snfFromClr && values.isSnfFromClr;
   return v.pipe(
@@ -157,8 +157,8 @@ function createVisibleFieldsSchema(
 
 export function createPriceFormSchema(
   customers: Customer[],
-): v.GenericSchema<PriceFormValues, PriceDefaultsChange> {
-  return v.lazy(values => createVisibleFieldsSchema(values as PriceFormValues, customers));
+): v.GenericSchema<DefaultPriceInputs, PriceDefaultsChange> {
+  return v.lazy(values => createVisibleFieldsSchema(values as DefaultPriceInputs, customers));
 }
 
 function toPriceTexts(prices: MilkPrices): PriceTexts {
@@ -170,7 +170,7 @@ function toPriceTexts(prices: MilkPrices): PriceTexts {
   };
 }
 
-export function toPriceFormValues(defaults: PriceDefaults): PriceFormValues {
+export function toDefaultPriceInputs(defaults: PriceDefaults): DefaultPriceInputs {
   return {
     ...toPriceTexts(defaults.milkPrices.mixed),
     sellPricingMode: defaults.sellPricingMode,
