@@ -1,3 +1,4 @@
+import { divideHalfUp } from '../arithmetic';
 import type { CustomerShift, CustomerType } from '../customer';
 import {
   allowZero,
@@ -59,6 +60,7 @@ const UNIT_PATTERN = /\D*$/;
 // -500, ₹-500 and (500), but not 500/-.
 const NEGATIVE_AMOUNT_PATTERN = /^\D*[-−(]/;
 const NEGATIVE_SIGN_PATTERN = /[-−]|\((.*)\)/;
+const SUB_PAISA_PATTERN = /(\d\.\d\d)(\d)\d*/;
 /** Valid as litres, but far more often a quarter and a half litre in millilitres. */
 const AMBIGUOUS_QUANTITIES = ['250', '500'];
 
@@ -154,12 +156,18 @@ function parseDirection(text: string): CellResult<BalanceDirection> {
   return { success: true, value: directions[0] };
 }
 
+/** Rounds half-up, because a formula such as litres × rate leaves fractions of a paisa. */
 function parseDirectedAmount(
   text: string,
   direction: BalanceDirection,
 ): CellResult<DirectedAmount> {
-  const result = allowZero(parseAmountPaise)(text);
-  return result.success ? { success: true, value: { paise: result.value, direction } } : result;
+  const result = allowZero(parseAmountPaise)(text.replace(SUB_PAISA_PATTERN, '$1'));
+  if (!result.success) {
+    return result;
+  }
+  const paisaTenths = Number(SUB_PAISA_PATTERN.exec(text)?.[2] ?? 0);
+  const paise = divideHalfUp(result.value * 10 + paisaTenths, 10);
+  return { success: true, value: { paise, direction } };
 }
 
 /** A word after the amount, such as Dr, Cr or advance, gives its direction. So does a minus sign. */

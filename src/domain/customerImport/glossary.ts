@@ -28,7 +28,7 @@ const ENGLISH_WORDS = {
   toPay: 'Payable pay give credit cr dena jama',
   total: 'Total totals subtotal sum grand sub net',
   filler:
-    'and or of the per in to you will full daily usual delivery own opening closing old ' +
+    'and or of the per in as on to you will full daily usual delivery own opening closing old ' +
     'previous prev current amount amt rs inr rupees',
 };
 

@@ -49,10 +49,10 @@ const HEADING_RULES: { terms: Term[]; fields: ImportField[] }[] = [
 
 /**
  * One unknown word, as in "Father's name", makes the heading unknown. Unknown words in brackets,
- * as in "Balance (31 March)", are only a remark.
+ * as in "Balance (31 March)", are only a remark, and so are digits, as in "Mobile 2".
  */
 export function listHeadingTerms(heading: string): Term[] {
-  const [title, ...remarks] = heading.split(/[([]/);
+  const [title, ...remarks] = heading.replace(/\d+/g, ' ').split(/[([]/);
   const remarkWords = splitWords(remarks.join(' ')).filter(isGlossaryWord);
   const camelCaseWords = splitWords(title.replace(/([a-z])([A-Z])/g, '$1 $2'));
   const titleWords = camelCaseWords.every(isGlossaryWord) ? camelCaseWords : splitWords(title);

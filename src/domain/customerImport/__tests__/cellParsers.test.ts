@@ -40,6 +40,8 @@ describe('CELL_PARSERS', () => {
     ['rate', '₹49.50/L', 4950],
     ['balance', '₹ 1,50,000.50', { paise: 15_000_050, direction: 'balance' }],
     ['balance', '400/-', { paise: 40_000, direction: 'balance' }],
+    ['balance', '412.335', { paise: 41_234, direction: 'balance' }],
+    ['balance', 'Rs.1250', { paise: 125_000, direction: 'balance' }],
     ['balance', '-400', { paise: 40_000, direction: 'advance' }],
     ['balance', '₹ -400', { paise: 40_000, direction: 'advance' }],
     ['balance', '(400.00)', { paise: 40_000, direction: 'advance' }],

@@ -50,6 +50,12 @@ describe('an imported customer', () => {
     });
   });
 
+  it('keeps the first of two phone numbers', () => {
+    const { customer } = previewLastRow('Name,Mobile,WhatsApp', 'Anil,9000000001,9000000002');
+
+    expect(customer.phone).toBe('9000000001');
+  });
+
   it('takes the shift of their route', () => {
     expect(previewLastRow('Name,Route', 'Anil,market yard').customer.shift).toBe('evening');
   });
