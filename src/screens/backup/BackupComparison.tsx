@@ -5,12 +5,12 @@ import { View } from 'react-native';
 
 import type { BackupHeader, BackupSummary } from '../../api/contract';
 import { AppText } from '../../components/AppText';
-import type { LedgerDate } from '../../domain/dates';
-import type { TextVariant } from '../../styles/typography';
 import type { IconName } from '../../components/Icon';
+import type { LedgerDate } from '../../domain/dates';
 import { formatCount } from '../../domain/numberFormat';
 import { useToday } from '../../hooks/useToday';
 import { formatDateTime, formatRelativeDate } from '../../i18n/formatters';
+import type { TextVariant } from '../../styles/typography';
 import { BackupCard } from './BackupCard';
 
 const COUNT_ROWS = [

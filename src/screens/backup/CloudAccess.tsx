@@ -8,8 +8,8 @@ import { AppButton } from '../../components/buttons/AppButton';
 import { useSession } from '../../hooks/accountQueries';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { describeError } from '../../i18n/errorMessages';
-import { useCloudRevisions } from './backupQueries';
 import { BackupCard } from './BackupCard';
+import { useCloudRevisions } from './backupQueries';
 
 const REQUIREMENTS = {
   SignIn: {

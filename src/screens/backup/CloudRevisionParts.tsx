@@ -6,8 +6,8 @@ import type { BackupRevision } from '../../api/contract';
 import { AppButton } from '../../components/buttons/AppButton';
 import { useToday } from '../../hooks/useToday';
 import { formatDateTime } from '../../i18n/formatters';
-import { formatBackupCounts } from './backupText';
 import { BackupCard } from './BackupCard';
+import { formatBackupCounts } from './backupText';
 
 /** Returns a function that opens a cloud revision on the Restore screen. */
 export function useOpenRevision(): (revision: BackupRevision) => void {

@@ -57,11 +57,6 @@ function PreviewContent({ preview }: { preview: RestorePreview }): ReactNode {
   const { source, backup, phoneSummary } = preview;
   return (
     <ScrollContent>
-      <BackupComparison
-        icon={SOURCE_ICONS[source.kind]}
-        backup={backup}
-        phoneSummary={phoneSummary}
-      />
       {!phoneSummary && <InlineNotice message={t('backup.restore.replacesDamaged')} />}
       {phoneSummary && phoneSummary.entryCount > backup.summary.entryCount && (
         <InlineNotice icon="alert-outline" tone="warning" message={t('backup.restore.hasFewer')} />
@@ -69,6 +64,11 @@ function PreviewContent({ preview }: { preview: RestorePreview }): ReactNode {
       {phoneSummary && phoneSummary.customerCount > 0 && (
         <InlineNotice icon="shield-check-outline" message={t('backup.restore.replaces')} />
       )}
+      <BackupComparison
+        icon={SOURCE_ICONS[source.kind]}
+        backup={backup}
+        phoneSummary={phoneSummary}
+      />
     </ScrollContent>
   );
 }

@@ -11,15 +11,16 @@ type Props = { error: unknown; onRetry: () => void; onRestore: () => void };
 
 export function DatabaseFailureScreen({ error, onRetry, onRestore }: Props): ReactNode {
   const { t } = useTranslation();
+  const errorCode = error instanceof StorageError ? error.code : null;
   // A database of a newer version is intact, so nothing may replace it.
-  const isTooNew = error instanceof StorageError && error.code === 'schemaTooNew';
+  const isTooNew = errorCode === 'schemaTooNew';
   return (
     <Screen>
       <StatusPage
         icon={isTooNew ? 'cellphone-arrow-down' : 'notebook-remove-outline'}
         tone={isTooNew ? 'primary' : 'moneyOut'}
-        title={t(isTooNew ? 'backup.failure.updateTitle' : 'backup.failure.title')}
-        message={describeError(t, error)}
+        title={t('backup.failure.title')}
+        message={errorCode === 'openFailed' ? t('backup.failure.message') : describeError(t, error)}
         testID="database-failure"
       >
         <AppButton icon="refresh" label={t('common.retry')} onPress={onRetry} testID="retry" />

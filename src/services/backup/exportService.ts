@@ -1,6 +1,6 @@
 import { selectChangeCount } from '../../database/backupChanges';
 import { buildFileName } from '../../domain/fileNames';
-import type { FilePath, OutgoingFile } from '../../platform/files';
+import { type FilePath, type OutgoingFile, TRANSFER_DIRECTORY } from '../../platform/files';
 import { runLedgerTransaction, type ServiceContext } from '../serviceContext';
 import { type Checkpoint, updateBackupState } from './backupState';
 import { advanceTask, type BackupTask } from './backupTask';
@@ -51,6 +51,8 @@ export function createExportService(context: ServiceContext) {
       destination: ExportDestination,
       task: BackupTask = {},
     ): Promise<ExportOutcome> {
+      // The adapters keep a copy under each day's file name, and those copies would fill the disk.
+      await platform.files.deletePath(TRANSFER_DIRECTORY);
       try {
         const { file, checkpoint } = await writeExportFile(task);
         const outcome = await sendFile(file, destination);

@@ -110,7 +110,13 @@ export async function replaceDamagedDatabase(
     await replacement.closeConnection();
   }
   await database.replaceFile(async () => {
-    await driver.renameDatabase(DATABASE_FILE_NAME, `ledger-damaged-${createId()}.db`);
-    await driver.renameDatabase(REPLACEMENT_FILE_NAME, DATABASE_FILE_NAME);
+    const damagedFileName = `ledger-damaged-${createId()}.db`;
+    await driver.renameDatabase(DATABASE_FILE_NAME, damagedFileName);
+    try {
+      await driver.renameDatabase(REPLACEMENT_FILE_NAME, DATABASE_FILE_NAME);
+    } catch (error) {
+      await driver.renameDatabase(damagedFileName, DATABASE_FILE_NAME);
+      throw error;
+    }
   });
 }

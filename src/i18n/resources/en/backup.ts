@@ -95,7 +95,7 @@ export const backup = {
   },
   failure: {
     title: 'Your register did not open',
-    updateTitle: 'Update the app',
+    message: 'Nothing has been deleted. Try again, or restore a backup.',
   },
   deletion: {
     title: 'Delete my data',

@@ -92,7 +92,7 @@ export const backup: Translation['backup'] = {
   },
   failure: {
     title: 'आपकी बही नहीं खुली',
-    updateTitle: 'ऐप अपडेट करें',
+    message: 'कुछ भी मिटा नहीं है। फिर कोशिश करें या बैकअप रीस्टोर करें।',
   },
   deletion: {
     title: 'मेरा डेटा मिटाएँ',

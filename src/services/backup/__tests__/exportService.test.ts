@@ -35,12 +35,15 @@ describe('export', () => {
 
   it('leaves out a payment that is saved while the file is written', async () => {
     const ledger = await createLedgerWithBuyer();
+    const onProgress = jest
+      .fn()
+      .mockImplementationOnce(() =>
+        ledger.services.payments.savePayment(buildPayment(ledger.buyer)),
+      );
 
-    const [backupText] = await Promise.all([
-      exportBackupText(ledger),
-      ledger.services.payments.savePayment(buildPayment(ledger.buyer)),
-    ]);
+    await ledger.services.backup.exportBackup('saveDialog', { onProgress });
 
+    const [{ text: backupText }] = ledger.platform.outputs.savedFiles;
     expect(JSON.parse(backupText).tables.payments).toEqual([]);
     expect(await ledger.services.backup.getStatus()).toMatchObject({ hasChangesSinceBackup: true });
   });
@@ -57,6 +60,15 @@ describe('export', () => {
 
     expect(await platform.files.listFiles('cache/backup-export')).toEqual([]);
     expect(platform.outputs.savedFiles).toEqual([]);
+  });
+
+  it('deletes the transfer copy of an earlier export', async () => {
+    const { platform, services } = await createLedgerWithBuyer();
+    await platform.files.writeText('cache/transfer/outgoing/yesterday.json', '{}');
+
+    await services.backup.exportBackup('shareSheet');
+
+    expect(await platform.files.listFiles('cache/transfer/outgoing')).toEqual([]);
   });
 
   it('does not count a cancelled save dialog as a backup', async () => {

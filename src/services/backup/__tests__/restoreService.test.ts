@@ -133,6 +133,21 @@ describe('over a damaged database', () => {
     });
   });
 
+  it('does not turn a failed rename into a first launch', async () => {
+    const phone = createPhoneWithDatabaseFile(NOT_SQLITE_BYTES);
+    const { renameDatabase } = phone.platform.database;
+    jest
+      .spyOn(phone.platform.database, 'renameDatabase')
+      .mockImplementationOnce(renameDatabase)
+      .mockRejectedValueOnce(new Error('EIO'));
+
+    await expect(restoreFile(phone, BACKUP_BYTES)).rejects.toThrow();
+
+    await expect(phone.services.business.openLedger()).rejects.toMatchObject({
+      code: 'openFailed',
+    });
+  });
+
   it('replaces a database whose damage shows only when its rows are read', async () => {
     const ledger = await createLedgerWithHistory(5);
     ledger.platform.database.failStatement(/^SELECT \* FROM milk_entries/, {
