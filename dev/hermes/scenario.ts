@@ -5,10 +5,8 @@ import { TABLE_NAMES } from '../../src/database/ledgerTables';
 import { LANGUAGE_CODES } from '../../src/domain/business';
 import { formatCsvRows } from '../../src/domain/csvExport';
 import { parseCustomerTable } from '../../src/domain/customerImport/customerTable';
-import {
-  buildImportRows,
-  type ImportDefaults,
-} from '../../src/domain/customerImport/importPreview';
+import type { ImportDefaults } from '../../src/domain/customerImport/importedCustomer';
+import { buildImportRows } from '../../src/domain/customerImport/importPreview';
 import { addMonths, getMonthRange, listDates } from '../../src/domain/dates';
 import {
   parseAmountPaise,

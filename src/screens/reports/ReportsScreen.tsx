@@ -13,7 +13,8 @@ import { MonthSwitcher } from '../../components/MonthSwitcher';
 import { LoadingSkeleton } from '../../components/states/LoadingSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
 import { getMonth, type LedgerMonth } from '../../domain/dates';
-import type { MonthlyMilk, MonthReport } from '../../domain/monthReport';
+import type { MonthlyMilk } from '../../domain/monthReport';
+import { useCustomers } from '../../hooks/ledgerQueries';
 import { useToday } from '../../hooks/useToday';
 import { ChartCard } from './ChartCard';
 import { buildMonthlyMilkChart } from './chartData';
@@ -41,22 +42,27 @@ function TwelveMonthChart({ lastMonth }: { lastMonth: LedgerMonth }): ReactNode 
   );
 }
 
-function MonthEndActions({ report }: { report: MonthReport }): ReactNode {
+/** Shown for an empty month too: the last month is billed on the morning of the first. */
+function MonthEndActions(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { data: customers = [] } = useCustomers();
+  if (customers.length === 0) {
+    return null;
+  }
   return (
     <ButtonRow>
       <AppButton
         icon="receipt-text-outline"
-        label={t('reports.makeBills')}
+        label={t('bills.batch.title')}
         onPress={() => navigation.navigate('BillAll')}
         testID="reports-bill-all"
         variant="secondary"
       />
-      {report.milk.purchase.quantityCentilitres > 0 && (
+      {customers.some(customer => customer.type === 'seller') && (
         <AppButton
           icon="hand-coin-outline"
-          label={t('reports.payFarmers')}
+          label={t('payout.title')}
           onPress={() => navigation.navigate('Payout')}
           testID="reports-payout"
           variant="secondary"
@@ -100,7 +106,7 @@ export function ReportsScreen(): ReactNode {
         {({ report, dueLists }) => (
           <ScrollContent>
             <MonthSummary key={report.month} report={report} />
-            {report.hasData && <MonthEndActions report={report} />}
+            <MonthEndActions />
             <TopDues dueLists={dueLists} />
             <TwelveMonthChart lastMonth={month} />
           </ScrollContent>

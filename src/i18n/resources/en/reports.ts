@@ -5,8 +5,6 @@ export const reports = {
   thousands: '{{value}}k',
   lakhs: '{{value}} lakh',
   lastTwelveMonths: 'Last 12 months',
-  makeBills: 'Bill all',
-  payFarmers: 'Pay farmers',
   value: {
     title: 'Value of milk',
     soldMore: 'Sold for more than bought',

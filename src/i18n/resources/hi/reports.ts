@@ -7,8 +7,6 @@ export const reports: Translation['reports'] = {
   thousands: '{{value}} हज़ार',
   lakhs: '{{value}} लाख',
   lastTwelveMonths: 'पिछले 12 महीने',
-  makeBills: 'सबके बिल',
-  payFarmers: 'किसानों का भुगतान',
   value: {
     title: 'दूध की रकम',
     soldMore: 'ख़रीद से ज़्यादा बिक्री',
