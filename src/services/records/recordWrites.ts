@@ -73,6 +73,11 @@ export async function writeRecords<Type extends RecordType>(
   return { recordType, previousRecords, addedRecordIds, change, outdatedBillIds };
 }
 
+function hasSameValues(stored: Record<string, unknown>, content: Record<string, unknown>): boolean {
+  return Object.keys(content).every(key => stored[key] === content[key]);
+}
+
+/** Saving an unchanged record writes nothing, and so outdates no bill. */
 export function toSaveWrites<Type extends RecordType>(
   previous: RecordsByType[Type] | null,
   content: RecordContent<Type>,
@@ -80,5 +85,8 @@ export function toSaveWrites<Type extends RecordType>(
   if (previous?.isDeleted) {
     throw new LedgerError('notFound', `record ${previous.id} is deleted`);
   }
-  return previous ? { updates: [{ previous, content }] } : { additions: [content] };
+  if (!previous) {
+    return { additions: [content] };
+  }
+  return hasSameValues(previous, content) ? {} : { updates: [{ previous, content }] };
 }

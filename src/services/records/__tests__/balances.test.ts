@@ -8,6 +8,7 @@ import {
   getReceivablePaise,
 } from '../../../../dev/testing/testLedger';
 import { getBalanceStatus, toBalancePaise } from '../../../domain/balance';
+import { getMonthRange, listDates } from '../../../domain/dates';
 
 async function getBalance(services, customer) {
   const { type, receivablePaise } = await services.customers.getCustomer(customer.id);
@@ -61,6 +62,26 @@ describe('balance', () => {
     await services.payments.savePayment(buildPayment(buyer, { amountPaise: 14_450 }));
 
     expect(await getBalance(services, buyer)).toEqual({ paise: 0, status: 'settled' });
+  });
+
+  it('is ₹1,860 after 1 L × ₹60 on every day of December', async () => {
+    const { services, buyer } = await createLedgerWithBuyer();
+
+    for (const date of listDates(getMonthRange('2026-12'))) {
+      await services.milkEntries.saveEntry(buildSale(buyer, { date, quantityCentilitres: 100 }));
+    }
+
+    expect(await getReceivablePaise(services, buyer)).toBe(186_000);
+  });
+
+  it('is ₹24.24 after three entries of 0.25 L × ₹32.30', async () => {
+    const { services, buyer } = await createLedgerWithBuyer({ sellRatePaise: 3230 });
+
+    for (const date of ['2027-01-06', '2027-01-07', '2027-01-08']) {
+      await services.milkEntries.saveEntry(buildSale(buyer, { date, quantityCentilitres: 25 }));
+    }
+
+    expect(await getReceivablePaise(services, buyer)).toBe(2424);
   });
 
   it('is an advance after a buyer overpays', async () => {
