@@ -1,5 +1,5 @@
 import { makeStyles } from '@rneui/themed';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,6 +9,7 @@ import type { ButtonAction } from '../buttons/AppButton';
 import { Touchable } from '../buttons/Touchable';
 import { Figure } from '../Figure';
 import { Icon, type IconName } from '../Icon';
+import { hideToast } from '../toasts/showToast';
 import { useKeypad } from './KeypadProvider';
 import type { KeypadKey } from './keypadText';
 
@@ -87,6 +88,10 @@ export function Keypad({ primaryAction }: { primaryAction?: ButtonAction }): Rea
   const styles = useStyles();
   const target = useKeypad(keypad => keypad.target);
   const closeKeypad = useKeypad(keypad => keypad.closeKeypad);
+
+  // The previous screen's toast would cover the keys, with its Undo on top of Next.
+  useEffect(hideToast, []);
+
   return (
     <View style={styles.keypad} testID="keypad">
       <CharacterKeys />

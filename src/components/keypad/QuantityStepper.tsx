@@ -3,14 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { clampValue } from '../../domain/arithmetic';
 import { parseQuantityCentilitres } from '../../domain/inputParsers';
-import { QUANTITY_CENTILITRES_RANGE } from '../../domain/limits';
-import { toQuantityText } from '../../domain/numberFormat';
 import { PILL_RADIUS, TOUCH_TARGET_SIZE } from '../../styles/metrics';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../Icon';
 import { KeypadInput, type KeypadInputProps } from './KeypadInput';
+import { stepQuantityText } from './keypadText';
 
 const STEP_CENTILITRES = 50;
 
@@ -19,22 +17,12 @@ export function QuantityStepper(props: Omit<KeypadInputProps, 'size' | 'style'>)
   const { label, value, onChangeText } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const parsedQuantity = parseQuantityCentilitres(value);
-  const centilitres = parsedQuantity.success ? parsedQuantity.value : 0;
-
-  function changeQuantity(changeCentilitres: number): void {
-    onChangeText(
-      toQuantityText(
-        clampValue(centilitres + changeCentilitres, 0, QUANTITY_CENTILITRES_RANGE.maximum),
-      ),
-    );
-  }
-
+  const hasQuantity = parseQuantityCentilitres(value).success;
   return (
     <View style={styles.pill}>
       <Touchable
         aria-label={t('common.stepper.decrease', { label })}
-        onPress={() => changeQuantity(-STEP_CENTILITRES)}
+        onPress={() => onChangeText(stepQuantityText(value, -STEP_CENTILITRES))}
         style={styles.button}
         testID={`${props.fieldId}-decrease`}
       >
@@ -43,11 +31,11 @@ export function QuantityStepper(props: Omit<KeypadInputProps, 'size' | 'style'>)
       <KeypadInput
         {...props}
         size={value.length > 4 ? 'small' : 'medium'}
-        style={[styles.input, centilitres === 0 && styles.zero]}
+        style={[styles.input, !hasQuantity && styles.zero]}
       />
       <Touchable
         aria-label={t('common.stepper.increase', { label })}
-        onPress={() => changeQuantity(STEP_CENTILITRES)}
+        onPress={() => onChangeText(stepQuantityText(value, STEP_CENTILITRES))}
         style={styles.button}
         testID={`${props.fieldId}-increase`}
       >

@@ -13,6 +13,10 @@ function showToast(message: string, options: ToastShowParams): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 export function showSuccessToast(message: string): void {
   showToast(message, { type: 'success', visibilityTime: SUCCESS_DURATION_MS });
 }

@@ -1,4 +1,4 @@
-import { applyKeypadKey } from '../keypadText';
+import { applyKeypadKey, stepQuantityText } from '../keypadText';
 
 it.each([
   ['appends a digit', '2.', '5', '2.5'],
@@ -17,4 +17,13 @@ it.each([
   ['backspace', '2.'],
 ])('changes the prefilled text 2.5 with key %s to %s', (key, expectedText) => {
   expect(applyKeypadKey('2.5', key, true)).toBe(expectedText);
+});
+
+it.each([
+  ['2.5', -50, '2'],
+  ['0.25', -50, '0'],
+  ['', 50, '0.5'],
+  ['500', 50, '500'],
+])('steps the quantity "%s" by %d centilitres to %s', (text, stepCentilitres, expectedText) => {
+  expect(stepQuantityText(text, stepCentilitres)).toBe(expectedText);
 });
