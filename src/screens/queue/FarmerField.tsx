@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { FieldFrame } from '../../components/forms/FieldFrame';
 import { KeypadInput } from '../../components/keypad/KeypadInput';
 import { useKeypad } from '../../components/keypad/KeypadProvider';
 import { StatusTag } from '../../components/StatusTag';
@@ -11,8 +10,11 @@ import type { Customer } from '../../domain/customer';
 import type { MilkType } from '../../domain/milk';
 import { type FarmerQueue, sumRecordedCentilitres } from '../../domain/queue';
 import { formatLitres } from '../../i18n/formatters';
-import { CONTROL_HEIGHT, GAP } from '../../styles/metrics';
+import { GAP, SCREEN_MARGIN } from '../../styles/metrics';
 import type { QueueEntry } from './useQueueEntry';
+
+/** A longer name takes a smaller font, to fit two lines of a small screen. */
+const MAX_TITLE_NAME_LENGTH = 22;
 
 type FarmerNameProps = { queue: FarmerQueue; farmer: Customer; milkType: MilkType };
 
@@ -22,7 +24,12 @@ function FarmerName({ queue, farmer, milkType }: FarmerNameProps): ReactNode {
   const recordedCentilitres = sumRecordedCentilitres(queue, farmer, milkType);
   return (
     <>
-      <AppText variant="title" color="primary" numberOfLines={2} testID="farmer-name">
+      <AppText
+        variant={farmer.name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}
+        color="primary"
+        numberOfLines={2}
+        testID="farmer-name"
+      >
         {farmer.name}
       </AppText>
       <View style={styles.tags}>
@@ -57,17 +64,16 @@ export function FarmerField({
   const isUnknown = !farmer && !isIncomplete;
   return (
     <View style={styles.row}>
-      <FieldFrame label={t('queue.number')} style={styles.number}>
-        <KeypadInput
-          fieldId="number"
-          hasError={isUnknown}
-          label={t('queue.number')}
-          onChangeText={entry.changeNumber}
-          onNext={() => focusField('quantity')}
-          size={numberText.length > 3 ? 'small' : 'large'}
-          value={numberText}
-        />
-      </FieldFrame>
+      <KeypadInput
+        fieldId="number"
+        hasError={isUnknown}
+        label={t('queue.number')}
+        onChangeText={entry.changeNumber}
+        onNext={() => focusField('quantity')}
+        size={numberText.length > 3 ? 'small' : 'large'}
+        style={styles.number}
+        value={numberText}
+      />
       <View aria-live="polite" style={styles.farmer}>
         {farmer ? (
           <FarmerName queue={queue} farmer={farmer} milkType={milkType} />
@@ -82,8 +88,14 @@ export function FarmerField({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: GAP },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 8,
+  },
   number: { width: 80 },
-  farmer: { flex: 1, justifyContent: 'center', minHeight: CONTROL_HEIGHT },
+  farmer: { flex: 1 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useKeypad } from '../../components/keypad/KeypadProvider';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { StatusTag } from '../../components/StatusTag';
 import { listCustomerMilkTypes } from '../../domain/customer';
 import type { MeasurementField } from '../../domain/entryInput';
 import { formatReading } from '../../domain/numberFormat';
@@ -12,7 +11,6 @@ import type { FarmerQueue } from '../../domain/queue';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { formatLitres } from '../../i18n/formatters';
 import { MeasurementFields } from '../entries/MeasurementFields';
-import { FarmerField } from './FarmerField';
 import type { QueueEntry } from './useQueueEntry';
 
 type Props = { queue: FarmerQueue; entry: QueueEntry };
@@ -52,22 +50,21 @@ export function QueueFields({ queue, entry }: Props): ReactNode {
   const { t } = useTranslation();
   const outlierMedians = useOutliers(queue, entry);
 
-  function renderOutlierTag(field: MeasurementField): ReactNode {
+  function describeOutlier(field: MeasurementField): string | null {
     const median = outlierMedians[field];
     if (median === undefined) {
       return null;
     }
     const value = field === 'quantity' ? formatLitres(t, median) : formatReading(median);
-    return <StatusTag label={t('queue.usually', { value })} tone="warning" />;
+    return t('queue.usually', { value });
   }
 
   return (
     <>
-      <FarmerField queue={queue} entry={entry} />
       <MeasurementFields
         form={entry.form}
         onSubmit={entry.submitEntry}
-        renderWarning={renderOutlierTag}
+        findWarning={describeOutlier}
       />
       <MilkTypeToggle queue={queue} entry={entry} />
     </>

@@ -2,17 +2,15 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { RowCard } from '../../components/Card';
 import { Chip, ChipRow } from '../../components/Chip';
 import { InlineNotice } from '../../components/InlineNotice';
-import { RecordRow } from '../../components/RecordRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import type { Customer } from '../../domain/customer';
 import type { FarmerQueue } from '../../domain/queue';
 import { joinDetails } from '../../i18n/formatters';
+import { QueueTotalsStrip } from './QueueTotalsStrip';
 
 const MAX_CHIP_COUNT = 12;
-const LATEST_ENTRY_COUNT = 5;
 
 type Props = {
   queue: FarmerQueue;
@@ -50,33 +48,12 @@ function PendingFarmers({ queue, onSelectFarmer, onShowAll }: Props): ReactNode 
   );
 }
 
-function LatestEntries({ queue: { entries, farmers } }: Pick<Props, 'queue'>): ReactNode {
-  const { t } = useTranslation();
-  if (entries.length === 0) {
-    return null;
-  }
-  return (
-    <>
-      <SectionTitle title={t('queue.latestEntries')} />
-      <RowCard>
-        {entries.slice(0, LATEST_ENTRY_COUNT).map(entry => (
-          <RecordRow
-            key={entry.id}
-            record={{ ...entry, recordType: 'milkEntry' }}
-            customerName={farmers.find(farmer => farmer.id === entry.customerId)?.name}
-          />
-        ))}
-      </RowCard>
-    </>
-  );
-}
-
-/** Memoized, so that a key press does not render its chips and rows. */
+/** Memoized, so that a key press does not render its totals and chips. */
 export const QueueProgress = memo(function QueueProgressSections(props: Props): ReactNode {
   return (
     <>
+      <QueueTotalsStrip totals={props.queue.totals} />
       <PendingFarmers {...props} />
-      <LatestEntries queue={props.queue} />
     </>
   );
 });

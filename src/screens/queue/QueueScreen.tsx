@@ -19,11 +19,13 @@ import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { formatShortDate, joinDetails } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { RateCard } from '../entries/RateCard';
+import { FarmerField } from './FarmerField';
 import { FarmerPicker } from './FarmerPicker';
 import { LastSaveCard } from './LastSaveCard';
+import { LatestEntries } from './LatestEntries';
 import { QueueFields } from './QueueFields';
 import { QueueProgress } from './QueueProgress';
-import { QueueTotalsStrip } from './QueueTotalsStrip';
+import { useCloseAfterShift } from './useCloseAfterShift';
 import { useQueueEntry } from './useQueueEntry';
 
 function QueueHeader({
@@ -93,15 +95,17 @@ function QueueForm({ queue }: { queue: FarmerQueue }): ReactNode {
           testID="find-farmer"
         />
       </QueueHeader>
-      {/* The key scrolls back to the totals after each save. */}
+      {/* Outside the scrolling content, so that the name is in view at Save on any screen. */}
+      <FarmerField queue={queue} entry={entry} />
+      {/* The key scrolls back to the top after each save. */}
       <ScrollContent key={entry.id}>
-        <QueueTotalsStrip totals={queue.totals} />
         <QueueFields queue={queue} entry={entry} />
         <QueueProgress
           queue={queue}
           onSelectFarmer={entry.selectFarmer}
           onShowAll={showAllFarmers}
         />
+        {!farmer && <LatestEntries queue={queue} />}
       </ScrollContent>
       {farmer && <RateCard form={form} isNewEntry onSubmit={submitEntry} />}
       {!farmer && lastSave && <LastSaveCard save={lastSave} onUndo={entry.undoSave} />}
@@ -129,6 +133,7 @@ function NoFarmers({ shift }: { shift: Shift }): ReactNode {
 
 export function QueueScreen({ route: { params } }: ScreenProps<'Queue'>): ReactNode {
   const query = useLedgerQuery(['queue', params], services => services.queue.getQueue(params));
+  useCloseAfterShift();
   if (query.isSuccess && query.data.farmers.length > 0) {
     return <QueueForm queue={query.data} />;
   }

@@ -68,6 +68,12 @@ export function useQueueEntry(queue: FarmerQueue): QueueEntry {
     [changeNumber, focusField],
   );
 
+  // Another milk's prices can need other readings, and so remove the field that has the keypad.
+  function changeMilkType(newMilkType: MilkType): void {
+    setChosenMilkType(newMilkType);
+    focusField('quantity');
+  }
+
   // The form clears on commit, before the reload, so that it loses no digit of the next number.
   const saveMutation = useSaveEntry({
     onCommit: undoToken => {
@@ -107,7 +113,7 @@ export function useQueueEntry(queue: FarmerQueue): QueueEntry {
     isSaving: saveMutation.isPending,
     lastSave: lastUndoToken && findQueueSave(queue, lastUndoToken),
     changeNumber,
-    changeMilkType: setChosenMilkType,
+    changeMilkType,
     selectFarmer,
     submitEntry,
     undoSave: undoMutation.mutate,

@@ -7,12 +7,12 @@ export const entries = {
     sendSlip: 'Send slip',
   },
   rate: {
-    label: 'Rate a litre',
+    label: 'Rate per litre',
     typed: 'Typed, in place of {{rate}}',
     reset: 'Use the calculated rate',
     chartCell: 'Chart at {{cell}}',
     outsideChart: 'The chart has no rate for this milk. Enter one.',
-    firstPrice: 'Enter your rate a litre. It is kept for next time.',
+    firstPrice: 'Enter your rate per litre. It is kept for next time.',
   },
   duplicate: {
     message: 'This shift already has {{litres}} for {{amount}}.',
