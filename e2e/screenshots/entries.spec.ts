@@ -183,6 +183,21 @@ test('queue', async ({ page }) => {
   await captureScreen(page, 'entries/queue-slip');
 });
 
+test('queue at a flat rate after the last farmer', async ({ page }) => {
+  await openApp(page, {
+    sample: 'empty',
+    async prepare() {
+      const { customers } = await window.preview.openServices();
+      await customers.addCustomer({ name: 'Baban More', type: 'seller' });
+    },
+  });
+  await findTestId(page, 'open-queue').click();
+  await typeFields(page, ['1', '10', '42']);
+  await findTestId(page, 'save').click();
+  await expect(findText(page, 'Every farmer has come.')).toBeVisible();
+  await captureScreen(page, 'entries/queue-complete');
+});
+
 test('queue search', async ({ page }) => {
   await openApp(page, { sample: 'centre' });
   await findTestId(page, 'open-queue').click();

@@ -73,13 +73,13 @@ function AdjustmentForm({ customer, saved, recentAdjustments, defaultDate }: For
           recentAdjustments={recentAdjustments}
           onSubmit={submitAdjustment}
         />
+        <BalanceAfterCard
+          customerType={customer.type}
+          baseReceivablePaise={baseReceivablePaise}
+          kind={form.watch('kind')}
+          amountText={form.watch('amount')}
+        />
       </ScrollContent>
-      <BalanceAfterCard
-        customerType={customer.type}
-        baseReceivablePaise={baseReceivablePaise}
-        kind={form.watch('kind')}
-        amountText={form.watch('amount')}
-      />
     </Sheet>
   );
 }

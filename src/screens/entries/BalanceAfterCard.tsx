@@ -1,6 +1,7 @@
+import { makeStyles } from '@rneui/themed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { BalanceSummary } from '../../components/BalanceSummary';
@@ -8,8 +9,7 @@ import type { MovementKind } from '../../domain/balance';
 import { addMovement } from '../../domain/balanceProjection';
 import type { CustomerType } from '../../domain/customer';
 import { parseAmountPaise } from '../../domain/inputParsers';
-import { GAP } from '../../styles/metrics';
-import { ResultCard } from './ResultCard';
+import { CARD_RADIUS, GAP } from '../../styles/metrics';
 
 type Props = {
   customerType: CustomerType;
@@ -27,24 +27,31 @@ export function BalanceAfterCard({
   amountText,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const amount = parseAmountPaise(amountText);
   const receivablePaise = addMovement(baseReceivablePaise, kind, amount.success ? amount.value : 0);
   return (
-    <ResultCard tone="primary">
-      <View accessible style={styles.row} testID="balance-after">
-        <AppText variant="label" style={styles.label}>
-          {t('entries.balanceAfter')}
-        </AppText>
-        <View style={styles.balance}>
-          <BalanceSummary customer={{ type: customerType, receivablePaise }} />
-        </View>
+    <View accessible style={styles.card} testID="balance-after">
+      <AppText variant="label" style={styles.label}>
+        {t('entries.balanceAfter')}
+      </AppText>
+      <View style={styles.balance}>
+        <BalanceSummary customer={{ type: customerType, receivablePaise }} />
       </View>
-    </ResultCard>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+const useStyles = makeStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    paddingHorizontal: GAP,
+    paddingVertical: 8,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: colors.primarySoft,
+  },
   label: { flex: 1 },
   balance: { maxWidth: '55%' },
-});
+}));

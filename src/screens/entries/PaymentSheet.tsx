@@ -65,13 +65,13 @@ function PaymentForm({ customer, saved, defaults }: FormProps): ReactNode {
           baseReceivablePaise={baseReceivablePaise}
           onSubmit={submitPayment}
         />
+        <BalanceAfterCard
+          customerType={customer.type}
+          baseReceivablePaise={baseReceivablePaise}
+          kind={form.watch('direction')}
+          amountText={form.watch('amount')}
+        />
       </ScrollContent>
-      <BalanceAfterCard
-        customerType={customer.type}
-        baseReceivablePaise={baseReceivablePaise}
-        kind={form.watch('direction')}
-        amountText={form.watch('amount')}
-      />
     </Sheet>
   );
 }

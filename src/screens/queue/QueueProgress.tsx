@@ -8,7 +8,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import type { Customer } from '../../domain/customer';
 import type { FarmerQueue } from '../../domain/queue';
 import { joinDetails } from '../../i18n/formatters';
-import { QueueTotalsStrip } from './QueueTotalsStrip';
+import { QueueTotalsCard } from './QueueTotalsCard';
 
 const MAX_CHIP_COUNT = 12;
 
@@ -52,7 +52,7 @@ function PendingFarmers({ queue, onSelectFarmer, onShowAll }: Props): ReactNode 
 export const QueueProgress = memo(function QueueProgressSections(props: Props): ReactNode {
   return (
     <>
-      <QueueTotalsStrip totals={props.queue.totals} />
+      <QueueTotalsCard totals={props.queue.totals} />
       <PendingFarmers {...props} />
     </>
   );

@@ -1,15 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { Card } from '../../components/Card';
 import { Figure, LitreFigure, MoneyFigure } from '../../components/Figure';
-import { Stat, StatStrip } from '../../components/StatStrip';
+import { Stat } from '../../components/StatStrip';
 import { toReadingText } from '../../domain/numberFormat';
 import type { QueueTotals } from '../../domain/queue';
 
-export function QueueTotalsStrip({ totals }: { totals: QueueTotals }): ReactNode {
+/** A card, because a `StatStrip` has the colour of the input fields above it. */
+export function QueueTotalsCard({ totals }: { totals: QueueTotals }): ReactNode {
   const { t } = useTranslation();
   return (
-    <StatStrip>
+    <Card style={styles.card}>
       <Stat label={t('queue.farmers')}>
         <Figure value={totals.farmerCount} testID="queue-count" />
       </Stat>
@@ -22,6 +25,10 @@ export function QueueTotalsStrip({ totals }: { totals: QueueTotals }): ReactNode
       <Stat label={t('ledger.amount')}>
         <MoneyFigure paise={totals.amountPaise} testID="queue-amount" />
       </Stat>
-    </StatStrip>
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, padding: 8 },
+});
