@@ -43,10 +43,8 @@ async function closeSheetWith(buttonTestId) {
   await waitUntilRemoved('close-sheet');
 }
 
-async function expectBalance(expectedText) {
-  await waitFor(() =>
-    expect(screen.getByTestId('customer-balance')).toHaveTextContent(expectedText),
-  );
+function getBalanceFigure() {
+  return screen.getByTestId('customer-balance');
 }
 
 describe('new milk entry', () => {
@@ -56,7 +54,7 @@ describe('new milk entry', () => {
 
     await closeSheetWith('save');
 
-    await expectBalance('₹150');
+    await waitFor(() => expect(getBalanceFigure()).toHaveTextContent('₹150'));
   });
 
   it('acceptance check 3: 10 L at fat 6.5 and SNF 8.5 gives rate 71.00 and ₹710.00', async () => {
@@ -133,16 +131,16 @@ describe('second entry in a shift', () => {
   it('is added to the first with Add', async () => {
     await closeSheetWith('dialog-add');
 
-    await expectBalance('₹210');
+    await waitFor(() => expect(getBalanceFigure()).toHaveTextContent('₹210'));
   });
 
   it('replaces the first until Undo', async () => {
     await closeSheetWith('dialog-replace');
-    await expectBalance('₹60');
+    await waitFor(() => expect(getBalanceFigure()).toHaveTextContent('₹60'));
 
     await pressTestId('undo');
 
-    await expectBalance('₹150');
+    await waitFor(() => expect(getBalanceFigure()).toHaveTextContent('₹150'));
   });
 });
 
@@ -158,17 +156,17 @@ describe('saved milk entry', () => {
     await pressTestId('key-3');
     await closeSheetWith('save');
 
-    await expectBalance('₹180');
+    await waitFor(() => expect(getBalanceFigure()).toHaveTextContent('₹180'));
   });
 
   it('is deleted at once and restored by Undo', async () => {
     await openSale(await createLedgerWithSale());
     await closeSheetWith('delete');
-    await expectBalance('₹0');
+    await waitFor(() => expect(getBalanceFigure()).toHaveTextContent('₹0'));
 
     await pressTestId('undo');
 
-    await expectBalance('₹150');
+    await waitFor(() => expect(getBalanceFigure()).toHaveTextContent('₹150'));
   });
 
   it('offers Undo for five seconds', async () => {
@@ -202,7 +200,7 @@ describe('payment', () => {
     fireEvent.press(saveKey);
     await waitUntilRemoved('close-sheet');
 
-    await expectBalance('₹500');
+    await waitFor(() => expect(getBalanceFigure()).toHaveTextContent('₹500'));
   });
 
   it('settles the balance with the full due', async () => {
@@ -211,7 +209,7 @@ describe('payment', () => {
     await pressTestId('full-due');
     await closeSheetWith('save');
 
-    await expectBalance('₹0');
+    await waitFor(() => expect(getBalanceFigure()).toHaveTextContent('₹0'));
   });
 
   it('takes the date of the day sheet that it was opened from', async () => {
@@ -248,5 +246,5 @@ it('charges an adjustment under a recent label', async () => {
   await typeOnKeypad('amount', '50');
   await closeSheetWith('save');
 
-  await expectBalance('₹350');
+  await waitFor(() => expect(getBalanceFigure()).toHaveTextContent('₹350'));
 });
