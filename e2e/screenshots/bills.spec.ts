@@ -1,0 +1,267 @@
+import { expect, type Page } from '@playwright/test';
+
+import { findTestId, openApp, pressKeys, test } from '../support/app';
+import { captureScreen } from '../support/screenshots';
+
+const SMALL_PHONE = { width: 320, height: 568 };
+const RECOVERY_FIELD = 'recovery-3-2026-12-31';
+
+async function openCustomer(page: Page, name: string) {
+  await findTestId(page, 'tab-customers').click();
+  await findTestId(page, 'search').fill(name);
+  await findTestId(page, /^customer-\d+$/)
+    .filter({ hasText: name })
+    .click();
+}
+
+async function openMenuItem(page: Page, testId: string) {
+  await findTestId(page, 'tab-customers').click();
+  await findTestId(page, 'open-customer-menu').click();
+  await findTestId(page, testId).click();
+}
+
+/** Adds a buyer and a seller with 40-letter names, who each owe about ₹12,34,567.89. */
+async function addLargeAccounts() {
+  const services = await window.preview.openServices();
+  await services.business.saveSettings({ upiId: 'shreeganeshdairy@example' });
+  for (const [name, type, kind] of [
+    ['Venkatanarasimha Rajuvaripeta Srinivasan', 'buyer', 'sale'],
+    ['Dnyaneshwar Pandharinath Borade Deshmukh', 'seller', 'purchase'],
+  ] as const) {
+    const customer = await services.customers.addCustomer({
+      name,
+      type,
+      phone: '9000000001',
+      openingReceivablePaise: 123_441_789,
+    });
+    await services.milkEntries.saveEntry({
+      id: crypto.randomUUID(),
+      customerId: customer.id,
+      date: '2026-12-25',
+      shift: 'morning',
+      kind,
+      quantityCentilitres: 250,
+      typedRatePaise: 6000,
+    });
+  }
+}
+
+async function captureWhenVisible(page: Page, testId: string, name: string) {
+  await expect(findTestId(page, testId)).toBeVisible();
+  await captureScreen(page, `bills/${name}`);
+}
+
+async function closeSystemSheet(page: Page) {
+  await page.locator('.system-sheet button').click();
+}
+
+test('a bill from draft to cancelled', async ({ page }) => {
+  await openApp(page);
+  await openCustomer(page, 'Ramesh Patil');
+  await findTestId(page, 'make-bill').click();
+  await captureWhenVisible(page, 'bill-total', 'draft');
+
+  await page.route('/pdf', route => route.abort());
+  await findTestId(page, 'download-bill').click();
+  await captureWhenVisible(page, 'dialog-confirm', 'pdf-failed');
+  await findTestId(page, 'dialog-cancel').click();
+  await captureWhenVisible(page, 'cancel-bill', 'issued');
+
+  await findTestId(page, 'send-bill-text').click();
+  await captureWhenVisible(page, 'message-text', 'message');
+  await findTestId(page, 'send-whatsapp').click();
+  await closeSystemSheet(page);
+
+  await findTestId(page, 'bill-entry-2026-12-01-morning').click();
+  await findTestId(page, 'quantity').fill('9');
+  await findTestId(page, 'save').click();
+  await captureWhenVisible(page, 'dialog-confirm', 'change-warning');
+  await findTestId(page, 'dialog-confirm').click();
+  await captureWhenVisible(page, 'regenerate-bill', 'outdated');
+  await findTestId(page, 'regenerate-bill').click();
+
+  await findTestId(page, 'pay-bill').click();
+  await findTestId(page, 'save').click();
+  await expect(findTestId(page, 'bill-total')).toHaveText('₹0.00');
+  await captureScreen(page, 'bills/paid');
+
+  await findTestId(page, 'period-lastThird').click();
+  await captureWhenVisible(page, 'bill-B-2027-0001', 'overlap');
+  await findTestId(page, 'bill-B-2027-0001').click();
+  await findTestId(page, 'cancel-bill').click();
+  await captureWhenVisible(page, 'dialog-confirm', 'cancel-dialog');
+  await findTestId(page, 'dialog-confirm').click();
+  await captureWhenVisible(page, 'cancelled-bill', 'cancelled');
+});
+
+test('an empty period', async ({ page }) => {
+  await openApp(page, {
+    sample: 'empty',
+    async prepare() {
+      await (await window.preview.openServices()).customers.addCustomer({ name: 'Ramesh Patil' });
+    },
+  });
+  await openCustomer(page, 'Ramesh Patil');
+  await findTestId(page, 'make-bill').click();
+  await captureWhenVisible(page, 'empty-period', 'empty-period');
+});
+
+test('a seller’s statement for other dates', async ({ page }) => {
+  await openApp(page, { sample: 'centre' });
+  await openCustomer(page, 'Baban More');
+  await findTestId(page, 'make-bill').click();
+  await captureWhenVisible(page, 'bill-remaining-days', 'partly-billed');
+  await findTestId(page, 'bill-remaining-days').click();
+  await captureWhenVisible(page, 'bill-total', 'seller-other-dates');
+});
+
+test('a reminder', async ({ page }) => {
+  await openApp(page);
+  await openCustomer(page, 'Ramesh Patil');
+  await findTestId(page, 'remind').click();
+  await captureWhenVisible(page, 'message-text', 'reminder');
+});
+
+test('Bill all and the send list', async ({ page }) => {
+  await openApp(page, {
+    async prepare() {
+      await (await window.preview.openServices()).customers.addCustomer({ name: 'Zoya Mirza' });
+    },
+  });
+  await findTestId(page, 'unbilled-notice').click();
+  await captureWhenVisible(page, 'issue-bills', 'all-preview');
+  await findTestId(page, 'batch-exclusions').click();
+  await captureWhenVisible(page, 'exclusion-37', 'all-left-out');
+
+  await findTestId(page, 'issue-bills').click();
+  await captureWhenVisible(page, 'dialog-confirm', 'all-dialog');
+  await findTestId(page, 'dialog-confirm').click();
+  await findTestId(page, 'send-next').click();
+  await closeSystemSheet(page);
+  await expect(findTestId(page, 'send-progress')).toContainText(/^1 of/);
+  await captureScreen(page, 'bills/send-list');
+
+  await findTestId(page, 'print-bills').click();
+  await captureWhenVisible(page, 'dialog-download', 'send-list-pdf-dialog');
+  await findTestId(page, 'dialog-cancel').click();
+
+  await findTestId(page, 'back').click();
+  await captureWhenVisible(page, 'unsent-notice', 'unsent-notice');
+  await openMenuItem(page, 'menu-bill-all');
+  await captureWhenVisible(page, 'open-send-list', 'all-billed');
+});
+
+test('Bill all with one customer', async ({ page }) => {
+  await openApp(page, {
+    sample: 'empty',
+    async prepare() {
+      const services = await window.preview.openServices();
+      const customer = await services.customers.addCustomer({ name: 'Ramesh Patil' });
+      await services.milkEntries.saveEntry({
+        id: crypto.randomUUID(),
+        customerId: customer.id,
+        date: '2027-01-08',
+        shift: 'morning',
+        kind: 'sale',
+        quantityCentilitres: 250,
+      });
+    },
+  });
+  await openMenuItem(page, 'menu-bill-all');
+  await captureWhenVisible(page, 'exclusion-1', 'all-empty');
+
+  await findTestId(page, 'period-thisMonth').click();
+  await findTestId(page, 'issue-bills').click();
+  await findTestId(page, 'dialog-confirm').click();
+  await findTestId(page, 'send-next').click();
+  await closeSystemSheet(page);
+  await findTestId(page, 'show-unsent').click();
+  await captureWhenVisible(page, 'no-matching-bills', 'send-list-no-match');
+});
+
+test('a payout', async ({ page }) => {
+  await openApp(page, { sample: 'centre' });
+  await openMenuItem(page, 'menu-payout');
+  await captureWhenVisible(page, 'payout-total', 'payout');
+
+  await findTestId(page, RECOVERY_FIELD).click();
+  await pressKeys(page, '99999');
+  await captureScreen(page, 'bills/payout-recovery-error');
+  await findTestId(page, RECOVERY_FIELD).fill('1500');
+  await captureScreen(page, 'bills/payout-recovery');
+
+  await findTestId(page, 'record-payout').click();
+  await captureWhenVisible(page, 'dialog-cash', 'payout-dialog');
+  await findTestId(page, 'dialog-cash').click();
+  await captureWhenVisible(page, 'send-statements', 'payout-recorded');
+
+  await findTestId(page, 'payout-3').click();
+  await captureWhenVisible(page, 'bill-total', 'payout-statement');
+  await findTestId(page, 'back').click();
+
+  await findTestId(page, 'next-cycle').click();
+  await captureWhenVisible(page, 'record-payout', 'payout-running-cycle');
+});
+
+test('a payout without milk', async ({ page }) => {
+  await openApp(page, {
+    sample: 'centre',
+    prepare: () => window.preview.setClockTime('2027-02-05T06:30'),
+  });
+  await openMenuItem(page, 'menu-payout');
+  await captureWhenVisible(page, 'empty-payout', 'payout-empty');
+});
+
+for (const [effect, stateTestId] of [
+  ['stall', 'loading'],
+  ['error', 'retry'],
+] as const) {
+  for (const buttonId of ['make-bill', 'remind', 'reports-bill-all', 'reports-payout']) {
+    test(`${buttonId} with a storage ${effect}`, async ({ page }) => {
+      await openApp(page, { sample: 'centre' });
+      await (buttonId.startsWith('reports')
+        ? findTestId(page, 'tab-reports').click()
+        : openCustomer(page, 'Sahyadri'));
+      await findTestId(page, buttonId).waitFor();
+      await page.evaluate(fault => window.preview.setStorageFault(fault), {
+        sqlPattern: 'FROM customers',
+        effect,
+      });
+      await findTestId(page, buttonId).click();
+      await captureWhenVisible(page, stateTestId, `${buttonId}-${effect}`);
+    });
+  }
+}
+
+for (const language of ['en', 'hi'] as const) {
+  test(`long names and amounts on a small phone in ${language}`, async ({ page }) => {
+    await page.setViewportSize(SMALL_PHONE);
+    await openApp(page, { sample: 'empty', language, prepare: addLargeAccounts });
+    await openCustomer(page, 'Venkatanarasimha');
+    await findTestId(page, 'remind').click();
+    await captureWhenVisible(page, 'message-text', `small-${language}-reminder`);
+    await findTestId(page, 'send-sms').click();
+    await closeSystemSheet(page);
+
+    await findTestId(page, 'make-bill').click();
+    await captureWhenVisible(page, 'bill-total', `small-${language}-draft`);
+    await findTestId(page, 'back').click();
+    await findTestId(page, 'back').click();
+
+    await openMenuItem(page, 'menu-payout');
+    await captureWhenVisible(page, 'payout-total', `small-${language}-payout`);
+    await findTestId(page, /^recovery-/).click();
+    await captureWhenVisible(page, 'keypad', `small-${language}-recovery`);
+    await findTestId(page, 'back').click();
+
+    await openMenuItem(page, 'menu-bill-all');
+    await captureWhenVisible(page, 'issue-bills', `small-${language}-all`);
+    await findTestId(page, 'issue-bills').click();
+    await findTestId(page, 'dialog-confirm').click();
+    await captureWhenVisible(page, 'send-next', `small-${language}-send-list`);
+    await findTestId(page, 'bill-B-2027-0002').scrollIntoViewIfNeeded();
+    await captureScreen(page, `bills/small-${language}-send-rows`);
+    await findTestId(page, 'bill-B-2027-0002').click();
+    await captureWhenVisible(page, 'bill-total', `small-${language}-issued`);
+  });
+}
