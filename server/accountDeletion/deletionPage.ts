@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { buildHtml, type Html } from '../../src/services/bills/pdf/html';
+import { buildHtml, type Html } from '../../src/domain/html';
 import { DARK_COLORS, LIGHT_COLORS, type Palette } from '../../src/styles/colors';
 import { PAGE_TEXTS, type PageErrorCode, type PageLanguage, type PageTexts } from './pageTexts';
 

@@ -7,6 +7,7 @@ import type { LanguageCode } from '../../domain/business';
 import { splitIntoChunks } from '../../domain/collections';
 import type { DateRange } from '../../domain/dates';
 import { buildFileName } from '../../domain/fileNames';
+import type { Html } from '../../domain/html';
 import { applyRecoveries, type Recoveries } from '../../domain/payout';
 import { getTranslator } from '../../i18n';
 import type { FilePath, OutgoingFile } from '../../platform/files';
@@ -16,7 +17,6 @@ import type { BillService } from './billService';
 import { prepareOutgoingStatements, refreshBills } from './billStatements';
 import { loadPayoutSheet, sortByCustomerNumber } from './payoutSheet';
 import { renderBillPage } from './pdf/billPage';
-import type { Html } from './pdf/html';
 import { renderPayoutRegister } from './pdf/payoutRegister';
 import { renderDocument } from './pdf/printDocument';
 

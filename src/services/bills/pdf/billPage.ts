@@ -10,6 +10,7 @@ import {
 } from '../../../domain/billStatement';
 import type { LanguageCode } from '../../../domain/business';
 import { listDates } from '../../../domain/dates';
+import { buildHtml, type Html, renderHeadingRow, renderRow } from '../../../domain/html';
 import { formatExactRupees } from '../../../domain/numberFormat';
 import { drawQrCode } from '../../../domain/qrCode';
 import type { TypedRecord } from '../../../domain/records';
@@ -24,7 +25,6 @@ import {
   type StatementText,
 } from '../../../i18n/billText';
 import { formatDateRange, formatFullDate, joinDetails } from '../../../i18n/formatters';
-import { buildHtml, type Html, renderHeadingRow, renderRow } from './html';
 import { countTableRows, renderMilkTables } from './milkTables';
 import { renderBanner, renderLetterhead } from './printDocument';
 

@@ -4,11 +4,11 @@ import { sumBy } from '../../../domain/arithmetic';
 import type { MilkGroup } from '../../../domain/billStatement';
 import { groupBy } from '../../../domain/collections';
 import { getMonth, type LedgerDate } from '../../../domain/dates';
+import { buildHtml, type Html, renderHeadingRow, renderRow } from '../../../domain/html';
 import { type Shift, SHIFTS } from '../../../domain/milk';
 import { formatExactAmount, formatFixedDecimal, toReadingText } from '../../../domain/numberFormat';
 import type { MilkEntry } from '../../../domain/records';
 import { formatShortDate } from '../../../i18n/formatters';
-import { buildHtml, type Html, renderHeadingRow, renderRow } from './html';
 
 const NO_VALUE = '–';
 const READING_KEYS = ['fatTenths', 'snfTenths', 'clrTenths'] as const;

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { isSamePeriod } from '../../../domain/billPeriods';
 import type { Business } from '../../../domain/business';
 import type { DateRange } from '../../../domain/dates';
+import { buildHtml, type Html, renderHeadingRow, renderRow } from '../../../domain/html';
 import {
   formatExactAmount,
   formatExactRupees,
@@ -11,7 +12,6 @@ import {
 import { type PayoutLine, sumPayoutLines } from '../../../domain/payout';
 import { getTranslator } from '../../../i18n';
 import { formatDateRange } from '../../../i18n/formatters';
-import { buildHtml, type Html, renderHeadingRow, renderRow } from './html';
 import { renderBanner, renderLetterhead } from './printDocument';
 
 /** Signs the amount by its effect on the payment, so that each row adds up from left to right. */

@@ -1,7 +1,7 @@
 import type { Business } from '../../../domain/business';
+import { buildHtml, type Html } from '../../../domain/html';
 import { formatPhoneNumber } from '../../../domain/numberFormat';
 import { joinDetails } from '../../../i18n/formatters';
-import { buildHtml, type Html } from './html';
 
 // System fonts only: a web font can load after the page has printed. Old Android web views have
 // neither CSS grid nor flex gap.
