@@ -9,7 +9,7 @@ import { Touchable } from '../../components/buttons/Touchable';
 import { ListRow } from '../../components/ListRow';
 import { type BillSummary, formatBillNumber } from '../../domain/bill';
 import { joinDetails } from '../../i18n/formatters';
-import { GAP, TOUCH_TARGET_SIZE } from '../../styles/metrics';
+import { TOUCH_TARGET_SIZE } from '../../styles/metrics';
 
 type Props = { bill: BillSummary; onSend: (billId: string) => void };
 
@@ -32,12 +32,12 @@ export function SendListRow({ bill, onSend }: Props): ReactNode {
       <Touchable
         aria-label={t('bills.sendList.sendTo', { name: bill.customerName })}
         onPress={() => onSend(bill.id)}
+        style={styles.sendButton}
         testID={`send-${billNumber}`}
       >
         <IconBadge
           icon={isSent ? 'check-all' : 'send-outline'}
           tone={isSent ? 'moneyIn' : 'primary'}
-          size={TOUCH_TARGET_SIZE}
         />
       </Touchable>
     </View>
@@ -45,6 +45,12 @@ export function SendListRow({ bill, onSend }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   bill: { flex: 1 },
+  sendButton: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+  },
 });
