@@ -17,16 +17,16 @@ import { runWithAccountLock } from '../account/accounts';
 import { requirePhoneCheck, requirePremium, requireSession } from '../auth/authentication';
 import { RequestError } from '../http/errors';
 import { validateRequest } from '../http/validation';
-import { getPartJson, reserveParts, savePart } from './parts';
+import { getGzippedPart, reserveParts, savePart } from './parts';
 import { getRevision, listRevisions, saveRevision, type StoredRevision } from './revisions';
 
 const partParamsSchema = v.object({ partId: partIdSchema });
 const revisionParamsSchema = v.object({ revisionId: idSchema });
 
-function readJsonBody(request: FastifyRequest): { jsonText: string; value: unknown } {
-  const jsonText = validateRequest(v.string(), request.body);
+function readJsonBody(request: FastifyRequest): { jsonBytes: Buffer; value: unknown } {
+  const jsonBytes = validateRequest(v.instance(Buffer), request.body);
   try {
-    return { jsonText, value: JSON.parse(jsonText) };
+    return { jsonBytes, value: JSON.parse(jsonBytes.toString()) };
   } catch {
     throw new RequestError('invalidRequest', 'body is not valid JSON');
   }
@@ -46,10 +46,10 @@ function registerRevisionRoutes(server: FastifyInstance): void {
   const { context } = server;
 
   server.put('/backup', async (request, reply) => {
-    const { jsonText, value } = readJsonBody(request);
+    const { jsonBytes, value } = readJsonBody(request);
     const response = await saveRevision(context, request.session.accountId, {
       backupFile: validateRequest(backupFileSchema, value),
-      jsonText,
+      jsonBytes,
       expectedEntityTag: request.headers['if-match'],
     });
     return reply.header('ETag', formatEntityTag(response.revisionId)).send(response);
@@ -82,16 +82,16 @@ function registerPartRoutes(server: FastifyInstance): void {
 
   server.put('/backup/parts/:partId', async (request, reply) => {
     const { partId } = validateRequest(partParamsSchema, request.params);
-    const { jsonText, value } = readJsonBody(request);
+    const { jsonBytes, value } = readJsonBody(request);
     validateRequest(backupPartSchema, value);
-    await savePart(context, { accountId: request.session.accountId, partId }, jsonText);
+    await savePart(context, { accountId: request.session.accountId, partId }, jsonBytes);
     return reply.code(204).send();
   });
 
   server.get('/backup/parts/:partId', async ({ params, session }, reply) => {
     const { partId } = validateRequest(partParamsSchema, params);
-    const jsonText = await getPartJson(context, { accountId: session.accountId, partId });
-    return reply.type('application/json').send(jsonText);
+    const gzippedJson = await getGzippedPart(context, { accountId: session.accountId, partId });
+    return reply.type('application/json').send(gzippedJson);
   });
 }
 
@@ -102,14 +102,18 @@ export async function registerBackupRoutes(server: FastifyInstance): Promise<voi
   await server.register(fastifyCompress, {
     encodings: ['gzip', 'identity'],
     requestEncodings: ['gzip', 'identity'],
+    // A part is sent as it is stored, and decompressed only for a client that does not accept gzip.
+    inflateIfDeflated: true,
+    // Below the threshold, a stored part would be sent without its `Content-Encoding` header.
+    threshold: 0,
   });
 
-  // Bodies are stored and returned as text: JSON.stringify overflows the stack on deep nesting.
+  // Bodies are stored as they are received: JSON.stringify overflows the stack on deep nesting.
   server.removeAllContentTypeParsers();
   server.addContentTypeParser(
     'application/json',
-    { parseAs: 'string', bodyLimit: MAX_BACKUP_BODY_BYTE_COUNT },
-    server.defaultTextParser,
+    { parseAs: 'buffer', bodyLimit: MAX_BACKUP_BODY_BYTE_COUNT },
+    (_request, body, done) => done(null, body),
   );
 
   registerRevisionRoutes(server);

@@ -4,7 +4,7 @@ import { lockAccount, runWithAccountLock } from '../account/accounts';
 import { RequestError } from '../http/errors';
 import type { StorageContext } from '../serverContext';
 import { addDuration, DAY_MS } from '../time';
-import { assertWithinStorageLimit, compressJson, decompressJson } from './storage';
+import { assertWithinStorageLimit, compressJson } from './storage';
 
 /** How long a part that no revision lists stays available to an interrupted upload. */
 const GRACE_PERIOD_MS = 7 * DAY_MS;
@@ -15,9 +15,9 @@ type PartKey = { accountId: string; partId: string };
 export async function savePart(
   { database, clock }: StorageContext,
   key: PartKey,
-  jsonText: string,
+  jsonBytes: Buffer,
 ): Promise<void> {
-  const storedJson = await compressJson(jsonText);
+  const storedJson = await compressJson(jsonBytes);
   const lastUsedAt = clock.getCurrentTime();
   await runWithAccountLock(database, key.accountId, async transaction => {
     await transaction
@@ -29,7 +29,7 @@ export async function savePart(
   });
 }
 
-export async function getPartJson({ database }: StorageContext, key: PartKey): Promise<string> {
+export async function getGzippedPart({ database }: StorageContext, key: PartKey): Promise<Buffer> {
   const part = await database
     .selectFrom('backupParts')
     .select('gzippedJson')
@@ -38,7 +38,7 @@ export async function getPartJson({ database }: StorageContext, key: PartKey): P
   if (!part) {
     throw new RequestError('backupNotFound', `Part ${key.partId} does not exist`);
   }
-  return decompressJson(part.gzippedJson);
+  return part.gzippedJson;
 }
 
 /**

@@ -17,8 +17,8 @@ export type StoredRevision = BackupSavedResponse & { jsonText: string };
 
 type BackupUpload = {
   backupFile: BackupFile;
-  /** The text that `backupFile` was parsed from. */
-  jsonText: string;
+  /** The body that `backupFile` was parsed from. */
+  jsonBytes: Buffer;
   /** The request's `If-Match` header. */
   expectedEntityTag: string | undefined;
 };
@@ -83,11 +83,11 @@ async function deleteOldRevisions(database: Database, accountId: string): Promis
 export async function saveRevision(
   context: StorageContext,
   accountId: string,
-  { backupFile, jsonText, expectedEntityTag }: BackupUpload,
+  { backupFile, jsonBytes, expectedEntityTag }: BackupUpload,
 ): Promise<BackupSavedResponse> {
   const { schemaVersion, exportedAt, summary, partIds = [] } = backupFile;
   const header = JSON.stringify({ schemaVersion, exportedAt, summary });
-  const storedJson = await compressJson(jsonText);
+  const storedJson = await compressJson(jsonBytes);
 
   return runWithAccountLock(context.database, accountId, async database => {
     const latestRevision = await selectRevisions(database, accountId)

@@ -15,8 +15,8 @@ const decompressBytes = promisify(gunzip);
 
 type StoredJson = { gzippedJson: Buffer; storageByteCount: number };
 
-export async function compressJson(jsonText: string): Promise<StoredJson> {
-  const gzippedJson = await compressBytes(jsonText);
+export async function compressJson(jsonBytes: Buffer): Promise<StoredJson> {
+  const gzippedJson = await compressBytes(jsonBytes);
   return { gzippedJson, storageByteCount: Math.max(gzippedJson.length, MIN_STORAGE_BYTE_COUNT) };
 }
 

@@ -1,3 +1,5 @@
+import { gunzipSync } from 'node:zlib';
+
 import { OTHER_PHONE, startTestApi } from '../../../dev/testing/server/testApi';
 import {
   buildBackupFile,
@@ -26,6 +28,19 @@ describe('an uploaded part', () => {
     await client.uploadPart(PART_ID, { tables: {} });
 
     expect((await client.downloadPart(PART_ID)).body).toEqual(PART);
+  });
+
+  it.each([1, 2000])('of %i rows is sent with gzip to a client that accepts it', async rowCount => {
+    const client = await createBackupClient(await startTestApi());
+    const part = { tables: { milkEntries: Array.from({ length: rowCount }, (_, id) => ({ id })) } };
+    await client.uploadPart(PART_ID, part);
+
+    const response = await client.sendRequest(`GET /backup/parts/${PART_ID}`, {
+      headers: { 'accept-encoding': 'gzip, deflate, br' },
+    });
+
+    expect(response.headers['content-encoding']).toBe('gzip');
+    expect(JSON.parse(gunzipSync(response.bodyBytes))).toEqual(part);
   });
 
   it('is not among the missing parts of a resumed upload', async () => {
