@@ -1,4 +1,3 @@
-import fastifyHelmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 
 import { registerAccountRoutes } from './account/accountRoutes';
@@ -45,11 +44,10 @@ export function buildServer(context: ServerContext, options: ServerOptions): Fas
   server.setNotFoundHandler(() => {
     throw new RequestError('notFound', 'No route matches the method and path');
   });
-  // Without this header, a phone's HTTP cache would keep tokens and backups on disk.
   server.addHook('onRequest', async (_request, reply) => {
-    reply.header('Cache-Control', 'no-store');
+    // Without `no-store`, a phone's HTTP cache would keep tokens and backups on disk.
+    reply.header('Cache-Control', 'no-store').header('X-Content-Type-Options', 'nosniff');
   });
-  server.register(fastifyHelmet);
   registerRequestLog(server);
   registerAuthentication(server);
 

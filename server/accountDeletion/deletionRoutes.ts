@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import fastifyFormbody from '@fastify/formbody';
+import fastifyHelmet from '@fastify/helmet';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 
@@ -66,6 +67,7 @@ async function handleForm(request: FastifyRequest, reply: FastifyReply): Promise
 
 /** Google Play requires a way to delete an account without the app. */
 export async function registerDeletionRoutes(server: FastifyInstance): Promise<void> {
+  await server.register(fastifyHelmet);
   await server.register(fastifyFormbody);
   server.get('/account/delete', (_request, reply) => sendPage(reply, { step: 'phone', phone: '' }));
   server.post('/account/delete', handleForm);

@@ -42,8 +42,18 @@ export async function issueToken(
   return { token: server.jwt.sign(claims) };
 }
 
+/** Returns null for a token that is missing, altered or expired. */
+function verifyBearerToken(request: FastifyRequest): TokenClaims | null {
+  const { jwt } = request.server;
+  try {
+    return jwt.verify<TokenClaims>(jwt.lookupToken(request));
+  } catch {
+    return null;
+  }
+}
+
 export async function findRequestSession(request: FastifyRequest): Promise<Session | null> {
-  const claims = await request.jwtVerify<TokenClaims>().catch(() => null);
+  const claims = verifyBearerToken(request);
   return claims && findSession(request.server.context, claims.sessionId);
 }
 

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { OtpVerifyRequest } from '../../src/api/contract';
 import { findOrCreateAccount } from '../account/accounts';
 import type { ServerContext, StorageContext } from '../serverContext';
@@ -20,33 +22,23 @@ export type Session = {
   isPhoneCheckRequired: boolean;
 };
 
+/** Every signed-in request runs this query, so it avoids the cost of the query builder. */
 export async function findSession(
   { database, clock }: StorageContext,
   sessionId: string,
 ): Promise<Session | null> {
   const currentTime = clock.getCurrentTime();
-  const row = await database
-    .selectFrom('sessions')
-    .innerJoin('accounts', 'accounts.id', 'accountId')
-    .select(['expiresAt', 'accountId', 'isPhoneConfirmed', 'phone', 'passwordHash'])
-    .select(['premiumExpiresAt', 'lastCloudBackupAt', 'isPhoneCheckEnabled'])
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
-  if (!row || row.expiresAt <= currentTime) {
-    return null;
-  }
-  return {
-    id: sessionId,
-    expiresAt: row.expiresAt,
-    accountId: row.accountId,
-    phone: row.phone,
-    hasPassword: row.passwordHash !== null,
-    isPremium: row.premiumExpiresAt !== null && row.premiumExpiresAt > currentTime,
-    premiumExpiresAt: row.premiumExpiresAt,
-    lastCloudBackupAt: row.lastCloudBackupAt,
-    isPhoneCheckEnabled: row.isPhoneCheckEnabled,
-    isPhoneCheckRequired: row.isPhoneCheckEnabled && !row.isPhoneConfirmed,
-  };
+  const { rows } = await sql<Session>`
+    SELECT
+      sessions.id, expires_at, account_id, phone,
+      premium_expires_at, last_cloud_backup_at, is_phone_check_enabled,
+      password_hash IS NOT NULL AS has_password,
+      (premium_expires_at > ${currentTime}) IS TRUE AS is_premium,
+      is_phone_check_enabled AND NOT is_phone_confirmed AS is_phone_check_required
+    FROM sessions JOIN accounts ON accounts.id = account_id
+    WHERE sessions.id = ${sessionId} AND expires_at > ${currentTime}
+  `.execute(database);
+  return rows[0] ?? null;
 }
 
 /** Resolves the id of the new session. */

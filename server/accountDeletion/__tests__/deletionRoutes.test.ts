@@ -27,6 +27,14 @@ it.each([
   expect(body).toContain(`<h1>${expectedTitle}</h1>`);
 });
 
+it('forbids other sites to frame the page', async () => {
+  const api = await startTestApi();
+
+  const { headers } = await api.sendRequest('GET /account/delete');
+
+  expect(headers['content-security-policy']).toContain("frame-ancestors 'self'");
+});
+
 describe('the phone form', () => {
   it.each(['+91 98765-43210', '९८७६५४३२१०'])('sends a code to %s', async phone => {
     const api = await startTestApi();
