@@ -140,8 +140,12 @@ input {
   font-size: 1.125rem;
   letter-spacing: 0.04em;
 }
+input:focus-visible {
+  outline-offset: -1px;
+}
 input[aria-invalid='true'] {
   border-color: var(--error);
+  outline-color: var(--error);
 }
 #error {
   color: var(--error);

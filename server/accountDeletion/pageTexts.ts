@@ -2,7 +2,7 @@ const ENGLISH_TEXTS = {
   languageName: 'English',
   appName: 'Doodh Bahi',
   title: 'Delete your account',
-  deletedHeading: 'Deleted for good',
+  deletedHeading: 'Deleted permanently',
   deletedItems: 'Your phone number, password, premium and every cloud backup.',
   retainedHeading: 'Stays with you',
   retainedItems: 'The register on your phone, and any backup files that you saved.',

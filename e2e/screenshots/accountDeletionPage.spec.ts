@@ -1,0 +1,37 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+import { createAccount, readLatestOtpCode } from '../support/api';
+import { test } from '../support/app';
+import { captureScreen } from '../support/screenshots';
+
+async function submitForm(page: Page, text: string) {
+  await page.getByRole('textbox').fill(text);
+  await Promise.all([page.waitForEvent('load'), page.getByRole('button').click()]);
+}
+
+async function captureAccessiblePage(page: Page, name: string) {
+  await captureScreen(page, `deletion-page-${name}`);
+  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+}
+
+for (const { language, viewport } of [
+  { language: 'en', viewport: { width: 390, height: 844 } },
+  { language: 'hi', viewport: { width: 320, height: 568 } },
+]) {
+  test(`account deletion page in ${language}`, async ({ page }) => {
+    const { phone } = await createAccount(page);
+    await page.setViewportSize(viewport);
+
+    await page.goto(`/api/account/delete?language=${language}`);
+    await captureAccessiblePage(page, `${language}-phone`);
+    await submitForm(page, '98765');
+    await captureAccessiblePage(page, `${language}-invalid-phone`);
+    await submitForm(page, phone);
+    await captureAccessiblePage(page, `${language}-code`);
+    await submitForm(page, '1');
+    await captureAccessiblePage(page, `${language}-wrong-code`);
+    await submitForm(page, await readLatestOtpCode(page, phone));
+    await captureAccessiblePage(page, `${language}-deleted`);
+  });
+}
