@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { expect, type Page } from '@playwright/test';
 
+import { submitOtpCode } from '../support/account';
 import { createAccount } from '../support/api';
 import { findTestId, findText, openApp, test } from '../support/app';
 import {
@@ -10,14 +11,10 @@ import {
   pickBackupFile,
   signInByPassword,
 } from '../support/backup';
-import { captureScreen } from '../support/screenshots';
+import { captureWhenVisible } from '../support/screenshots';
+import { captureLoadStates, SMALL_VIEWPORT } from '../support/settings';
 
 const BACKUP_BYTES = readFileSync('dev/testing/__fixtures__/backup-v1.json');
-
-async function captureState(page: Page, visibleTestId: string, name: string) {
-  await expect(findTestId(page, visibleTestId)).toBeVisible();
-  await captureScreen(page, `backup/${name}`);
-}
 
 function setStorageFault(page: Page, fault: Parameters<Window['preview']['setStorageFault']>[0]) {
   return page.evaluate(storageFault => window.preview.setStorageFault(storageFault), fault);
@@ -29,80 +26,82 @@ function setOnline(page: Page, isOnline: boolean) {
 
 test('file backup and restore', async ({ page }) => {
   await openApp(page, { sample: 'centre' });
-  await captureState(page, 'backup-reminder', 'reminder');
+  await captureWhenVisible(page, 'backup-reminder', 'backup/reminder');
   await findTestId(page, 'backup-reminder').click();
-  await captureState(page, 'cloud-open-SignIn', 'signed-out');
+  await captureWhenVisible(page, 'cloud-open-SignIn', 'backup/signed-out');
 
   await setOnline(page, false);
   await findTestId(page, 'export-save').click();
   await expect(findText(page, 'Backup file saved')).toBeVisible();
-  await captureState(page, 'cloud-failure', 'exported-offline');
+  await captureWhenVisible(page, 'cloud-failure', 'backup/exported-offline');
 
   await pickBackupFile(page, BACKUP_BYTES.subarray(0, 3000));
-  await captureState(page, 'restore-failure', 'restore-truncated');
+  await captureWhenVisible(page, 'restore-failure', 'backup/restore-truncated');
   await findTestId(page, 'restore-close').click();
 
   await pickBackupFile(page, BACKUP_BYTES);
-  await captureState(page, 'confirm-restore', 'restore-preview');
+  await captureWhenVisible(page, 'confirm-restore', 'backup/restore-preview');
   await findTestId(page, 'confirm-restore').click();
   await expect(findText(page, 'Your register is restored')).toBeVisible();
   await openBackupScreen(page);
-  await captureState(page, 'restore-safety-copy', 'safety-copy');
+  await captureWhenVisible(page, 'restore-safety-copy', 'backup/safety-copy');
 
   await findTestId(page, 'restore-safety-copy').click();
   await setStorageFault(page, { sqlPattern: '^INSERT INTO payments', effect: 'stall' });
   await findTestId(page, 'confirm-restore').click();
-  await captureState(page, 'restore-progress', 'restore-progress');
+  await captureWhenVisible(page, 'restore-progress', 'backup/restore-progress');
 });
 
-test('failed load and export progress', async ({ page }) => {
-  await openApp(page, {
-    sample: 'empty',
-    prepare: () =>
-      window.preview.setStorageFault({ sqlPattern: 'ledger_changes', effect: 'error' }),
+test('loading and failed', async ({ page }) => {
+  await captureLoadStates(page, {
+    name: 'backup/status',
+    sqlPattern: 'ledger_changes',
+    rowTestId: 'open-backup',
   });
+});
+
+test('export progress', async ({ page }) => {
+  await openApp(page);
   await openBackupScreen(page);
-  await captureState(page, 'retry', 'failed');
 
   await setStorageFault(page, { sqlPattern: '^SELECT \\* FROM payments', effect: 'stall' });
-  await findTestId(page, 'retry').click();
   await findTestId(page, 'export-share').click();
-  await captureState(page, 'backup-progress', 'export-progress');
+  await captureWhenVisible(page, 'backup-progress', 'backup/export-progress');
 });
 
 test('cloud backup', async ({ page }) => {
   const account = await createAccount(page, { isPremium: true });
   await openApp(page, { sample: null });
   await findTestId(page, 'onboarding-restore').click();
-  await captureState(page, 'cloud-open-SignIn', 'source-signed-out');
+  await captureWhenVisible(page, 'cloud-open-SignIn', 'backup/source-signed-out');
   await findTestId(page, 'back').click();
   await findTestId(page, 'onboarding-skip').click();
 
   await openBackupScreen(page);
   await signInByPassword(page, account);
-  await captureState(page, 'cloud-open-PhoneCheck', 'phone-check');
+  await captureWhenVisible(page, 'cloud-open-PhoneCheck', 'backup/phone-check');
   await confirmPhoneCheck(page, account);
-  await captureState(page, 'cloud-back-up', 'cloud-empty');
+  await captureWhenVisible(page, 'cloud-back-up', 'backup/cloud-empty');
   await pickBackupFile(page, BACKUP_BYTES);
   await findTestId(page, 'confirm-restore').click();
   await openBackupScreen(page);
   await findTestId(page, 'cloud-back-up').click();
-  await captureState(page, 'cloud-restore', 'cloud-saved');
+  await captureWhenVisible(page, 'cloud-restore', 'backup/cloud-saved');
 
   await openApp(page, { sample: 'empty', time: '2027-01-09T18:10' });
   await findTestId(page, 'today-restore').click();
   await signInByPassword(page, account);
   await confirmPhoneCheck(page, account);
-  await captureState(page, 'cloud-restore', 'source-cloud');
+  await captureWhenVisible(page, 'cloud-restore', 'backup/source-cloud');
   await findTestId(page, 'back').click();
 
   await openBackupScreen(page);
-  await captureState(page, 'cloud-back-up', 'cloud-differs');
+  await captureWhenVisible(page, 'cloud-back-up', 'backup/cloud-differs');
   await findTestId(page, 'cloud-back-up').click();
-  await captureState(page, 'conflict-replace', 'conflict');
+  await captureWhenVisible(page, 'conflict-replace', 'backup/conflict');
   await findTestId(page, 'conflict-replace').click();
   await findTestId(page, 'open-cloud-revisions').click();
-  await captureState(page, 'revision-1', 'revisions');
+  await captureWhenVisible(page, 'revision-1', 'backup/revisions');
 });
 
 test('delete my data', async ({ page }) => {
@@ -110,18 +109,30 @@ test('delete my data', async ({ page }) => {
   await openApp(page);
   await openBackupScreen(page);
   await signInByPassword(page, account);
-  await captureState(page, 'cloud-open-Premium', 'not-premium');
+  await captureWhenVisible(page, 'cloud-open-Premium', 'backup/not-premium');
 
   await findTestId(page, 'back').click();
   await findTestId(page, 'open-delete-data').click();
-  await captureState(page, 'delete-data', 'delete');
+  await captureWhenVisible(page, 'delete-data', 'backup/delete');
   await setOnline(page, false);
   await findTestId(page, 'delete-data').click();
-  await captureState(page, 'dialog-confirm', 'delete-dialog');
+  await captureWhenVisible(page, 'dialog-confirm', 'backup/delete-dialog');
   await findTestId(page, 'dialog-confirm').click();
-  await captureState(page, 'account-deletion-ready', 'deletion-pending');
+  await captureWhenVisible(page, 'account-deletion-ready', 'backup/deletion-pending');
   await setOnline(page, true);
-  await captureState(page, 'account-deletion-needsCode', 'deletion-needs-code');
+  await captureWhenVisible(page, 'account-deletion-needsCode', 'backup/deletion-needs-code');
+
+  await findTestId(page, 'close-account-deletion').click();
+  await findTestId(page, 'onboarding-restore').click();
+  await pickBackupFile(page, BACKUP_BYTES);
+  await findTestId(page, 'confirm-restore').click();
+  await captureWhenVisible(page, 'account-deletion-suspended', 'backup/deletion-suspended');
+
+  await findTestId(page, 'continue-account-deletion').click();
+  await expect(findTestId(page, 'account-deletion-needsCode')).toBeVisible();
+  await findTestId(page, 'continue-account-deletion').click();
+  await submitOtpCode(page, account.phone);
+  await expect(findText(page, 'Your account and cloud backups are deleted')).toBeVisible();
 });
 
 test('database failure', async ({ page }) => {
@@ -129,11 +140,21 @@ test('database failure', async ({ page }) => {
     sample: 'empty',
     prepare: () => window.preview.setStorageFault({ sqlPattern: 'user_version', effect: 'error' }),
   });
-  await captureState(page, 'database-failure', 'database-failure');
+  await captureWhenVisible(page, 'database-failure', 'backup/database-failure');
 
   await findTestId(page, 'restore-backup').click();
   await pickBackupFile(page, BACKUP_BYTES);
-  await captureState(page, 'confirm-restore', 'restore-over-damaged');
+  await captureWhenVisible(page, 'confirm-restore', 'backup/restore-over-damaged');
+});
+
+test('database of a newer version', async ({ page }) => {
+  // Byte 63 of the header is the low byte of user_version.
+  const body = readFileSync('dev/testing/__fixtures__/ledger-v1.db').fill(2, 63, 64);
+  await page.route('/samples/**', route => route.fulfill({ body }));
+  await page.goto('/controls');
+  await page.evaluate(() => window.preview.loadSample('empty'));
+  await page.goto('/app');
+  await captureWhenVisible(page, 'database-failure', 'backup/database-too-new');
 });
 
 test('small phone in Hindi', async ({ page }) => {
@@ -141,15 +162,15 @@ test('small phone in Hindi', async ({ page }) => {
     'Shree Ganesh Dairy',
     'श्री गणेश दूध संकलन और वितरण केंद्र वडगाँव',
   );
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(SMALL_VIEWPORT);
   await openApp(page, { language: 'hi' });
   await openBackupScreen(page);
-  await captureState(page, 'export-save', 'small-backup');
+  await captureWhenVisible(page, 'export-save', 'backup/small-backup');
 
   await pickBackupFile(page, Buffer.from(longNameBackup));
-  await captureState(page, 'confirm-restore', 'small-restore');
+  await captureWhenVisible(page, 'confirm-restore', 'backup/small-restore');
   await findTestId(page, 'back').click();
   await findTestId(page, 'back').click();
   await findTestId(page, 'open-delete-data').click();
-  await captureState(page, 'delete-data', 'small-delete');
+  await captureWhenVisible(page, 'delete-data', 'backup/small-delete');
 });

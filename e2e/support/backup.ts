@@ -1,6 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { readLatestOtpCode, type TestAccount } from './api';
+import { submitOtpCode } from './account';
+import type { TestAccount } from './api';
 import { findTestId } from './app';
 
 export async function openBackupScreen(page: Page) {
@@ -19,9 +20,7 @@ export async function signInByPassword(page: Page, { phone, password }: TestAcco
 
 export async function confirmPhoneCheck(page: Page, { phone }: TestAccount) {
   await findTestId(page, 'cloud-open-PhoneCheck').click();
-  await findTestId(page, 'send-code').click();
-  await expect(findTestId(page, 'verify-code')).toBeVisible();
-  await page.getByTestId('otp-code').fill(await readLatestOtpCode(page, phone));
+  await submitOtpCode(page, phone);
 }
 
 export async function pickBackupFile(page: Page, buffer: Buffer) {
