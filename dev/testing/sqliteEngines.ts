@@ -25,7 +25,10 @@ export function openIosEngine(fileBytes?: Uint8Array): SqliteEngine {
 
 /** SQLite 3.11 with Android's binding: outside INSERT, UPDATE and DELETE, every value is TEXT. */
 export function openAndroidEngine(fileBytes?: Uint8Array): SqliteEngine {
-  const { Database } = require('sql.js-sqlite-3.11/js/sql-memory-growth');
+  // Node's own loader compiles the engine once for each process. Jest's would compile it for each
+  // test file, in a sandbox where it runs several times slower.
+  const requireOutsideJest = process.getBuiltinModule('node:module').createRequire(__filename);
+  const { Database } = requireOutsideJest('sql.js-sqlite-3.11/js/sql-memory-growth');
   const database = new Database(fileBytes);
   return {
     execute(sql, parameters) {
