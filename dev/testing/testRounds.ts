@@ -47,3 +47,8 @@ export async function loadRowStates(services, overrides = {}) {
 export async function listRoundEntries(services) {
   return (await loadRowStates(services)).flatMap(state => state.row.entries);
 }
+
+export async function saveFirstDraft(services, typedFields) {
+  const [{ row }] = await loadRowStates(services);
+  await services.bulkEntry.saveDrafts(MORNING_ROUND, [evaluateBulkRow(row, typedFields)]);
+}

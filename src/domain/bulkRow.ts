@@ -37,6 +37,10 @@ export function isRowEditable(row: RoundRow): boolean {
   return row.entries.length <= 1;
 }
 
+export function hasTypedFields({ typedFields }: Pick<BulkRowState, 'typedFields'>): boolean {
+  return Object.keys(typedFields).length > 0;
+}
+
 /** The quantity and the readings, in the order in which they are typed. */
 export function listMeasuredFields(row: BulkRow): Exclude<EntryField, 'rate'>[] {
   return ['quantity', ...listReadingFields(row.rules)];
@@ -92,7 +96,7 @@ function getSavedRowChange({ row, input, hasMilk }: Omit<BulkRowState, 'change'>
 function getRowChange(state: Omit<BulkRowState, 'change'>): BulkRowChange {
   const { row, typedFields, input, hasMilk } = state;
   if (row.status === 'saved') {
-    return isRowEditable(row) ? getSavedRowChange(state) : 'none';
+    return isRowEditable(row) && hasTypedFields(state) ? getSavedRowChange(state) : 'none';
   }
   if (hasMilk) {
     return input.measurements ? 'add' : 'invalid';

@@ -1,6 +1,11 @@
 import { createStore, type StoreApi } from 'zustand';
 
-import { type BulkRow, type BulkRowState, evaluateBulkRow } from '../../domain/bulkRow';
+import {
+  type BulkRow,
+  type BulkRowState,
+  evaluateBulkRow,
+  hasTypedFields,
+} from '../../domain/bulkRow';
 import type { EntryField } from '../../domain/entryInput';
 
 type StatesByRowKey = Record<string, BulkRowState>;
@@ -49,5 +54,5 @@ export function createBulkStore(initialRows: BulkRow[]): BulkStore {
 }
 
 export function listTypedStates({ statesByRowKey }: BulkStoreState): BulkRowState[] {
-  return Object.values(statesByRowKey).filter(state => Object.keys(state.typedFields).length > 0);
+  return Object.values(statesByRowKey).filter(hasTypedFields);
 }

@@ -19,7 +19,7 @@ import { describeInputError } from '../../i18n/errorMessages';
 import { joinDetails, WEEKDAY_KEYS } from '../../i18n/formatters';
 import type { ScheduleSlot } from '../../services/rounds/scheduleService';
 import type { ScheduleControl } from './scheduleForm';
-import { getSlotLabel } from './scheduleText';
+import { findSlotMilkLabel, getSlotLabel } from './scheduleText';
 
 type SlotProps = { control: ScheduleControl; slotIndex: number };
 
@@ -85,20 +85,19 @@ export function UsualQuantityCard({
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: `slots.${slotIndex}.quantity` });
   const issueMessage = fieldState.error?.message;
-  const label = getSlotLabel(t, slot);
   return (
     <Card>
       <View style={styles.quantity}>
         <IconBadge icon={SHIFT_ICONS[slot.shift]} />
         <View style={styles.label}>
-          <AppText variant="bodyStrong">{label}</AppText>
+          <AppText variant="bodyStrong">{t(`ledger.shifts.${slot.shift}`)}</AppText>
           <AppText variant="caption" color="muted">
-            {t('ledger.litres')}
+            {findSlotMilkLabel(t, slot) ?? t('ledger.litres')}
           </AppText>
         </View>
         <QuantityStepper
           fieldId={field.name}
-          label={joinDetails(label, t('ledger.litres'))}
+          label={joinDetails(getSlotLabel(t, slot), t('ledger.litres'))}
           placeholder="–"
           value={field.value}
           hasError={fieldState.invalid}

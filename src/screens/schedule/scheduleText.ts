@@ -15,12 +15,13 @@ function describeFrequency(t: TFunction, { frequency, weekdayMask }: UsualQuanti
     .join(', ');
 }
 
+export function findSlotMilkLabel(t: TFunction, { milkType }: ScheduleSlot): string | null {
+  return milkType === 'mixed' ? null : t(`ledger.milkTypes.${milkType}`);
+}
+
 /** "Morning · Cow" */
-export function getSlotLabel(t: TFunction, { shift, milkType }: ScheduleSlot): string {
-  return joinDetails(
-    t(`ledger.shifts.${shift}`),
-    milkType !== 'mixed' && t(`ledger.milkTypes.${milkType}`),
-  );
+export function getSlotLabel(t: TFunction, slot: ScheduleSlot): string {
+  return joinDetails(t(`ledger.shifts.${slot.shift}`), findSlotMilkLabel(t, slot));
 }
 
 /** One line for each usual quantity: "Morning · 1.5 L · Every day". */

@@ -14,7 +14,7 @@ export const schedule = {
   },
   away: {
     title: 'Days away',
-    hint: 'Bulk entry shows zero on the days that the customer is away.',
+    hint: 'Bulk entry shows zero while the customer is away.',
     add: 'Add days away',
     dayCount_one: '{{count}} day without milk',
     dayCount_other: '{{count}} days without milk',

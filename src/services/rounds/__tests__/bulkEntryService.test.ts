@@ -13,17 +13,12 @@ import {
   listRoundEntries,
   loadRowStates,
   MORNING_ROUND,
+  saveFirstDraft,
   YESTERDAY,
 } from '../../../../dev/testing/testRounds';
-import { evaluateBulkRow } from '../../../domain/bulkRow';
 
 function saveFirstRow(services, typedFields, options = {}) {
   return services.bulkEntry.saveRound(MORNING_ROUND, { '1-mixed': typedFields }, options);
-}
-
-async function saveFirstDraft(services, typedFields) {
-  const [{ row }] = await loadRowStates(services);
-  await services.bulkEntry.saveDrafts(MORNING_ROUND, [evaluateBulkRow(row, typedFields)]);
 }
 
 async function createLedgerWithUsualQuantity() {
@@ -47,6 +42,23 @@ describe('new rows', () => {
     await saveFirstRow(services, {});
 
     expect(await getReceivablePaise(services, buyer)).toBe(9000);
+  });
+
+  it('saves the round of 1 March at 05:00 IST, when the UTC date is in February', async () => {
+    const { platform, services } = await createLedgerWithUsualQuantity();
+    platform.clock.setTime('2027-03-01T05:00+05:30');
+
+    const result = await services.bulkEntry.saveRound({ ...MORNING_ROUND, date: '2027-03-01' }, {});
+
+    expect(result).toMatchObject({ savedCount: 1 });
+  });
+
+  it('refuses a round dated tomorrow', async () => {
+    const { services } = await createLedgerWithUsualQuantity();
+
+    const saving = services.bulkEntry.saveRound({ ...MORNING_ROUND, date: '2027-01-09' }, {});
+
+    await expect(saving).rejects.toMatchObject({ code: 'futureDate' });
   });
 
   it('leaves an untouched empty row pending', async () => {
@@ -204,6 +216,15 @@ describe('saved rows', () => {
     ]);
   });
 
+  it('asks before it changes a billed entry', async () => {
+    const { services, buyer } = await createLedgerWithSavedRow();
+    await services.bills.issueBill(buyer.id, { fromDate: TODAY, toDate: TODAY });
+
+    const saving = saveFirstRow(services, { quantity: '3' });
+
+    await expect(saving).rejects.toMatchObject({ billNumbers: ['B-2027-0001'] });
+  });
+
   it('never changes a row with several entries', async () => {
     const { services, buyer } = await createLedgerWithSavedRow();
     await services.milkEntries.saveEntry(buildSale(buyer), { duplicateResolution: 'add' });
@@ -246,68 +267,5 @@ describe('carried-over readings', () => {
     const result = await saveFirstRow(services, { quantity: '10', fat: '6.5', snf: '8.5' });
 
     expect(result.savedCount).toBe(1);
-  });
-});
-
-describe('drafts', () => {
-  it('applies a draft to its own date only', async () => {
-    const { services } = await createLedgerWithBuyer();
-
-    await saveFirstDraft(services, { quantity: '3' });
-
-    const states = await loadRowStates(services, { date: YESTERDAY });
-    expect(states).toMatchObject([{ row: { draft: null } }]);
-  });
-
-  it('does not apply a draft over an entry saved after it', async () => {
-    const { services, buyer } = await createLedgerWithBuyer();
-    await saveFirstDraft(services, { quantity: '3' });
-
-    await services.milkEntries.saveEntry(buildSale(buyer));
-
-    expect(await loadRowStates(services)).toMatchObject([{ text: { quantity: '2.5' } }]);
-  });
-
-  it('drops the draft of a row typed back to its saved value', async () => {
-    const { services } = await createLedgerWithSavedRow();
-    await saveFirstDraft(services, { quantity: '3' });
-
-    await saveFirstDraft(services, { quantity: '2.5' });
-
-    expect(await loadRowStates(services)).toMatchObject([{ row: { draft: null } }]);
-  });
-
-  it('keeps the drafts of another route when a route is saved', async () => {
-    const { services } = await createLedgerWithBuyer();
-    await services.customers.addCustomer({ name: 'Sunita' });
-    await saveFirstDraft(services, { quantity: '3' });
-
-    const round = { ...MORNING_ROUND, routeFilter: 'none' };
-    await services.bulkEntry.saveRound(round, { '2-mixed': { quantity: '1' } });
-
-    const states = await loadRowStates(services);
-    expect(states.map(state => state.text.quantity)).toEqual(['3', '1']);
-  });
-});
-
-describe('unsaved round', () => {
-  it('is the route of the drafted row', async () => {
-    const { services, morningRoute } = await createLedgerWithBuyer();
-
-    await saveFirstDraft(services, { quantity: '3' });
-
-    expect(await services.bulkEntry.findUnsavedRound(TODAY)).toEqual({
-      round: { date: '2027-01-08', shift: 'morning', routeFilter: morningRoute.id },
-      draftCount: 1,
-    });
-  });
-
-  it('is null once an entry is saved over the draft', async () => {
-    const { services, buyer } = await createLedgerWithBuyer();
-    await saveFirstDraft(services, { quantity: '3' });
-
-    await services.milkEntries.saveEntry(buildSale(buyer));
-
-    expect(await services.bulkEntry.findUnsavedRound(TODAY)).toBeNull();
   });
 });
