@@ -100,6 +100,8 @@ test('cloud backup', async ({ page }) => {
   await findTestId(page, 'cloud-back-up').click();
   await captureWhenVisible(page, 'conflict-replace', 'backup/conflict');
   await findTestId(page, 'conflict-replace').click();
+  await captureWhenVisible(page, 'dialog-confirm', 'backup/conflict-dialog');
+  await findTestId(page, 'dialog-confirm').click();
   await findTestId(page, 'open-cloud-revisions').click();
   await captureWhenVisible(page, 'revision-1', 'backup/revisions');
 });

@@ -11,6 +11,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { ServerErrorNotice } from '../../components/ServerErrorNotice';
 import { QueryContent } from '../../components/states/QueryContent';
 import { useInvalidateServerQueries } from '../../hooks/useServerQuery';
+import { requestConfirmation } from '../../stores/dialogStore';
 import { BackupComparison } from './BackupComparison';
 import { useCloudRevisions, useLedgerSummary } from './backupQueries';
 import { ExistingRevisions } from './CloudAccess';
@@ -28,6 +29,19 @@ function ConflictActions({ revision }: { revision: BackupRevision }): ReactNode 
     onConflict: reloadRevisions,
     onSaved: navigation.goBack,
   });
+
+  async function confirmReplacement(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('backup.conflict.confirmTitle'),
+      message: t('backup.conflict.message'),
+      confirmLabel: t('backup.conflict.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      startUpload({ replacedRevisionId: revision.revisionId });
+    }
+  }
+
   return (
     <>
       <ServerErrorNotice error={error} />
@@ -44,7 +58,7 @@ function ConflictActions({ revision }: { revision: BackupRevision }): ReactNode 
           <AppButton
             icon="cloud-upload-outline"
             label={t('backup.conflict.replaceCloud')}
-            onPress={() => startUpload({ replacedRevisionId: revision.revisionId })}
+            onPress={confirmReplacement}
             testID="conflict-replace"
             variant="destructive"
           />
@@ -79,7 +93,6 @@ export function BackupConflictScreen(): ReactNode {
                 />
               )}
             </ExistingRevisions>
-            <InlineNotice message={t('backup.conflict.message')} />
           </ScrollContent>
         )}
       </QueryContent>

@@ -69,6 +69,8 @@ export const backup = {
   conflict: {
     title: 'Which one do you keep?',
     message: 'The cloud keeps your last 7 backups, so a replaced one stays for a few days.',
+    confirmTitle: 'Replace the cloud backup?',
+    confirm: 'Replace it',
     restoreCloud: 'Restore the cloud backup',
     replaceCloud: 'Keep this phone’s register',
   },

@@ -66,6 +66,8 @@ export const backup: Translation['backup'] = {
   conflict: {
     title: 'कौन-सी बही रखनी है?',
     message: 'क्लाउड में पिछले 7 बैकअप रहते हैं, इसलिए बदला गया बैकअप कुछ दिन और मिलेगा।',
+    confirmTitle: 'क्लाउड बैकअप बदल दें?',
+    confirm: 'बदल दें',
     restoreCloud: 'क्लाउड बैकअप रीस्टोर करें',
     replaceCloud: 'इस फ़ोन की बही रखें',
   },
