@@ -1,0 +1,43 @@
+import type { Translation } from '..';
+
+export const bulkEntry: Translation['bulkEntry'] = {
+  title: 'सर्वांची नोंद',
+  closeSearch: 'शोध बंद करा',
+  filters: { all: 'सर्व', pending: 'राहिलेले', saved: 'झालेले' },
+  noRows: { pending: 'सर्वांची नोंद झाली', saved: 'अजून काही सेव्ह झाले नाही' },
+  showAll: 'सर्व दाखवा',
+  ownRate: 'वेगळा दर {{rate}}',
+  usualQuantity: 'नेहमी {{litres}}',
+  savedQuantity: 'आधी {{litres}}',
+  fieldRequired: '{{label}} लिहा',
+  noPrice: 'दर ठरवलेला नाही. दर लिहा.',
+  noChartRate: 'दरपत्रकात नाही. दर लिहा.',
+  rateLabel: 'दर, ₹ प्रति लिटर',
+  missingPrice: {
+    title: 'दुधाचा दर ठरवा',
+    message: 'तोपर्यंत प्रत्येक नोंदीत दर लिहावा लागेल.',
+  },
+  saveAll: 'सर्व सेव्ह करा',
+  noChanges: 'सेव्ह करायला नवे काही नाही',
+  invalidCount_one: '{{count}} नोंद दुरुस्त करा',
+  invalidCount_other: '{{count}} नोंदी दुरुस्त करा',
+  savedCount_one: '{{count}} नोंद सेव्ह झाली',
+  savedCount_other: '{{count}} नोंदी सेव्ह झाल्या',
+  deletedCount_one: '{{count}} नोंद हटवली',
+  deletedCount_other: '{{count}} नोंदी हटवल्या',
+  zeroedCount_one: '{{count}} ग्राहकाचे दूध नाही',
+  zeroedCount_other: '{{count}} जणांचे दूध नाही',
+  carried: {
+    legend: 'मागील नोंद',
+    title: 'मागच्या वेळेइतकेच?',
+    message_one: '{{count}} नोंदीत लिटर किंवा रीडिंग अजून मागच्या वेळचेच आहे.',
+    message_other: '{{count}} नोंदींमध्ये लिटर किंवा रीडिंग अजून मागच्या वेळचेच आहे.',
+    include: 'हो, सर्व सेव्ह करा',
+    exclude: 'फक्त इतर नोंदी सेव्ह करा',
+  },
+  leave: {
+    message: '“सर्व सेव्ह करा” दाबेपर्यंत तुम्ही लिहिलेले वहीत येणार नाही.',
+    keep: 'नंतर पूर्ण करा',
+    discard: 'बदल पुसून टाका',
+  },
+};

@@ -1,0 +1,71 @@
+import type { Translation } from '..';
+
+export const customerImport: Translation['customerImport'] = {
+  errors: {
+    noNameColumn: 'नावांचा कॉलम सापडला नाही. नावांच्या वर “नाव” असे लिहा.',
+    repeatedColumn: '“{{firstHeading}}” आणि “{{secondHeading}}” यांपैकी एकच कॉलम ठेवा.',
+    noRows: 'या फाइलमध्ये कॉलमची नावे आहेत, पण ग्राहक नाहीत.',
+    tooManyRows: 'या फाइलमध्ये 5,000 पेक्षा जास्त ओळी आहेत. तिच्या लहान-लहान फाइल करा.',
+  },
+  cellErrors: {
+    nameWithoutLetters: 'नाव अक्षरांत लिहा',
+    unknownType: '“{{buyer}}” किंवा “{{seller}}” लिहा',
+    unknownShift: '“{{morning}}”, “{{evening}}” किंवा “{{both}}” लिहा',
+    unknownMilkType: '“{{cow}}”, “{{buffalo}}” किंवा “{{both}}” लिहा',
+    unknownDirection: 'येणे असेल तर Dr, देणे असेल तर Cr लिहा',
+    roundedPhone: 'Excel ने हा नंबर अर्धवट केला आहे. CSV ऐवजी .xlsx फाइल निवडा',
+    ambiguousUnit: 'आकड्यानंतर ml किंवा L लिहा',
+  },
+  rowIssues: {
+    nameMissing: 'नाव लिहिलेले नाही',
+    extraCells: 'या ओळीत कॉलमपेक्षा जास्त रकाने आहेत. जादा स्वल्पविराम काढा',
+    quantityForBothShifts: 'लिटर दोन कॉलममध्ये लिहा: “{{morning}}” आणि “{{evening}}”',
+    quantityForSeveralMilks: 'दोन प्रकारचे दूध असेल, तर लिटर रिकामे ठेवा आणि नंतर ॲपमध्ये लिहा',
+    balanceTooLarge: 'बाकी ₹1 कोटीपेक्षा जास्त नसावी',
+  },
+  title: 'फाइलमधून ग्राहक जोडा',
+  subtitle: 'Excel किंवा CSV फाइलमधून',
+  chooseFile: 'फाइल निवडा',
+  chooseAnotherFile: 'दुसरी फाइल निवडा',
+  guide: {
+    rowsTitle: 'प्रत्येक ग्राहकाची एक ओळ',
+    rowsMessage: 'फक्त नाव गरजेचे आहे. कॉलमची नावे मराठीत किंवा इंग्रजीत चालतील.',
+    columnsTitle: 'असेल तेवढी माहिती लिहा',
+    columnsMessage:
+      'मोबाईल, नंबर, खरेदीदार किंवा उत्पादक, वेळ, रूट, रोजचे लिटर, गाय किंवा म्हैस, दर, बाकी, उचल किंवा आगाऊ रक्कम',
+    previewTitle: 'सेव्ह करण्याआधी तपासा',
+    previewMessage: 'प्रत्येक चूक आणि पुन्हा आलेले नाव तुम्हाला आधी दिसेल.',
+  },
+  sample: {
+    share: 'नमुना फाइल घ्या',
+    firstBuyer: 'रमेश पाटील',
+    secondBuyer: 'सुनीता जोशी',
+    seller: 'बबन मोरे',
+    route: 'स्टेशन रोड',
+  },
+  groups: { invalid: 'चुका असलेले', duplicate: 'पुन्हा आलेले', new: 'नवे' },
+  groupHints: {
+    invalid: 'हे जोडले जाणार नाहीत. फाइलमध्ये दुरुस्ती करून ती पुन्हा निवडा.',
+    duplicate: 'हे जोडले जाणार नाहीत. व्यक्ती वेगळी असेल, तर तिच्यापुढे खूण करा.',
+    new: 'ज्यांना जोडायचे नाही, त्यांच्यापुढची खूण काढा.',
+  },
+  rowNumber: 'ओळ {{rowNumber}}',
+  invalidCell: '{{heading}} “{{text}}”: {{message}}',
+  dailyQuantity: 'रोज {{litres}}',
+  savedDuplicate: {
+    name: 'नं. {{number}} यांचेही हेच नाव आहे',
+    phone: 'नं. {{number}}, {{name}} यांचाही हाच फोन आहे',
+  },
+  rowDuplicate: {
+    name: 'ओळ {{rowNumber}} मध्येही हेच नाव आहे',
+    phone: 'ओळ {{rowNumber}}, {{name}} यांचाही हाच फोन आहे',
+  },
+  defaultType: 'फाइलमध्ये प्रकार नसेल, तर असे जोडा',
+  newRoutes: 'नवे रूट: {{names}}',
+  enablesMilkTypes: 'तुमच्या दरांमध्ये “गाईचे आणि म्हशीचे दूध” चालू होईल.',
+  unusedColumns: 'वगळलेले कॉलम: {{headings}}',
+  add_one: '{{count}} ग्राहक जोडा',
+  add_other: '{{count}} ग्राहक जोडा',
+  added_one: '{{count}} ग्राहक जोडला',
+  added_other: '{{count}} ग्राहक जोडले',
+};

@@ -1,0 +1,25 @@
+import type { Translation } from '..';
+
+export const input: Translation['input'] = {
+  required: 'हे भरा',
+  notANumber: 'फक्त आकडे लिहा, जसे 2.5',
+  negative: 'वजाचे चिन्ह काढा',
+  repeatedDecimalPoint: 'टिंब एकदाच वापरा',
+  ambiguousComma: 'स्वल्पविराम काढा, किंवा दशांशासाठी टिंब वापरा',
+  noDecimals: 'टिंब न वापरता पूर्ण आकडा लिहा',
+  maxOneDecimal: 'टिंबानंतर जास्तीत जास्त 1 अंक लिहा',
+  maxTwoDecimals: 'टिंबानंतर जास्तीत जास्त 2 अंक लिहा',
+  maxFourDecimals: 'टिंबानंतर जास्तीत जास्त 4 अंक लिहा',
+  quantityOutOfRange: 'लिटर 0 पेक्षा जास्त आणि 500 पर्यंत हवे',
+  fatOutOfRange: 'फॅट 2 ते 12 हवे',
+  snfOutOfRange: 'SNF 6 ते 11 हवे',
+  clrOutOfRange: 'CLR 15 ते 40 हवे',
+  rateOutOfRange: 'दर 0 पेक्षा जास्त आणि ₹10,000 पर्यंत हवा',
+  pointRateOutOfRange: 'दर 0 पेक्षा जास्त आणि ₹100 पर्यंत हवा',
+  amountOutOfRange: 'रक्कम 0 पेक्षा जास्त आणि ₹1 कोटीपर्यंत हवी',
+  customerNumberOutOfRange: 'नंबर 1 ते 99999 हवा',
+  invalidPhone: '10 अंकी फोन नंबर लिहा',
+  invalidUpiId: 'UPI ID लिहा, जसे name@bank',
+  nameTooLong: 'जास्तीत जास्त 60 अक्षरे लिहा',
+  noteTooLong: 'जास्तीत जास्त 200 अक्षरे लिहा',
+};
