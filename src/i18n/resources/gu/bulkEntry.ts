@@ -1,0 +1,43 @@
+import type { Translation } from '..';
+
+export const bulkEntry: Translation['bulkEntry'] = {
+  title: 'બધાની એન્ટ્રી',
+  closeSearch: 'શોધ બંધ કરો',
+  filters: { all: 'બધા', pending: 'બાકી', saved: 'સેવ થયેલા' },
+  noRows: { pending: 'બધાની એન્ટ્રી થઈ ગઈ', saved: 'હજી કંઈ સેવ થયું નથી' },
+  showAll: 'બધા બતાવો',
+  ownRate: 'અલગ ભાવ {{rate}}',
+  usualQuantity: 'બાંધેલું {{litres}}',
+  savedQuantity: 'પહેલાં {{litres}}',
+  fieldRequired: '{{label}} લખો',
+  noPrice: 'ભાવ નક્કી નથી. ભાવ લખો.',
+  noChartRate: 'ભાવપત્રકમાં નથી. ભાવ લખો.',
+  rateLabel: 'ભાવ, ₹ લિટર દીઠ',
+  missingPrice: {
+    title: 'દૂધનો ભાવ નક્કી કરો',
+    message: 'ત્યાં સુધી દરેક એન્ટ્રીમાં ભાવ લખવો પડશે.',
+  },
+  saveAll: 'બધું સેવ કરો',
+  noChanges: 'સેવ કરવા જેવું કંઈ નવું નથી',
+  invalidCount_one: '{{count}} એન્ટ્રી સુધારો',
+  invalidCount_other: '{{count}} એન્ટ્રી સુધારો',
+  savedCount_one: '{{count}} એન્ટ્રી સેવ થઈ',
+  savedCount_other: '{{count}} એન્ટ્રી સેવ થઈ',
+  deletedCount_one: '{{count}} એન્ટ્રી કાઢી નાખી',
+  deletedCount_other: '{{count}} એન્ટ્રી કાઢી નાખી',
+  zeroedCount_one: '{{count}} જણનું દૂધ નથી',
+  zeroedCount_other: '{{count}} જણનું દૂધ નથી',
+  carried: {
+    legend: 'છેલ્લી એન્ટ્રી',
+    title: 'ગયા વખત જેટલું જ?',
+    message_one: '{{count}} એન્ટ્રીમાં લિટર કે રીડિંગ હજી ગયા વખતનું જ છે.',
+    message_other: '{{count}} એન્ટ્રીમાં લિટર કે રીડિંગ હજી ગયા વખતનાં જ છે.',
+    include: 'હા, બધું સેવ કરો',
+    exclude: 'આ સિવાયની એન્ટ્રી સેવ કરો',
+  },
+  leave: {
+    message: '“બધું સેવ કરો” નહીં દબાવો ત્યાં સુધી તમે લખેલું ચોપડે ચડશે નહીં.',
+    keep: 'પછી પૂરું કરો',
+    discard: 'ફેરફાર ભૂંસી નાખો',
+  },
+};

@@ -1,0 +1,25 @@
+import type { Translation } from '..';
+
+export const input: Translation['input'] = {
+  required: 'આ ભરો',
+  notANumber: 'ફક્ત આંકડા લખો, જેમ કે 2.5',
+  negative: 'માઇનસની નિશાની કાઢો',
+  repeatedDecimalPoint: 'પોઇન્ટ એક જ વાર લખો',
+  ambiguousComma: 'અલ્પવિરામ કાઢો, અથવા દશાંશ માટે પોઇન્ટ વાપરો',
+  noDecimals: 'પોઇન્ટ વગરનો આખો આંકડો લખો',
+  maxOneDecimal: 'પોઇન્ટ પછી વધુમાં વધુ 1 આંકડો લખો',
+  maxTwoDecimals: 'પોઇન્ટ પછી વધુમાં વધુ 2 આંકડા લખો',
+  maxFourDecimals: 'પોઇન્ટ પછી વધુમાં વધુ 4 આંકડા લખો',
+  quantityOutOfRange: 'લિટર 0 થી વધારે અને 500 સુધી હોવા જોઈએ',
+  fatOutOfRange: 'ફેટ 2 થી 12 હોવા જોઈએ',
+  snfOutOfRange: 'SNF 6 થી 11 હોવું જોઈએ',
+  clrOutOfRange: 'CLR 15 થી 40 હોવું જોઈએ',
+  rateOutOfRange: 'ભાવ 0 થી વધારે અને ₹10,000 સુધી હોવો જોઈએ',
+  pointRateOutOfRange: 'ભાવ 0 થી વધારે અને ₹100 સુધી હોવો જોઈએ',
+  amountOutOfRange: 'રકમ 0 થી વધારે અને ₹1 કરોડ સુધી હોવી જોઈએ',
+  customerNumberOutOfRange: 'નંબર 1 થી 99999 હોવો જોઈએ',
+  invalidPhone: '10 આંકડાનો ફોન નંબર લખો',
+  invalidUpiId: 'UPI ID લખો, જેમ કે name@bank',
+  nameTooLong: 'વધુમાં વધુ 60 અક્ષર લખો',
+  noteTooLong: 'વધુમાં વધુ 200 અક્ષર લખો',
+};

@@ -1,0 +1,33 @@
+import type { Translation } from '..';
+
+export const today: Translation['today'] = {
+  history: 'બધા વ્યવહાર',
+  returnToToday: 'આજનો દિવસ જુઓ',
+  progress_one: '/ {{count}} ગ્રાહક થઈ ગયા',
+  progress_other: '/ {{count}} ગ્રાહકો થઈ ગયા',
+  litresNeeded: 'આ ફેરામાં {{litres}} જોઈશે',
+  litresRemaining: '{{litres}} આપવાનું',
+  litresDelivered: '{{litres}} આપ્યું',
+  bulkEntry: 'બધાની એન્ટ્રી',
+  queue: 'દૂધ કલેક્શન',
+  onRoute: 'આ રૂટ પર',
+  changeOrder: 'ક્રમ બદલો',
+  addCustomer: 'ગ્રાહક ઉમેરો',
+  unsaved: 'સેવ નથી',
+  unsavedCount_one: 'લખેલી {{count}} એન્ટ્રી સેવ થઈ નથી',
+  unsavedCount_other: 'લખેલી {{count}} એન્ટ્રી સેવ થઈ નથી',
+  status: {
+    pending: 'હજી એન્ટ્રી નથી',
+    skipped: 'દૂધ નથી',
+    away: '{{date}} સુધી રજા',
+    notScheduled: 'દૂધનો દિવસ નથી',
+  },
+  noCustomers: {
+    title: 'તમારા પહેલા ગ્રાહક ઉમેરો',
+    message: 'જેમને દૂધ વેચો છો કે જેમની પાસેથી દૂધ ખરીદો છો તે. શરૂઆતમાં ફક્ત નામ પૂરતું છે.',
+  },
+  emptyRoute: {
+    title: 'આ રૂટ પર કોઈ નથી',
+    message: 'અહીં ગ્રાહક ઉમેરો, અથવા બીજો રૂટ કે ટંક પસંદ કરો.',
+  },
+};
