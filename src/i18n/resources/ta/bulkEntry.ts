@@ -1,0 +1,43 @@
+import type { Translation } from '..';
+
+export const bulkEntry: Translation['bulkEntry'] = {
+  title: 'மொத்தப் பதிவு',
+  closeSearch: 'தேடலை மூடு',
+  filters: { all: 'எல்லாம்', pending: 'மீதி', saved: 'சேமித்தது' },
+  noRows: { pending: 'எல்லாருக்கும் முடிந்தது', saved: 'இன்னும் எதுவும் சேமிக்கவில்லை' },
+  showAll: 'எல்லாரையும் காட்டு',
+  ownRate: 'தனி விலை {{rate}}',
+  usualQuantity: 'வழக்கம் {{litres}}',
+  savedQuantity: 'முன்பு {{litres}}',
+  fieldRequired: '{{label}}: இதை நிரப்புங்கள்',
+  noPrice: 'விலை வைக்கவில்லை. விலையை எழுதுங்கள்.',
+  noChartRate: 'விலைப் பட்டியலில் இல்லை. விலையை எழுதுங்கள்.',
+  rateLabel: 'லிட்டர் விலை, ₹',
+  missingPrice: {
+    title: 'பால் விலையை வையுங்கள்',
+    message: 'அதுவரை ஒவ்வொரு வரியிலும் விலை கேட்கப்படும்.',
+  },
+  saveAll: 'எல்லாம் சேமி',
+  noChanges: 'புதிதாகச் சேமிக்க எதுவும் இல்லை',
+  invalidCount_one: '{{count}} வரியைத் திருத்த வேண்டும்',
+  invalidCount_other: '{{count}} வரிகளைத் திருத்த வேண்டும்',
+  savedCount_one: '{{count}} பதிவு சேமிக்கப்பட்டது',
+  savedCount_other: '{{count}} பதிவுகள் சேமிக்கப்பட்டன',
+  deletedCount_one: '{{count}} பதிவு நீக்கப்பட்டது',
+  deletedCount_other: '{{count}} பதிவுகள் நீக்கப்பட்டன',
+  zeroedCount_one: '{{count}} நபருக்குப் பால் இல்லை',
+  zeroedCount_other: '{{count}} பேருக்குப் பால் இல்லை',
+  carried: {
+    legend: 'கடைசிப் பதிவு',
+    title: 'போன முறை போலவேதானா?',
+    message_one: '{{count}} வரியில் கடைசிப் பதிவின் லிட்டர் அல்லது ரீடிங் அப்படியே உள்ளது.',
+    message_other: '{{count}} வரிகளில் கடைசிப் பதிவின் லிட்டர் அல்லது ரீடிங் அப்படியே உள்ளது.',
+    include: 'ஆம், எல்லாம் சேமி',
+    exclude: 'மற்ற வரிகளை மட்டும் சேமி',
+  },
+  leave: {
+    message: '“எல்லாம் சேமி” அழுத்தும் வரை நீங்கள் எழுதியது கணக்கு நோட்டில் சேராது.',
+    keep: 'பிறகு முடிக்கிறேன்',
+    discard: 'மாற்றங்கள் வேண்டாம்',
+  },
+};

@@ -1,0 +1,71 @@
+import type { Translation } from '..';
+
+export const customerImport: Translation['customerImport'] = {
+  errors: {
+    noNameColumn: 'பெயர்கள் உள்ள பத்தி கிடைக்கவில்லை. பெயர்களுக்கு மேலே “பெயர்” என்று எழுதுங்கள்.',
+    repeatedColumn: '“{{firstHeading}}”, “{{secondHeading}}” பத்திகளில் ஒன்றை மட்டும் வையுங்கள்.',
+    noRows: 'இந்த ஃபைலில் தலைப்புகள் உள்ளன, ஆனால் வாடிக்கையாளர்கள் இல்லை.',
+    tooManyRows: 'இந்த ஃபைலில் 5,000 வரிகளுக்கு மேல் உள்ளன. சிறிய ஃபைல்களாகப் பிரியுங்கள்.',
+  },
+  cellErrors: {
+    nameWithoutLetters: 'பெயரை எழுத்துகளில் எழுதுங்கள்',
+    unknownType: '“{{buyer}}” அல்லது “{{seller}}” என்று எழுதுங்கள்',
+    unknownShift: '“{{morning}}”, “{{evening}}” அல்லது “{{both}}” என்று எழுதுங்கள்',
+    unknownMilkType: '“{{cow}}”, “{{buffalo}}” அல்லது “{{both}}” என்று எழுதுங்கள்',
+    unknownDirection: 'உங்களுக்கு வர வேண்டியது என்றால் Dr, நீங்கள் தர வேண்டியது என்றால் Cr என்று எழுதுங்கள்',
+    roundedPhone: 'Excel இந்த எண்ணைச் சுருக்கிவிட்டது. CSV ஃபைலுக்குப் பதில் .xlsx ஃபைலைத் தேர்வுசெய்யுங்கள்',
+    ambiguousUnit: 'எண்ணுக்குப் பின் ml அல்லது L என்று எழுதுங்கள்',
+  },
+  rowIssues: {
+    nameMissing: 'பெயர் இல்லை',
+    extraCells: 'இந்த வரியில் தலைப்புகளை விட அதிக விவரங்கள் உள்ளன. கூடுதல் கமாவை நீக்குங்கள்',
+    quantityForBothShifts: 'லிட்டரை “{{morning}}”, “{{evening}}” என்று இரண்டு பத்திகளில் எழுதுங்கள்',
+    quantityForSeveralMilks: 'இரண்டு வகைப் பால் என்றால் லிட்டரைக் காலியாக விட்டு, செயலியில் எழுதுங்கள்',
+    balanceTooLarge: 'பாக்கி ₹1 கோடிக்கு மேல் இருக்கக் கூடாது',
+  },
+  title: 'ஃபைலிலிருந்து சேர்',
+  subtitle: 'Excel அல்லது CSV ஃபைலில் உள்ள வாடிக்கையாளர்கள்',
+  chooseFile: 'ஃபைலைத் தேர்வுசெய்',
+  chooseAnotherFile: 'வேறு ஃபைலைத் தேர்வுசெய்',
+  guide: {
+    rowsTitle: 'ஒரு வாடிக்கையாளருக்கு ஒரு வரி',
+    rowsMessage: 'பெயர் மட்டும் போதும். தலைப்புகள் தமிழிலோ ஆங்கிலத்திலோ இருக்கலாம்.',
+    columnsTitle: 'இருக்கும் விவரங்களைச் சேருங்கள்',
+    columnsMessage:
+      'போன், எண், வாங்குபவர் அல்லது விவசாயி, வேளை, ரூட், லிட்டர், பசு அல்லது எருமை, விலை, பாக்கி, முன்பணம்',
+    previewTitle: 'சேமிக்கும் முன் சரிபாருங்கள்',
+    previewMessage: 'எல்லாத் தவறுகளையும் திரும்ப வந்த பெயர்களையும் முதலிலேயே பார்க்கலாம்.',
+  },
+  sample: {
+    share: 'மாதிரி ஃபைலைப் பெறு',
+    firstBuyer: 'ரமேஷ் குமார்',
+    secondBuyer: 'லட்சுமி சுந்தரம்',
+    seller: 'பழனிசாமி',
+    route: 'ஸ்டேஷன் ரோடு',
+  },
+  groups: { invalid: 'தவறு உள்ளவை', duplicate: 'திரும்ப வந்தவை', new: 'புதியவை' },
+  groupHints: {
+    invalid: 'இவை சேர்க்கப்படாது. ஃபைலில் திருத்தி, அதை மீண்டும் தேர்வுசெய்யுங்கள்.',
+    duplicate: 'இவை சேர்க்கப்படாது. வேறு நபர் என்றால் டிக் செய்யுங்கள்.',
+    new: 'சேர்க்க வேண்டாதவர்களின் டிக்கை எடுத்துவிடுங்கள்.',
+  },
+  rowNumber: 'வரி {{rowNumber}}',
+  invalidCell: '{{heading}} “{{text}}”: {{message}}',
+  dailyQuantity: 'தினமும் {{litres}}',
+  savedDuplicate: {
+    name: 'இதே பெயர் ஏற்கனவே உள்ளது: எண் {{number}}',
+    phone: 'இதே போன் ஏற்கனவே உள்ளது: எண் {{number}}, {{name}}',
+  },
+  rowDuplicate: {
+    name: 'இதே பெயர் உள்ள வரி: {{rowNumber}}',
+    phone: 'இதே போன் உள்ள வரி: {{rowNumber}}, {{name}}',
+  },
+  defaultType: 'ஃபைலில் வகை இல்லாதவர்களை எப்படிச் சேர்ப்பது?',
+  newRoutes: 'புதிய ரூட்கள்: {{names}}',
+  enablesMilkTypes: 'உங்கள் விலைகளில் பசு, எருமைப் பால் வசதி ஆன் ஆகும்.',
+  unusedColumns: 'சேர்க்காத பத்திகள்: {{headings}}',
+  add_one: '{{count}} நபரைச் சேர்',
+  add_other: '{{count}} பேரைச் சேர்',
+  added_one: '{{count}} வாடிக்கையாளர் சேர்க்கப்பட்டார்',
+  added_other: '{{count}} வாடிக்கையாளர்கள் சேர்க்கப்பட்டனர்',
+};

@@ -1,0 +1,25 @@
+import type { Translation } from '..';
+
+export const input: Translation['input'] = {
+  required: 'இதை நிரப்புங்கள்',
+  notANumber: '2.5 போல எண்களை மட்டும் எழுதுங்கள்',
+  negative: 'மைனஸ் குறியை நீக்குங்கள்',
+  repeatedDecimalPoint: 'ஒரு புள்ளி மட்டும் வையுங்கள்',
+  ambiguousComma: 'கமாவை நீக்குங்கள், அல்லது தசமத்துக்குப் புள்ளி வையுங்கள்',
+  noDecimals: 'முழு எண்ணாக எழுதுங்கள்',
+  maxOneDecimal: 'புள்ளிக்குப் பின் அதிகபட்சம் 1 இலக்கம் எழுதுங்கள்',
+  maxTwoDecimals: 'புள்ளிக்குப் பின் அதிகபட்சம் 2 இலக்கம் எழுதுங்கள்',
+  maxFourDecimals: 'புள்ளிக்குப் பின் அதிகபட்சம் 4 இலக்கம் எழுதுங்கள்',
+  quantityOutOfRange: 'லிட்டர் 0-க்கு மேல், 500 வரை இருக்க வேண்டும்',
+  fatOutOfRange: 'Fat 2 முதல் 12 வரை இருக்க வேண்டும்',
+  snfOutOfRange: 'SNF 6 முதல் 11 வரை இருக்க வேண்டும்',
+  clrOutOfRange: 'CLR 15 முதல் 40 வரை இருக்க வேண்டும்',
+  rateOutOfRange: 'விலை 0-க்கு மேல், ₹10,000 வரை இருக்க வேண்டும்',
+  pointRateOutOfRange: 'விலை 0-க்கு மேல், ₹100 வரை இருக்க வேண்டும்',
+  amountOutOfRange: 'தொகை 0-க்கு மேல், ₹1 கோடி வரை இருக்க வேண்டும்',
+  customerNumberOutOfRange: 'எண் 1 முதல் 99999 வரை இருக்க வேண்டும்',
+  invalidPhone: '10 இலக்க போன் எண்ணை எழுதுங்கள்',
+  invalidUpiId: 'name@bank போன்ற UPI ID எழுதுங்கள்',
+  nameTooLong: 'அதிகபட்சம் 60 எழுத்துகள் எழுதலாம்',
+  noteTooLong: 'அதிகபட்சம் 200 எழுத்துகள் எழுதலாம்',
+};

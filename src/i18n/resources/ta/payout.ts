@@ -1,0 +1,38 @@
+import type { Translation } from '..';
+
+export const payout: Translation['payout'] = {
+  title: 'பணப் பட்டுவாடா',
+  cycle: 'பட்டுவாடாக் காலம்',
+  cycleLengths: { tenDays: '10 நாள்', halfMonth: '15 நாள்', month: 'மாதம்' },
+  previousCycle: 'முந்தைய காலம்',
+  nextCycle: 'அடுத்த காலம்',
+  farmerCount_one: '{{count}} விவசாயி',
+  farmerCount_other: '{{count}} விவசாயிகள்',
+  toPay: 'தர வேண்டியது',
+  milkAmount: 'பால் தொகை',
+  deductions: 'பிடித்தம்',
+  bonus: 'போனஸ்',
+  remaining: '{{amount}} மீதி இருக்கும்',
+  recover: '{{amount}} முன்பணத்தில் பிடித்தம்',
+  recoverFrom: '{{name}} கணக்கில் பிடிக்க வேண்டிய முன்பணம்',
+  recoveryTooHigh: 'அதிகபட்சம் {{amount}} பிடிக்கலாம்',
+  includesToday: 'இந்தக் காலத்தில் இன்றும் அடங்கும். பணம் செலுத்தும் முன் இன்றைய பால் முழுவதையும் பதியுங்கள்.',
+  excluded: 'இவர்களின் பால் பிந்தைய பில்லில் வந்துவிட்டதால் சேர்க்கவில்லை: {{names}}',
+  allExcluded: 'இந்தத் தேதிகளின் பால் ஏற்கனவே பிந்தைய பில்லில் வந்துவிட்டது.',
+  pay: 'செலுத்து',
+  confirmTitle_one: '{{count}} விவசாயிக்கு {{amount}} செலுத்தவா?',
+  confirmTitle_other: '{{count}} விவசாயிகளுக்கு மொத்தம் {{amount}} செலுத்தவா?',
+  confirmMessage:
+    'ஒவ்வொரு விவசாயிக்கும் இன்றைய தேதியில் பணப் பதிவும் கணக்குச் சீட்டும் தயாராகும். எப்படிச் செலுத்துகிறீர்கள்?',
+  saved: 'பணப் பதிவுகளும் கணக்குச் சீட்டுகளும் சேமிக்கப்பட்டன',
+  sendStatements: 'கணக்குச் சீட்டு அனுப்பு',
+  emptyTitle: 'பணம் தர வேண்டிய விவசாயி இல்லை',
+  emptyMessage: 'இந்தத் தேதிகளில் பால் வாங்கவில்லை. வேறு காலத்தைப் பாருங்கள்.',
+  register: {
+    title: 'பட்டுவாடாப் பதிவேடு',
+    farmer: 'விவசாயி',
+    carryOver: 'பழைய பாக்கி / செலுத்தியது',
+    payment: 'பட்டுவாடா',
+    signature: 'கையெழுத்து',
+  },
+};
