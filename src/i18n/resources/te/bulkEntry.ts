@@ -1,0 +1,43 @@
+import type { Translation } from '..';
+
+export const bulkEntry: Translation['bulkEntry'] = {
+  title: 'అందరి ఎంట్రీ',
+  closeSearch: 'వెతకడం ఆపండి',
+  filters: { all: 'అన్నీ', pending: 'మిగిలినవి', saved: 'సేవ్ అయినవి' },
+  noRows: { pending: 'అందరివీ అయిపోయాయి', saved: 'ఇంకా ఏదీ సేవ్ కాలేదు' },
+  showAll: 'అందరినీ చూపండి',
+  ownRate: 'ప్రత్యేక రేటు {{rate}}',
+  usualQuantity: 'వాడుక {{litres}}',
+  savedQuantity: 'ఇదివరకు {{litres}}',
+  fieldRequired: '{{label}}: ఇది నింపండి',
+  noPrice: 'రేటు పెట్టలేదు. రేటు రాయండి.',
+  noChartRate: 'రేట్ చార్టులో లేదు. రేటు రాయండి.',
+  rateLabel: 'లీటరు రేటు, ₹',
+  missingPrice: {
+    title: 'మీ పాల రేటు పెట్టండి',
+    message: 'అప్పటి వరకు ప్రతి లైన్‌లో రేటు రాయాలి.',
+  },
+  saveAll: 'అన్నీ సేవ్',
+  noChanges: 'సేవ్ చేయడానికి కొత్తగా ఏమీ లేదు',
+  invalidCount_one: '{{count}} లైన్ సరిచేయాలి',
+  invalidCount_other: '{{count}} లైన్లు సరిచేయాలి',
+  savedCount_one: '{{count}} ఎంట్రీ సేవ్ అయింది',
+  savedCount_other: '{{count}} ఎంట్రీలు సేవ్ అయ్యాయి',
+  deletedCount_one: '{{count}} ఎంట్రీ తొలగించారు',
+  deletedCount_other: '{{count}} ఎంట్రీలు తొలగించారు',
+  zeroedCount_one: '{{count}} కస్టమర్‌కు పాలు లేవు',
+  zeroedCount_other: '{{count}} మందికి పాలు లేవు',
+  carried: {
+    legend: 'చివరి ఎంట్రీ',
+    title: 'పోయినసారి లాగేనా?',
+    message_one: '{{count}} లైన్‌లో చివరి ఎంట్రీలోని లీటర్లు లేదా రీడింగులు అలాగే ఉన్నాయి.',
+    message_other: '{{count}} లైన్లలో చివరి ఎంట్రీలోని లీటర్లు లేదా రీడింగులు అలాగే ఉన్నాయి.',
+    include: 'అవును, అన్నీ సేవ్ చేయండి',
+    exclude: 'మిగతా లైన్లే సేవ్ చేయండి',
+  },
+  leave: {
+    message: '“అన్నీ సేవ్” నొక్కే వరకు మీరు రాసింది ఖాతా పుస్తకంలో చేరదు.',
+    keep: 'తర్వాత పూర్తి చేస్తాను',
+    discard: 'మార్పులు వద్దు',
+  },
+};

@@ -1,0 +1,25 @@
+import type { Translation } from '..';
+
+export const input: Translation['input'] = {
+  required: 'ఇది నింపండి',
+  notANumber: '2.5 లాగా అంకెలు మాత్రమే రాయండి',
+  negative: 'మైనస్ గుర్తు తీసేయండి',
+  repeatedDecimalPoint: 'ఒక్క పాయింట్ మాత్రమే పెట్టండి',
+  ambiguousComma: 'కామా తీసేయండి, లేదా దశాంశానికి పాయింట్ పెట్టండి',
+  noDecimals: 'పాయింట్ లేని సంఖ్య రాయండి',
+  maxOneDecimal: 'పాయింట్ తర్వాత 1 అంకె వరకే రాయండి',
+  maxTwoDecimals: 'పాయింట్ తర్వాత 2 అంకెల వరకే రాయండి',
+  maxFourDecimals: 'పాయింట్ తర్వాత 4 అంకెల వరకే రాయండి',
+  quantityOutOfRange: 'లీటర్లు 0 కంటే ఎక్కువ ఉండాలి, 500 దాటకూడదు',
+  fatOutOfRange: 'వెన్న 2 నుంచి 12 వరకు ఉండాలి',
+  snfOutOfRange: 'SNF 6 నుంచి 11 వరకు ఉండాలి',
+  clrOutOfRange: 'CLR 15 నుంచి 40 వరకు ఉండాలి',
+  rateOutOfRange: 'రేటు 0 కంటే ఎక్కువ ఉండాలి, ₹10,000 దాటకూడదు',
+  pointRateOutOfRange: 'రేటు 0 కంటే ఎక్కువ ఉండాలి, ₹100 దాటకూడదు',
+  amountOutOfRange: 'మొత్తం 0 కంటే ఎక్కువ ఉండాలి, ₹1 కోటి దాటకూడదు',
+  customerNumberOutOfRange: 'నంబర్ 1 నుంచి 99999 వరకు ఉండాలి',
+  invalidPhone: '10 అంకెల ఫోన్ నంబర్ రాయండి',
+  invalidUpiId: 'name@bank లాంటి UPI ID రాయండి',
+  nameTooLong: '60 అక్షరాల వరకే రాయండి',
+  noteTooLong: '200 అక్షరాల వరకే రాయండి',
+};
