@@ -1,0 +1,43 @@
+import type { Translation } from '..';
+
+export const bulkEntry: Translation['bulkEntry'] = {
+  title: 'ਸਭ ਦੀ ਐਂਟਰੀ',
+  closeSearch: 'ਖੋਜ ਬੰਦ ਕਰੋ',
+  filters: { all: 'ਸਾਰੇ', pending: 'ਰਹਿੰਦੇ', saved: 'ਸੇਵ ਹੋਏ' },
+  noRows: { pending: 'ਸਭ ਦੀ ਐਂਟਰੀ ਹੋ ਗਈ', saved: 'ਹਾਲੇ ਕੁਝ ਸੇਵ ਨਹੀਂ ਹੋਇਆ' },
+  showAll: 'ਸਾਰੇ ਦਿਖਾਓ',
+  ownRate: 'ਵੱਖਰਾ ਰੇਟ {{rate}}',
+  usualQuantity: 'ਬੱਝਵਾਂ {{litres}}',
+  savedQuantity: 'ਪਹਿਲਾਂ {{litres}} ਸੀ',
+  fieldRequired: '{{label}}: ਇਹ ਭਰੋ',
+  noPrice: 'ਰੇਟ ਤੈਅ ਨਹੀਂ ਹੈ। ਰੇਟ ਲਿਖੋ।',
+  noChartRate: 'ਰੇਟ ਚਾਰਟ ਵਿੱਚ ਨਹੀਂ ਹੈ। ਰੇਟ ਲਿਖੋ।',
+  rateLabel: 'ਰੇਟ, ₹ ਪ੍ਰਤੀ ਲੀਟਰ',
+  missingPrice: {
+    title: 'ਦੁੱਧ ਦਾ ਰੇਟ ਤੈਅ ਕਰੋ',
+    message: 'ਉਦੋਂ ਤੱਕ ਹਰ ਲਾਈਨ ਵਿੱਚ ਰੇਟ ਪੁੱਛਿਆ ਜਾਵੇਗਾ।',
+  },
+  saveAll: 'ਸਭ ਸੇਵ ਕਰੋ',
+  noChanges: 'ਸੇਵ ਕਰਨ ਲਈ ਕੁਝ ਨਵਾਂ ਨਹੀਂ',
+  invalidCount_one: '{{count}} ਲਾਈਨ ਠੀਕ ਕਰੋ',
+  invalidCount_other: '{{count}} ਲਾਈਨਾਂ ਠੀਕ ਕਰੋ',
+  savedCount_one: '{{count}} ਐਂਟਰੀ ਸੇਵ ਹੋਈ',
+  savedCount_other: '{{count}} ਐਂਟਰੀਆਂ ਸੇਵ ਹੋਈਆਂ',
+  deletedCount_one: '{{count}} ਐਂਟਰੀ ਮਿਟਾਈ',
+  deletedCount_other: '{{count}} ਐਂਟਰੀਆਂ ਮਿਟਾਈਆਂ',
+  zeroedCount_one: '{{count}} ਦਾ ਦੁੱਧ ਨਹੀਂ',
+  zeroedCount_other: '{{count}} ਦਾ ਦੁੱਧ ਨਹੀਂ',
+  carried: {
+    legend: 'ਪਿਛਲੀ ਐਂਟਰੀ',
+    title: 'ਪਿਛਲੀ ਵਾਰ ਵਾਂਗ ਹੀ?',
+    message_one: '{{count}} ਲਾਈਨ ਵਿੱਚ ਹਾਲੇ ਪਿਛਲੀ ਐਂਟਰੀ ਵਾਲੇ ਲੀਟਰ ਜਾਂ ਰੀਡਿੰਗ ਹਨ।',
+    message_other: '{{count}} ਲਾਈਨਾਂ ਵਿੱਚ ਹਾਲੇ ਪਿਛਲੀ ਐਂਟਰੀ ਵਾਲੇ ਲੀਟਰ ਜਾਂ ਰੀਡਿੰਗ ਹਨ।',
+    include: 'ਹਾਂ, ਸਭ ਸੇਵ ਕਰੋ',
+    exclude: 'ਸਿਰਫ਼ ਦੂਜੀਆਂ ਲਾਈਨਾਂ ਸੇਵ ਕਰੋ',
+  },
+  leave: {
+    message: '“ਸਭ ਸੇਵ ਕਰੋ” ਦਬਾਉਣ ਤੱਕ ਤੁਹਾਡਾ ਲਿਖਿਆ ਵਹੀ ਵਿੱਚ ਨਹੀਂ ਚੜ੍ਹੇਗਾ।',
+    keep: 'ਬਾਅਦ ਵਿੱਚ ਪੂਰਾ ਕਰੋ',
+    discard: 'ਬਦਲਾਅ ਛੱਡ ਦਿਓ',
+  },
+};

@@ -1,0 +1,25 @@
+import type { Translation } from '..';
+
+export const input: Translation['input'] = {
+  required: 'ਇਹ ਭਰੋ',
+  notANumber: 'ਸਿਰਫ਼ ਅੰਕ ਲਿਖੋ, ਜਿਵੇਂ 2.5',
+  negative: 'ਮਾਈਨਸ ਦਾ ਨਿਸ਼ਾਨ ਹਟਾਓ',
+  repeatedDecimalPoint: 'ਦਸ਼ਮਲਵ ਬਿੰਦੀ ਇੱਕੋ ਵਾਰ ਲਾਓ',
+  ambiguousComma: 'ਕੌਮਾ ਹਟਾਓ, ਜਾਂ ਦਸ਼ਮਲਵ ਲਈ ਬਿੰਦੀ ਲਾਓ',
+  noDecimals: 'ਬਿੰਦੀ ਤੋਂ ਬਿਨਾਂ ਪੂਰਾ ਅੰਕ ਲਿਖੋ',
+  maxOneDecimal: 'ਬਿੰਦੀ ਮਗਰੋਂ ਵੱਧ ਤੋਂ ਵੱਧ 1 ਅੰਕ ਲਿਖੋ',
+  maxTwoDecimals: 'ਬਿੰਦੀ ਮਗਰੋਂ ਵੱਧ ਤੋਂ ਵੱਧ 2 ਅੰਕ ਲਿਖੋ',
+  maxFourDecimals: 'ਬਿੰਦੀ ਮਗਰੋਂ ਵੱਧ ਤੋਂ ਵੱਧ 4 ਅੰਕ ਲਿਖੋ',
+  quantityOutOfRange: 'ਲੀਟਰ 0 ਤੋਂ ਵੱਧ ਅਤੇ 500 ਤੱਕ ਲਿਖੋ',
+  fatOutOfRange: 'ਫੈਟ 2 ਤੋਂ 12 ਤੱਕ ਲਿਖੋ',
+  snfOutOfRange: 'SNF 6 ਤੋਂ 11 ਤੱਕ ਲਿਖੋ',
+  clrOutOfRange: 'CLR 15 ਤੋਂ 40 ਤੱਕ ਲਿਖੋ',
+  rateOutOfRange: 'ਰੇਟ 0 ਤੋਂ ਵੱਧ ਅਤੇ ₹10,000 ਤੱਕ ਲਿਖੋ',
+  pointRateOutOfRange: 'ਰੇਟ 0 ਤੋਂ ਵੱਧ ਅਤੇ ₹100 ਤੱਕ ਲਿਖੋ',
+  amountOutOfRange: 'ਰਕਮ 0 ਤੋਂ ਵੱਧ ਅਤੇ ₹1 ਕਰੋੜ ਤੱਕ ਲਿਖੋ',
+  customerNumberOutOfRange: 'ਨੰਬਰ 1 ਤੋਂ 99999 ਤੱਕ ਲਿਖੋ',
+  invalidPhone: '10 ਅੰਕਾਂ ਦਾ ਫੋਨ ਨੰਬਰ ਲਿਖੋ',
+  invalidUpiId: 'name@bank ਵਰਗੀ UPI ID ਲਿਖੋ',
+  nameTooLong: 'ਵੱਧ ਤੋਂ ਵੱਧ 60 ਅੱਖਰ ਲਿਖੋ',
+  noteTooLong: 'ਵੱਧ ਤੋਂ ਵੱਧ 200 ਅੱਖਰ ਲਿਖੋ',
+};
