@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { ColorName } from '../styles/colors';
+import { preventBreaksInDetails } from '../styles/lineBreaks';
 import { useColors } from '../styles/theme';
 import { getTextStyle, type TextVariant } from '../styles/typography';
 
@@ -21,14 +22,11 @@ export function AppText({
   ...textProps
 }: Props): ReactNode {
   const colors = useColors();
-  const textStyle = {
-    ...getTextStyle(variant, String(children)),
-    color: colors[color],
-    textAlign: align,
-  };
+  const text = String(children);
+  const textStyle = { ...getTextStyle(variant, text), color: colors[color], textAlign: align };
   return (
     <Text {...textProps} style={[textStyle, style]}>
-      {children}
+      {preventBreaksInDetails(text)}
     </Text>
   );
 }

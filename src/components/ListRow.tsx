@@ -1,6 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 
 import type { ColorName, Tone } from '../styles/colors';
 import { GAP, ROW_HEIGHT } from '../styles/metrics';
@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { IconBadge } from './Badges';
 import { Touchable } from './buttons/Touchable';
 import { Icon, type IconName } from './Icon';
+
+/** With less room than this for the title, `trailing` moves to a line of its own. */
+const MIN_TEXT_WIDTH = 112;
 
 type Props = {
   title: string;
@@ -33,23 +36,26 @@ export function ListRow({
   testID,
 }: Props): ReactNode {
   const styles = useStyles();
+  const textWidthStyle = { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() };
   const content = (
     <>
       {leading}
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
-          {title}
-        </AppText>
-        <View style={styles.details}>
-          {subtitle ? (
-            <AppText variant="caption" color="muted" style={styles.subtitle}>
-              {subtitle}
-            </AppText>
-          ) : null}
-          {tag}
+      <View style={styles.body}>
+        <View style={[styles.text, textWidthStyle]}>
+          <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
+            {title}
+          </AppText>
+          <View style={styles.details}>
+            {subtitle ? (
+              <AppText variant="caption" color="muted" style={styles.subtitle}>
+                {subtitle}
+              </AppText>
+            ) : null}
+            {tag}
+          </View>
         </View>
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </>
   );
   return onPress ? (
@@ -93,9 +99,17 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: ROW_HEIGHT,
     paddingVertical: 8,
   },
-  text: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   subtitle: { flexShrink: 1 },
-  trailing: { alignItems: 'flex-end', maxWidth: '48%' },
+  trailing: { alignItems: 'flex-end', maxWidth: '100%' },
   separator: { height: 1, backgroundColor: colors.border },
 }));

@@ -82,6 +82,6 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: 8,
     borderRadius: CONTROL_RADIUS - 2,
   },
-  selected: { backgroundColor: colors.surface, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.16)' },
+  selected: { backgroundColor: colors.raised, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.16)' },
   label: { flexShrink: 1 },
 }));

@@ -1,5 +1,5 @@
 import { makeStyles } from '@rneui/themed';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Tone } from '../styles/colors';
@@ -15,6 +15,13 @@ type StatProps = PropsWithChildren<{ label: string }>;
 export function StatStrip({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
   return <View style={styles.strip}>{children}</View>;
+}
+
+/** `Stat`s that move to the next line together. */
+export function StatGroup({ children }: PropsWithChildren): ReactNode {
+  const styles = useStyles();
+  const statCount = Children.count(children);
+  return statCount > 0 && <View style={[styles.group, { flexGrow: statCount }]}>{children}</View>;
 }
 
 /** A figure, passed as `children`, centred over its label. */
@@ -65,6 +72,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: CONTROL_RADIUS,
     backgroundColor: colors.field,
   },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, maxWidth: '100%' },
   stat: { flexGrow: 1, alignItems: 'center', maxWidth: '100%' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP, columnGap: 0 },
   iconStat: {

@@ -12,6 +12,8 @@ export const LIGHT_COLORS = {
   background: '#FBF9F5',
   surface: '#FFFFFF',
   field: '#F2EFE9',
+  /** A key or selected segment on `field`, and lighter than it in both themes. */
+  raised: '#FFFFFF',
   border: '#E6E2DA',
   scrim: 'rgba(14, 17, 22, 0.55)',
   text: '#1B1F24',
@@ -38,6 +40,7 @@ export const DARK_COLORS: Palette = {
   background: '#0E1116',
   surface: '#181C23',
   field: '#222731',
+  raised: '#39414F',
   border: '#2B313B',
   scrim: 'rgba(0, 0, 0, 0.65)',
   text: '#EEF1F5',

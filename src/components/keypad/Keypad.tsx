@@ -137,7 +137,7 @@ const useStyles = makeStyles(({ colors }) => ({
     minHeight: TOUCH_TARGET_SIZE,
     margin: KEY_MARGIN,
     borderRadius: CONTROL_RADIUS,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raised,
   },
   actionKey: { flexGrow: 1, paddingHorizontal: 2 },
   primaryKey: { backgroundColor: colors.primary },

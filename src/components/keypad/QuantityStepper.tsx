@@ -60,7 +60,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: PILL_RADIUS,
     borderWidth: 2,
     borderColor: colors.field,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raised,
   },
   input: { width: 58, minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 0, textAlign: 'center' },
   zero: { color: colors.muted },

@@ -55,6 +55,7 @@ export function MeasurementFields({ form, onSubmit, autoFocus, findWarning }: Pr
               onChangeText={field.onChange}
               onNext={nextName && (() => focusField(nextName))}
               onSubmit={onSubmit}
+              placeholder="0"
               size={fields.length > 2 ? 'medium' : 'large'}
               style={styles.input}
               value={field.value}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Figure, LitreFigure, MoneyFigure } from '../../components/Figure';
-import { Stat, StatStrip } from '../../components/StatStrip';
+import { Stat, StatGroup, StatStrip } from '../../components/StatStrip';
 import type { HistoryFilter, HistoryTotals, HistoryType } from '../../domain/history';
 import { ENTRY_KINDS } from '../../domain/milk';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
@@ -30,23 +30,25 @@ type StatsProps = { totals: HistoryTotals; type: HistoryType };
 
 function MilkStats({ totals: { milk }, type }: StatsProps): ReactNode {
   const { t } = useTranslation();
-  return ENTRY_KINDS.filter(kind => milk[kind].quantityCentilitres > 0).map(kind => (
+  const stats = ENTRY_KINDS.filter(kind => milk[kind].quantityCentilitres > 0).map(kind => (
     <Stat key={kind} label={t(MILK_LABEL_KEYS[kind])}>
       <LitreFigure centilitres={milk[kind].quantityCentilitres} />
       {type === 'milkEntry' && <MoneyFigure paise={milk[kind].amountPaise} />}
     </Stat>
   ));
+  return <StatGroup>{stats}</StatGroup>;
 }
 
 function MoneyStats({ totals: { amountsPaise }, type }: StatsProps): ReactNode {
   const { t } = useTranslation();
-  return MONEY_STATS.filter(({ types }) => types.some(statType => statType === type)).map(
+  const stats = MONEY_STATS.filter(({ types }) => types.some(statType => statType === type)).map(
     ({ kind, labelKey, color }) => (
       <Stat key={kind} label={t(labelKey)}>
         <MoneyFigure paise={amountsPaise[kind]} color={color} testID={`total-${kind}`} />
       </Stat>
     ),
   );
+  return <StatGroup>{stats}</StatGroup>;
 }
 
 export function HistoryTotalsStrip({ filter }: { filter: HistoryFilter }): ReactNode {

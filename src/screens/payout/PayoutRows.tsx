@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { CustomerAvatar } from '../../components/Badges';
 import { BillStatusTag } from '../../components/BillRow';
 import { Card } from '../../components/Card';
 import { MoneyFigure } from '../../components/Figure';
-import { KeypadInput } from '../../components/keypad/KeypadInput';
 import { ListRow } from '../../components/ListRow';
 import { isSamePeriod } from '../../domain/billPeriods';
 import type { DateRange } from '../../domain/dates';
-import { formatRupees } from '../../domain/numberFormat';
 import {
   calculateAmountsForRecovery,
   getCarryOverPaise,
@@ -24,7 +22,8 @@ import {
 import { formatDateRange, formatLitres, joinDetails } from '../../i18n/formatters';
 import { GAP } from '../../styles/metrics';
 import { AmountLine } from '../bills/AmountLine';
-import { getRecoveryFieldId, type RecoveryForm } from './useRecoveries';
+import { RecoveryField } from './RecoveryField';
+import type { RecoveryForm } from './useRecoveries';
 
 type FarmerCardProps = PropsWithChildren<{
   line: PayoutLine;
@@ -85,10 +84,6 @@ export function PendingPayoutRow({ payout, cycle, form, onNext }: PendingProps):
   const { advancePaise, arrearsPaise, paidSincePaise } = payout.basis;
   const field = form.getField(payout);
   const amounts = calculateAmountsForRecovery(payout.basis, field.paise);
-  const hasError = field.errorText !== undefined;
-  const remainingText = t('payout.remaining', {
-    amount: formatRupees(amounts.remainingAdvancePaise),
-  });
   const status = (
     <AppText variant="caption" color="muted" align="right">
       {t('payout.toPay')}
@@ -107,27 +102,13 @@ export function PendingPayoutRow({ payout, cycle, form, onNext }: PendingProps):
       {paidSincePaise > 0 && (
         <AmountLine label={t('bills.lines.paidSince')} operator="−" paise={paidSincePaise} />
       )}
-      {(advancePaise > 0 || hasError) && (
-        <View style={styles.recovery}>
-          <View style={styles.recoveryText}>
-            <AppText variant="label" color="warning">
-              {t('payout.recover', { amount: formatRupees(advancePaise) })}
-            </AppText>
-            <AppText aria-live="polite" variant="caption" color={hasError ? 'error' : 'muted'}>
-              {field.errorText ?? remainingText}
-            </AppText>
-          </View>
-          <KeypadInput
-            fieldId={getRecoveryFieldId(payout)}
-            hasError={hasError}
-            label={t('payout.recoverFrom', { name: payout.customer.name })}
-            onChangeText={text => form.setText(payout, text)}
-            onNext={onNext}
-            size="small"
-            style={styles.recoveryInput}
-            value={field.text}
-          />
-        </View>
+      {(advancePaise > 0 || field.errorText !== undefined) && (
+        <RecoveryField
+          payout={payout}
+          remainingPaise={amounts.remainingAdvancePaise}
+          form={form}
+          onNext={onNext}
+        />
       )}
     </FarmerCard>
   );
@@ -168,9 +149,4 @@ export function RecordedPayoutRow({
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: 4, marginTop: GAP, paddingTop: 4 },
-  recovery: { flexDirection: 'row', alignItems: 'center', gap: GAP, marginTop: 6 },
-  recoveryText: { flex: 1 },
-  recoveryInput: { width: 112, textAlign: 'right' },
-});
+const styles = StyleSheet.create({ card: { gap: 4, marginTop: GAP, paddingTop: 4 } });
