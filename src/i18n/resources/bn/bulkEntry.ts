@@ -1,0 +1,43 @@
+import type { Translation } from '..';
+
+export const bulkEntry: Translation['bulkEntry'] = {
+  title: 'সবার এন্ট্রি',
+  closeSearch: 'খোঁজা বন্ধ করুন',
+  filters: { all: 'সব', pending: 'লেখা বাকি', saved: 'সেভ করা' },
+  noRows: { pending: 'সবার এন্ট্রি হয়ে গেছে', saved: 'এখনও কিছু সেভ হয়নি' },
+  showAll: 'সবাইকে দেখান',
+  ownRate: 'আলাদা দর {{rate}}',
+  usualQuantity: 'বাঁধা {{litres}}',
+  savedQuantity: 'আগে ছিল {{litres}}',
+  fieldRequired: '{{label}}: এটা লিখুন',
+  noPrice: 'দর ঠিক করা নেই। দর লিখুন।',
+  noChartRate: 'রেট চার্টে নেই। দর লিখুন।',
+  rateLabel: 'দর, ₹ প্রতি লিটার',
+  missingPrice: {
+    title: 'দুধের দর ঠিক করুন',
+    message: 'ততক্ষণ প্রতি সারিতে দর লিখতে হবে।',
+  },
+  saveAll: 'সব সেভ করুন',
+  noChanges: 'সেভ করার মতো নতুন কিছু নেই',
+  invalidCount_one: '{{count}}টি সারি ঠিক করুন',
+  invalidCount_other: '{{count}}টি সারি ঠিক করুন',
+  savedCount_one: '{{count}}টি এন্ট্রি সেভ হয়েছে',
+  savedCount_other: '{{count}}টি এন্ট্রি সেভ হয়েছে',
+  deletedCount_one: '{{count}}টি এন্ট্রি মোছা হয়েছে',
+  deletedCount_other: '{{count}}টি এন্ট্রি মোছা হয়েছে',
+  zeroedCount_one: '{{count}} জনের দুধ নেই',
+  zeroedCount_other: '{{count}} জনের দুধ নেই',
+  carried: {
+    legend: 'আগের এন্ট্রি',
+    title: 'আগের বারের মতোই?',
+    message_one: '{{count}}টি সারিতে এখনও আগের এন্ট্রির লিটার বা রিডিং রয়েছে।',
+    message_other: '{{count}}টি সারিতে এখনও আগের এন্ট্রির লিটার বা রিডিং রয়েছে।',
+    include: 'হ্যাঁ, সব সেভ করুন',
+    exclude: 'শুধু অন্য সারিগুলো সেভ করুন',
+  },
+  leave: {
+    message: '“সব সেভ করুন” না টেপা পর্যন্ত আপনার লেখা খাতায় উঠবে না।',
+    keep: 'পরে শেষ করব',
+    discard: 'বদল বাদ দিন',
+  },
+};

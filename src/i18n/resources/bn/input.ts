@@ -1,0 +1,25 @@
+import type { Translation } from '..';
+
+export const input: Translation['input'] = {
+  required: 'এটা লিখুন',
+  notANumber: 'শুধু সংখ্যা লিখুন, যেমন 2.5',
+  negative: 'মাইনাস চিহ্ন সরান',
+  repeatedDecimalPoint: 'দশমিক বিন্দু একবারই দিন',
+  ambiguousComma: 'কমা সরান, বা দশমিকের জন্য বিন্দু দিন',
+  noDecimals: 'দশমিক ছাড়া সংখ্যা লিখুন',
+  maxOneDecimal: 'দশমিকের পরে 1 ঘরের বেশি লিখবেন না',
+  maxTwoDecimals: 'দশমিকের পরে 2 ঘরের বেশি লিখবেন না',
+  maxFourDecimals: 'দশমিকের পরে 4 ঘরের বেশি লিখবেন না',
+  quantityOutOfRange: 'লিটার 0-র বেশি, 500 পর্যন্ত লিখুন',
+  fatOutOfRange: 'ফ্যাট 2 থেকে 12-র মধ্যে লিখুন',
+  snfOutOfRange: 'SNF 6 থেকে 11-র মধ্যে লিখুন',
+  clrOutOfRange: 'CLR 15 থেকে 40-এর মধ্যে লিখুন',
+  rateOutOfRange: 'দর 0-র বেশি, ₹10,000 পর্যন্ত লিখুন',
+  pointRateOutOfRange: 'দর 0-র বেশি, ₹100 পর্যন্ত লিখুন',
+  amountOutOfRange: 'টাকা 0-র বেশি, ₹1 কোটি পর্যন্ত লিখুন',
+  customerNumberOutOfRange: 'নম্বর 1 থেকে 99999-এর মধ্যে লিখুন',
+  invalidPhone: '10 সংখ্যার ফোন নম্বর লিখুন',
+  invalidUpiId: 'UPI ID লিখুন, যেমন name@bank',
+  nameTooLong: '60টি অক্ষরের মধ্যে লিখুন',
+  noteTooLong: '200টি অক্ষরের মধ্যে লিখুন',
+};

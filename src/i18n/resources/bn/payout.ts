@@ -1,0 +1,38 @@
+import type { Translation } from '..';
+
+export const payout: Translation['payout'] = {
+  title: 'কৃষকদের পেমেন্ট',
+  cycle: 'পেমেন্টের দফা',
+  cycleLengths: { tenDays: '10 দিন', halfMonth: '15 দিন', month: 'মাস' },
+  previousCycle: 'আগের দফা',
+  nextCycle: 'পরের দফা',
+  farmerCount_one: '{{count}} জন কৃষক',
+  farmerCount_other: '{{count}} জন কৃষক',
+  toPay: 'দিতে হবে',
+  milkAmount: 'দুধের দাম',
+  deductions: 'কাটা টাকা',
+  bonus: 'বোনাস',
+  remaining: '{{amount}} রয়ে যাবে',
+  recover: '{{amount}} অগ্রিম থেকে কাটুন',
+  recoverFrom: '{{name}}: কত অগ্রিম কাটবেন',
+  recoveryTooHigh: '{{amount}} পর্যন্ত কাটা যাবে',
+  includesToday: 'এই দফায় আজকের দিনও আছে। টাকা দেওয়ার আগে আজকের সব দুধ লিখে নিন।',
+  excluded: 'এঁরা বাদ গেলেন, কারণ এঁদের দুধ পরের একটা বিলে ধরা হয়েছে: {{names}}',
+  allExcluded: 'এই তারিখগুলোর দুধ পরের একটা বিলে ধরা হয়ে গেছে।',
+  pay: 'টাকা দিন',
+  confirmTitle_one: '{{count}} জন কৃষককে {{amount}} দেবেন?',
+  confirmTitle_other: '{{count}} জন কৃষককে মোট {{amount}} দেবেন?',
+  confirmMessage:
+    'প্রত্যেক কৃষকের পেমেন্ট আজকের তারিখে লেখা হবে, আর দুধের হিসাব তৈরি হবে। টাকা কীভাবে দিচ্ছেন?',
+  saved: 'পেমেন্ট আর হিসাব সেভ হয়েছে',
+  sendStatements: 'হিসাব পাঠান',
+  emptyTitle: 'কোনো কৃষককে টাকা দেওয়ার নেই',
+  emptyMessage: 'এই তারিখগুলোয় দুধ কেনা হয়নি। অন্য দফা দেখুন।',
+  register: {
+    title: 'পেমেন্টের খাতা',
+    farmer: 'কৃষক',
+    carryOver: 'আগের বাকি বা শোধ',
+    payment: 'পেমেন্ট',
+    signature: 'সই',
+  },
+};
