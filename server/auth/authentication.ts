@@ -21,7 +21,13 @@ export function registerAuthentication(server: FastifyInstance): void {
   server.decorateRequest('session');
   server.register(fastifyJwt, {
     secret: server.context.jwtSecret,
-    verify: { algorithms: ['HS256'], requiredClaims: ['sessionId', 'exp'] },
+    verify: {
+      algorithms: ['HS256'],
+      requiredClaims: ['sessionId', 'exp'],
+      // Caches only the signature check, by the whole token and never past its `exp`.
+      cache: true,
+      cacheKeyBuilder: token => token,
+    },
   });
 }
 

@@ -65,9 +65,10 @@ describe('a token', () => {
     expect((await getAccount(await startTestApi(), token)).statusCode).toBe(200);
   });
 
-  it('is refused with an altered claim', async () => {
+  it('is refused with an altered claim, also after the original was accepted', async () => {
     const api = await startTestApi();
     const token = await signInWithCode(api);
+    await getAccount(api, token);
     const [header, , signature] = token.split('.');
 
     const payload = encodeTokenSegment({ ...jwtDecode(token), isPremium: true });
