@@ -23,7 +23,14 @@ export function AppText({
 }: Props): ReactNode {
   const colors = useColors();
   const text = String(children);
-  const textStyle = { ...getTextStyle(variant, text), color: colors[color], textAlign: align };
+  const { lineHeight, ...fontStyle } = getTextStyle(variant, text);
+  const textStyle = {
+    ...fontStyle,
+    // With a lineHeight, iOS can shrink fitted text to its minimum size although it has room.
+    lineHeight: textProps.adjustsFontSizeToFit ? undefined : lineHeight,
+    color: colors[color],
+    textAlign: align,
+  };
   return (
     <Text {...textProps} style={[textStyle, style]}>
       {preventBreaksInDetails(text)}

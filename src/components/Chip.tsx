@@ -17,7 +17,7 @@ export function ChipFace({ label, icon, isSelected, hasDropdown }: FaceProps): R
     <View style={styles.touchTarget}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={18} color={color} />}
-        <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
+        <AppText variant="chip" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
         {hasDropdown && <Icon name="menu-down" size={18} color={color} />}
@@ -75,7 +75,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-  label: { flexShrink: 1, maxWidth: 220, fontSize: 14 },
+  label: { flexShrink: 1, maxWidth: 260 },
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SCREEN_MARGIN },
   rowContent: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
 }));

@@ -4,6 +4,7 @@ import { PixelRatio, View } from 'react-native';
 
 import type { ColorName, Tone } from '../styles/colors';
 import { GAP, ROW_HEIGHT } from '../styles/metrics';
+import { MAX_FIGURE_FONT_SCALE } from '../styles/typography';
 import { AppText } from './AppText';
 import { IconBadge } from './Badges';
 import { Touchable } from './buttons/Touchable';
@@ -36,13 +37,14 @@ export function ListRow({
   testID,
 }: Props): ReactNode {
   const styles = useStyles();
-  const textWidthStyle = { flexBasis: MIN_TEXT_WIDTH * PixelRatio.getFontScale() };
+  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FIGURE_FONT_SCALE);
+  const textWidthStyle = { flexBasis: MIN_TEXT_WIDTH * fontScale };
   const content = (
     <>
       {leading}
       <View style={styles.body}>
         <View style={[styles.text, textWidthStyle]}>
-          <AppText variant="bodyStrong" color={titleColor} numberOfLines={3}>
+          <AppText variant="bodyStrong" color={titleColor}>
             {title}
           </AppText>
           <View style={styles.details}>

@@ -61,6 +61,7 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     gap: 2,
     minWidth: '20%',
+    paddingHorizontal: 3,
     paddingVertical: 8,
   },
   indicator: {

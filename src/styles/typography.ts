@@ -5,14 +5,16 @@ const INDIC_FONT_WEIGHTS = { heading: 'SemiBold', strong: 'SemiBold', regular: '
 
 // Each pattern matches the letters of one script.
 const INDIC_FONTS = [
-  { family: 'NotoSansDevanagari', pattern: /[\u0904-\u0939]/ },
-  { family: 'NotoSansBengali', pattern: /[\u0985-\u09B9]/ },
-  { family: 'NotoSansGurmukhi', pattern: /[\u0A05-\u0A39]/ },
-  { family: 'NotoSansGujarati', pattern: /[\u0A85-\u0AB9]/ },
-  { family: 'NotoSansTamil', pattern: /[\u0B85-\u0BB9]/ },
-  { family: 'NotoSansTelugu', pattern: /[\u0C05-\u0C39]/ },
+  { family: 'NotoSansDevanagari', pattern: /[\u0904-\u0939]/, sizeRatio: 1 },
+  { family: 'NotoSansBengali', pattern: /[\u0985-\u09B9]/, sizeRatio: 1 },
+  { family: 'NotoSansGurmukhi', pattern: /[\u0A05-\u0A39]/, sizeRatio: 1 },
+  { family: 'NotoSansGujarati', pattern: /[\u0A85-\u0AB9]/, sizeRatio: 1 },
+  // Tamil letters are much wider than the others at the same font size.
+  { family: 'NotoSansTamil', pattern: /[\u0B85-\u0BB9]/, sizeRatio: 0.9 },
+  { family: 'NotoSansTelugu', pattern: /[\u0C05-\u0C39]/, sizeRatio: 1 },
 ];
 
+const MIN_FONT_SIZE = 12;
 const LATIN_LINE_HEIGHT_RATIO = 1.35;
 // Indic scripts stack vowel signs above and below the letter.
 const INDIC_LINE_HEIGHT_RATIO = 1.55;
@@ -26,6 +28,7 @@ const TEXT_VARIANTS = {
   input: { font: 'regular', fontSize: 16 },
   label: { font: 'strong', fontSize: 15 },
   body: { font: 'regular', fontSize: 15 },
+  chip: { font: 'strong', fontSize: 14 },
   captionStrong: { font: 'strong', fontSize: 13 },
   caption: { font: 'regular', fontSize: 13 },
   tag: { font: 'strong', fontSize: 12 },
@@ -48,7 +51,12 @@ export function getTextStyle(variant: TextVariant, text: string): TextStyle {
   const indicFont = INDIC_FONTS.find(({ pattern }) => pattern.test(text));
   if (indicFont) {
     const fontFamily = `${indicFont.family}-${INDIC_FONT_WEIGHTS[font]}`;
-    return { fontFamily, fontSize, lineHeight: Math.round(fontSize * INDIC_LINE_HEIGHT_RATIO) };
+    const indicFontSize = Math.max(Math.round(fontSize * indicFont.sizeRatio), MIN_FONT_SIZE);
+    return {
+      fontFamily,
+      fontSize: indicFontSize,
+      lineHeight: Math.round(indicFontSize * INDIC_LINE_HEIGHT_RATIO),
+    };
   }
   const lineHeight = Math.round(fontSize * LATIN_LINE_HEIGHT_RATIO);
   return { fontFamily: LATIN_FONTS[font], fontSize, lineHeight };

@@ -11,6 +11,17 @@ body,
 input {
   outline: none;
 }
+/* A phone keeps the layout of a covered screen. Without it, a list there renders every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+/* Gives Text the defaults of a phone's layout engine, so that it overflows here if it would there. */
+:where(#root [dir]) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}
 .bundling,
 .workbench {
   color: #1b1f24;

@@ -10,6 +10,9 @@ import { AppText } from '../AppText';
 import { IconAction } from '../buttons/IconAction';
 import { Icon, type IconName } from '../Icon';
 
+/** A longer title takes a smaller font, to fit two lines of a small screen. */
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 /** `children` are the actions at the end of the header. */
 type HeaderProps = PropsWithChildren<{ title: string; subtitle?: string }>;
 
@@ -21,11 +24,16 @@ function HeaderText({
 }: HeaderProps & { variant: TextVariant; color: ColorName }): ReactNode {
   return (
     <View style={styles.text}>
-      <AppText role="heading" variant={variant} color={color} numberOfLines={2}>
+      <AppText
+        role="heading"
+        variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'subheading' : variant}
+        color={color}
+        numberOfLines={2}
+      >
         {title}
       </AppText>
       {subtitle ? (
-        <AppText variant="caption" color="muted" numberOfLines={2}>
+        <AppText variant="caption" color="muted" numberOfLines={3}>
           {subtitle}
         </AppText>
       ) : null}

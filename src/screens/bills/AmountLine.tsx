@@ -5,6 +5,9 @@ import { AppText } from '../../components/AppText';
 import { MoneyFigure } from '../../components/Figure';
 import type { LineText } from '../../i18n/billText';
 
+/** With less room than this for the label, the amount moves to a line of its own. */
+const MIN_LABEL_WIDTH = 120;
+
 export function AmountLine({ label, caption, operator, paise }: LineText): ReactNode {
   return (
     <View accessible testID="amount-line">
@@ -12,8 +15,10 @@ export function AmountLine({ label, caption, operator, paise }: LineText): React
         <AppText color="muted" style={styles.label}>
           {label}
         </AppText>
-        {operator && <AppText color="muted">{operator}</AppText>}
-        <MoneyFigure paise={paise} isExact />
+        <View style={styles.amount}>
+          {operator && <AppText color="muted">{operator}</AppText>}
+          <MoneyFigure paise={paise} isExact />
+        </View>
       </View>
       {caption ? (
         <AppText variant="caption" color="muted">
@@ -25,6 +30,13 @@ export function AmountLine({ label, caption, operator, paise }: LineText): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  label: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 6,
+  },
+  label: { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH },
+  amount: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -113,6 +113,7 @@ function ColumnLabel({ field }: { field: EntryField }): ReactNode {
       color="muted"
       align="center"
       style={styles.label}
+      testID="column-label"
     >
       {getFieldLabel(t, field)}
     </AppText>

@@ -5,7 +5,7 @@ import { type Tone, TONES } from '../../styles/colors';
 import { CARD_RADIUS, GAP, SCREEN_MARGIN } from '../../styles/metrics';
 import { useColors } from '../../styles/theme';
 
-/** The outcome of a form. Render it after `ScrollContent`, so that it stays above the keypad. */
+/** The outcome of a form. Rendered after `ScrollContent`, it stays above the keypad. */
 export function ResultCard({ tone, children }: PropsWithChildren<{ tone: Tone }>): ReactNode {
   const backgroundColor = useColors()[TONES[tone].background];
   return <View style={[styles.card, { backgroundColor }]}>{children}</View>;

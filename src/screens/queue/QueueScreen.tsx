@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '../../components/buttons/AppButton';
 import { IconAction } from '../../components/buttons/IconAction';
@@ -18,6 +19,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { formatShortDate, joinDetails } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/screenParams';
+import { SCREEN_MARGIN } from '../../styles/metrics';
 import { RateCard } from '../entries/RateCard';
 import { FarmerField } from './FarmerField';
 import { FarmerPicker } from './FarmerPicker';
@@ -100,6 +102,11 @@ function QueueForm({ queue }: { queue: FarmerQueue }): ReactNode {
       {/* The key scrolls back to the top after each save. */}
       <ScrollContent key={entry.id}>
         <QueueFields queue={queue} entry={entry} />
+        {farmer && (
+          <View style={styles.rate}>
+            <RateCard form={form} isNewEntry onSubmit={submitEntry} />
+          </View>
+        )}
         <QueueProgress
           queue={queue}
           onSelectFarmer={entry.selectFarmer}
@@ -107,7 +114,6 @@ function QueueForm({ queue }: { queue: FarmerQueue }): ReactNode {
         />
         {!farmer && <LatestEntries queue={queue} />}
       </ScrollContent>
-      {farmer && <RateCard form={form} isNewEntry onSubmit={submitEntry} />}
       {!farmer && lastSave && <LastSaveCard save={lastSave} onUndo={entry.undoSave} />}
     </Screen>
   );
@@ -149,3 +155,8 @@ export function QueueScreen({ route: { params } }: ScreenProps<'Queue'>): ReactN
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The card brings its own margins.
+  rate: { marginHorizontal: -SCREEN_MARGIN, marginBottom: -8 },
+});

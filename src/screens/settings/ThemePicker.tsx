@@ -50,12 +50,13 @@ export function ThemePicker(): ReactNode {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: 8, paddingVertical: 14 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingVertical: 14 },
   tile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    minWidth: '26%',
     minHeight: ROW_HEIGHT,
     padding: 4,
     borderRadius: CONTROL_RADIUS,
