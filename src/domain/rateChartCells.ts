@@ -1,5 +1,6 @@
 import { divideHalfUp } from './arithmetic';
 import { CodedError } from './errors';
+import { GLOSSARY, type Term } from './glossary';
 import {
   CLR_TENTHS_RANGE,
   FAT_TENTHS_RANGE,
@@ -58,17 +59,25 @@ export class RateChartError extends CodedError<RateChartErrorCode> {
   }
 }
 
+/** Matches `abbreviationPattern`, or a glossary word for `term` with any ending. */
+function createTermPattern(term: Term, abbreviationPattern: RegExp): RegExp {
+  const words = Object.values(GLOSSARY).flatMap(terms => toSearchKey(terms[term]).split(' '));
+  // \b finds a word boundary only beside an ASCII letter.
+  const wordPatterns = words.map(word => (/^[a-z]/.test(word) ? `\\b${word}` : word));
+  return new RegExp([...wordPatterns, abbreviationPattern.source].join('|'));
+}
+
 // Headings as dairies write them, in the app's eight languages.
 const READING_PATTERNS: Record<ReadingName, RegExp> = {
   fat: /\bfat|फैट|फ़ैट|फेट|फॅट|वसा|ફેટ|ਫੈਟ|ফ্যাট|கொழுப்பு|వెన్న/,
   snf: /\bs\.?n\.?f|एस\.? ?एन\.? ?एफ/,
   clr: /\bc\.?l\.?r|\blr\b|\blacto|\bdegree|सी\.? ?एल\.? ?आर|डिग्री/,
 };
-const RATE_PATTERN = /\brate|\bprice|\brs\b|₹|भाव|रेट|दर|ભાવ|દર|ਰੇਟ|ਦਰ|দর|விலை|ధర|రేటు/;
+const RATE_PATTERN = createTermPattern('rate', /\brs\b|₹/);
 const MILK_TYPE_PATTERNS: Record<MilkType, RegExp> = {
-  mixed: /\bmix|^mm?$|मिक्स/,
-  cow: /\bcow|^cm?$|गाय|ગાય|ਗਾਂ|গরু|பசு|ఆవు/,
-  buffalo: /\bbuf|^bm?$|भैंस|म्हैस|ભેંસ|ਮੱਝ|মহিষ|எருமை|గేదె/,
+  mixed: createTermPattern('mixed', /^mm?$/),
+  cow: createTermPattern('cow', /^cm?$/),
+  buffalo: createTermPattern('buffalo', /^bm?$/),
 };
 
 const PLAIN_NUMBER_PATTERN = /^\d+(\.\d+)?$/;

@@ -14,6 +14,7 @@ import {
   readReadingTenths,
   type SheetCell,
 } from './rateChartCells';
+import { MAX_TITLE_ROW_COUNT } from './spreadsheet';
 
 /** A reading is either in a column of each row, or the same for a whole column of rates. */
 export type ReadingSource = { name: ReadingName } & ({ columnIndex: number } | { tenths: number });
@@ -31,8 +32,6 @@ export type ChartLayout = {
   bodyRows: SheetCell[][];
   rateColumns: RateColumn[];
 };
-
-const MAX_TITLE_ROW_COUNT = 30;
 
 function isReadingCell(cell: SheetCell): boolean {
   return READING_NAMES.some(name => findReadingTenths(cell, name) !== null);

@@ -16,6 +16,9 @@ export class SpreadsheetError extends CodedError<SpreadsheetErrorCode> {
   readonly scope = 'spreadsheet';
 }
 
+/** The most rows, such as titles and dates, that may precede the header. */
+export const MAX_TITLE_ROW_COUNT = 30;
+
 const ALTERNATIVE_DELIMITERS = ['\t', ';', '|'];
 const DELIMITER_SAMPLE_ROW_COUNT = 100;
 

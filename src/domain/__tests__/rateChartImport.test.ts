@@ -1,5 +1,8 @@
+import { getTranslator } from '../../i18n';
+import { LANGUAGE_CODES } from '../business';
+import { MILK_TYPES } from '../milk';
 import { findChartRatePaise } from '../rateChart';
-import { parseRateChartCsv } from '../rateChartImport';
+import { parseRateChartCsv, parseRateChartRows } from '../rateChartImport';
 
 describe('a fat × SNF chart', () => {
   it.each([
@@ -83,6 +86,17 @@ describe('a fat-only chart', () => {
       columnStepsTenths: [],
       ratesPaise: [[4800], [5250]],
     });
+  });
+});
+
+describe('a milk type column', () => {
+  it.each(LANGUAGE_CODES)('is read with the words that the app shows in %s', language => {
+    const t = getTranslator(language);
+    const rows = MILK_TYPES.map(milkType => [t(`ledger.milkTypes.${milkType}`), '6', '48']);
+
+    const charts = parseRateChartRows([['Milk', 'Fat', 'Rate'], ...rows], 'mixed');
+
+    expect(charts.map(chart => chart.milkType)).toEqual(['mixed', 'cow', 'buffalo']);
   });
 });
 

@@ -1,5 +1,6 @@
 import { divideHalfUp } from '../arithmetic';
 import type { CustomerShift, CustomerType } from '../customer';
+import type { Term } from '../glossary';
 import {
   allowZero,
   type InputErrorCode,
@@ -14,7 +15,6 @@ import {
 import { MILK_TYPES, type MilkType, SHIFTS } from '../milk';
 import { formatFixedDecimal } from '../numberFormat';
 import { normalizeDigits, normalizeText } from '../text';
-import type { Term } from './glossary';
 import { findTerms, splitWords } from './terms';
 
 export type CellErrorCode =

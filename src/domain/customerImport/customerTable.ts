@@ -1,5 +1,6 @@
 import { sumBy } from '../arithmetic';
 import { CodedError } from '../errors';
+import { MAX_TITLE_ROW_COUNT } from '../spreadsheet';
 import { CELL_PARSERS, cleanCell, type ImportField } from './cellParsers';
 import { listHeadingFields, listHeadingTerms } from './headings';
 
@@ -11,7 +12,6 @@ export class CustomerImportError extends CodedError<CustomerImportErrorCode> {
 
 // The `tooManyRows` translation states this limit; change both together.
 const MAX_ROW_COUNT = 5000;
-const MAX_TITLE_ROW_COUNT = 30;
 
 /** Beside these columns, the key's column may be their total or a further value. */
 const CONFLICTING_FIELDS: Partial<Record<ImportField, ImportField[]>> = {

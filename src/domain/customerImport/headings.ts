@@ -1,5 +1,5 @@
+import type { Term } from '../glossary';
 import type { ImportField } from './cellParsers';
-import type { Term } from './glossary';
 import { findTerms, isGlossaryWord, splitWords } from './terms';
 
 const PERSON_TERMS: Term[] = ['customer', 'buyer', 'seller'];

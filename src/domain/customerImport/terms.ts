@@ -1,6 +1,6 @@
 import type { LanguageCode } from '../business';
+import { GLOSSARY, type Term } from '../glossary';
 import { toSearchKey } from '../text';
-import { GLOSSARY, type Term } from './glossary';
 
 // Most writers omit the dot under a letter, as in फोन for फ़ोन.
 const NUKTA_PATTERN = /\u093C|\u09BC|\u0A3C/g;

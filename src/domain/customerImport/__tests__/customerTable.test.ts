@@ -1,6 +1,6 @@
+import { GLOSSARY } from '../../glossary';
 import { parseCsvRows } from '../../spreadsheet';
 import { parseCustomerTable } from '../customerTable';
-import { GLOSSARY } from '../glossary';
 import { listHeadingFields } from '../headings';
 import { findTerms, splitWords } from '../terms';
 
@@ -47,6 +47,9 @@ describe('listHeadingFields', () => {
     ['फ़ोन नं.', 'phone'],
     ['Shift (M/E)', 'shift'],
     ['Milk qty (L)', 'quantity'],
+    ['રોજના લિટર', 'quantity'],
+    ['தினசரி லிட்டர்', 'quantity'],
+    ['రోజువారీ లీటర్లు', 'quantity'],
     ['Morning milk', 'morningQuantity'],
     ['Rate (₹/L)', 'rate'],
     ['Rate (Buffalo)', 'buffaloRate'],

@@ -1,4 +1,4 @@
-import type { LanguageCode } from '../business';
+import type { LanguageCode } from './business';
 
 const ENGLISH_WORDS = {
   customer: 'Customer customers cust party client member',
@@ -126,7 +126,7 @@ export const GLOSSARY: Record<LanguageCode, Record<Term, string>> = {
     toGet: 'લેવાના',
     toPay: 'આપવાના જમા',
     total: 'કુલ',
-    filler: 'અને જૂની આગળની રકમ રૂ',
+    filler: 'અને રોજના જૂની આગળની રકમ રૂ',
   },
   pa: {
     customer: 'ਗਾਹਕ ਗ੍ਰਾਹਕ',
@@ -213,7 +213,7 @@ export const GLOSSARY: Record<LanguageCode, Record<Term, string>> = {
     toGet: 'வர பற்று',
     toPay: 'தர',
     total: 'மொத்தம் மொத்த',
-    filler: 'மற்றும் வேண்டியது பழைய தொகை ரூ',
+    filler: 'மற்றும் தினசரி வேண்டியது பழைய தொகை ரூ',
   },
   te: {
     customer: 'కస్టమర్ వినియోగదారు ఖాతాదారు',
@@ -242,6 +242,6 @@ export const GLOSSARY: Record<LanguageCode, Record<Term, string>> = {
     toGet: 'రావాల్సింది',
     toPay: 'ఇవ్వాల్సింది జమ',
     total: 'మొత్తం',
-    filler: 'మరియు పాత రూ',
+    filler: 'మరియు రోజువారీ పాత రూ',
   },
 };
