@@ -10,11 +10,9 @@ import type {
   PriceSettings,
 } from '../domain/prices';
 import { selectEffectiveRateCharts } from './rateCharts';
-import { createPlaceholders, type SqlExecutor } from './sqlExecutor';
+import { createPlaceholders, MAX_IN_LIST_LENGTH, type SqlExecutor } from './sqlExecutor';
 
 const PRICE_SETTINGS_ID = 1;
-/** Keeps a statement under SQLite's limit of 999 parameters. */
-const MAX_IDS_PER_STATEMENT = 900;
 
 export async function insertEmptyPrices(sql: SqlExecutor, updatedAt: Timestamp): Promise<void> {
   await sql.insertRows('price_settings', [{ id: PRICE_SETTINGS_ID, updatedAt }]);
@@ -70,7 +68,7 @@ export async function updateCustomRates(
 ): Promise<void> {
   const groups = groupBy(changes, ({ milkType, newRatePaise }) => `${milkType}:${newRatePaise}`);
   for (const group of groups.values()) {
-    for (const chunk of splitIntoChunks(group, MAX_IDS_PER_STATEMENT)) {
+    for (const chunk of splitIntoChunks(group, MAX_IN_LIST_LENGTH)) {
       await sql.runStatement(
         `UPDATE customer_milks SET custom_rate_paise = ?
         WHERE milk_type = ? AND customer_id IN (${createPlaceholders(chunk.length)})`,

@@ -3,9 +3,7 @@ import type { DateRange, LedgerDate } from '../domain/dates';
 import type { CustomerMilkKey, DatedShift, RowDraft, ShiftRecords } from '../domain/round';
 import type { DayTotals } from '../domain/roundProgress';
 import { selectLastEntries } from './lastEntries';
-import { createPlaceholders, type SqlExecutor } from './sqlExecutor';
-
-const ROW_KEYS_PER_STATEMENT = 900;
+import { createPlaceholders, MAX_IN_LIST_LENGTH, type SqlExecutor } from './sqlExecutor';
 
 async function selectDrafts(
   sql: SqlExecutor,
@@ -106,7 +104,7 @@ export async function deleteShiftRows(
 ): Promise<void> {
   // SQLite 3.9 has no row values, so the two key columns are compared as one string.
   const joinedKeys = rowKeys.map(({ customerId, milkType }) => customerId + milkType);
-  for (const keyChunk of splitIntoChunks(joinedKeys, ROW_KEYS_PER_STATEMENT)) {
+  for (const keyChunk of splitIntoChunks(joinedKeys, MAX_IN_LIST_LENGTH)) {
     await sql.runStatement(
       `DELETE FROM ${tableName} WHERE date = ? AND shift = ?
         AND customer_id || milk_type IN (${createPlaceholders(keyChunk.length)})`,

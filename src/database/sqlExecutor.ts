@@ -4,6 +4,8 @@ import type { SqlConnection, SqlRow, SqlValue } from '../platform/database';
 
 /** SQLite before 3.32 binds at most 999 parameters in one statement. */
 const MAX_PARAMETER_COUNT = 999;
+/** For a statement with one `IN` list, which leaves room for its other parameters. */
+export const MAX_IN_LIST_LENGTH = 900;
 
 /** A row with camelCase keys. Columns named `is_*` or `has_*` are booleans. */
 export type Row = Record<string, SqlValue | boolean>;

@@ -12,3 +12,9 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
 export function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
+
+/** Of an even number of `values`, returns the higher middle one. `values` must not be empty. */
+export function calculateMedian(values: readonly number[]): number {
+  const sortedValues = [...values].sort((first, second) => first - second);
+  return sortedValues[Math.floor(values.length / 2)];
+}

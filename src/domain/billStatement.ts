@@ -1,4 +1,4 @@
-import { divideHalfUp, sumBy } from './arithmetic';
+import { sumBy } from './arithmetic';
 import { getReceivableChangePaise, type MovementKind, toBalancePaise } from './balance';
 import { type BillFigures, type BillSummary, formatBillNumber } from './bill';
 import type { Business, LanguageCode } from './business';
@@ -14,6 +14,7 @@ import {
   type MilkEntry,
   type TypedRecord,
 } from './records';
+import { calculateEntryAverageTenths, sumCentilitres } from './totals';
 import type { UpiRequest } from './upi';
 
 /** With more payments and adjustments than this, the summary has one line for each kind. */
@@ -70,20 +71,6 @@ export type StatementSummary = {
   remainingAdvancePaise: number | null;
 };
 
-function calculateAverageTenths(
-  entries: MilkEntry[],
-  key: 'fatTenths' | 'snfTenths',
-): number | null {
-  const testedEntries = entries.filter(entry => entry[key] !== null);
-  if (testedEntries.length === 0) {
-    return null;
-  }
-  return divideHalfUp(
-    sumBy(testedEntries, entry => entry.quantityCentilitres * (entry[key] ?? 0)),
-    sumBy(testedEntries, entry => entry.quantityCentilitres),
-  );
-}
-
 /** Groups by kind and milk type, with the customer's usual kind first. */
 export function listMilkGroups({ customer, records }: BillStatement): MilkGroup[] {
   const kinds: EntryKind[] =
@@ -97,10 +84,10 @@ export function listMilkGroups({ customer, records }: BillStatement): MilkGroup[
         kind,
         milkType,
         entries,
-        centilitres: sumBy(entries, entry => entry.quantityCentilitres),
+        centilitres: sumCentilitres(entries),
         amountPaise: sumBy(entries, entry => entry.amountPaise),
-        averageFatTenths: calculateAverageTenths(entries, 'fatTenths'),
-        averageSnfTenths: calculateAverageTenths(entries, 'snfTenths'),
+        averageFatTenths: calculateEntryAverageTenths(entries, 'fatTenths'),
+        averageSnfTenths: calculateEntryAverageTenths(entries, 'snfTenths'),
       };
     }),
   );

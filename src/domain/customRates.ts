@@ -1,4 +1,5 @@
-import { type Customer, listCustomerMilkTypes } from './customer';
+import { type Customer, getDefaultEntryKind, listCustomerMilkTypes } from './customer';
+import { FLAT_RATE_KEYS, PRICING_MODE_KEYS } from './entryPricing';
 import { isInRange, RATE_PAISE_RANGE } from './limits';
 import type { MilkType } from './milk';
 import type { PriceDefaults, PriceDefaultsChange } from './prices';
@@ -10,11 +11,6 @@ export type CustomRateChange = {
   oldRatePaise: number;
   newRatePaise: number;
 };
-
-const PRICE_KEYS = {
-  buyer: { modeKey: 'sellPricingMode', rateKey: 'sellRatePaise' },
-  seller: { modeKey: 'buyPricingMode', rateKey: 'buyRatePaise' },
-} as const;
 
 /** Returns 0 when the flat price is not set, before or after `changes`. */
 function calculatePriceDifferencePaise(
@@ -42,7 +38,9 @@ export function listCustomRateChanges(
   changes: PriceDefaultsChange,
 ): CustomRateChange[] {
   return customers.flatMap(customer => {
-    const { modeKey, rateKey } = PRICE_KEYS[customer.type];
+    const kind = getDefaultEntryKind(customer.type);
+    const modeKey = PRICING_MODE_KEYS[kind];
+    const rateKey = FLAT_RATE_KEYS[kind];
     const pricingMode = customer.pricingMode ?? changes[modeKey] ?? defaults[modeKey];
     if (customer.status !== 'active' || pricingMode !== 'flat') {
       return [];

@@ -11,6 +11,7 @@ import {
   type PaymentDirection,
   type TypedRecord,
 } from './records';
+import { sumCentilitres } from './totals';
 
 /** A record with the customer's receivable just after it. */
 export type LedgerLine = { record: TypedRecord; receivablePaise: number };
@@ -51,7 +52,7 @@ function calculateMonthTotals(
   return {
     entryKind,
     hasBothEntryKinds: entries.length < records.entries.length,
-    quantityCentilitres: sumBy(entries, entry => entry.quantityCentilitres),
+    quantityCentilitres: sumCentilitres(entries),
     milkPaise: sumBy(entries, entry => entry.amountPaise),
     paymentDirection,
     paymentsPaise: sumBy(payments, payment => payment.amountPaise),

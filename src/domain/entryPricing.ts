@@ -21,7 +21,8 @@ export type PriceBasis = {
   rateChart: StoredRateChart | null;
 };
 
-export type ReadingKey = keyof MilkReading;
+export const READING_KEYS = ['fatTenths', 'snfTenths', 'clrTenths'] as const;
+export type ReadingKey = (typeof READING_KEYS)[number];
 export type NullableReading = Record<ReadingKey, number | null>;
 
 const REQUIRED_READINGS = {
@@ -32,6 +33,7 @@ const REQUIRED_READINGS = {
 } as const;
 
 export const FLAT_RATE_KEYS = { sale: 'sellRatePaise', purchase: 'buyRatePaise' } as const;
+export const PRICING_MODE_KEYS = { sale: 'sellPricingMode', purchase: 'buyPricingMode' } as const;
 
 /** What decides which of a customer's prices apply. */
 type PriceKey = { kind: EntryKind; milkType: MilkType };
@@ -56,8 +58,7 @@ export function resolvePriceBasis(
   { kind, milkType }: PriceKey,
 ): PriceBasis {
   const terms = kind === getDefaultEntryKind(customer.type) ? customer : null;
-  const defaultMode = kind === 'sale' ? priceBook.sellPricingMode : priceBook.buyPricingMode;
-  const pricingMode = terms?.pricingMode ?? defaultMode;
+  const pricingMode = terms?.pricingMode ?? priceBook[PRICING_MODE_KEYS[kind]];
 
   const prices = priceBook.milkPrices[milkType];
   const mixedPrices = priceBook.milkPrices.mixed;

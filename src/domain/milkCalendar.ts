@@ -1,4 +1,4 @@
-import { sumBy } from './arithmetic';
+import { calculateMedian, sumBy } from './arithmetic';
 import { groupBy } from './collections';
 import type { CustomerMonth, LedgerLine } from './customerMonth';
 import { getEarlierDate, getMonthRange, type LedgerDate, listDates } from './dates';
@@ -34,8 +34,7 @@ function calculateUsualRange(dailyCentilitres: number[]): { minimum: number; max
   if (dayCount < MIN_COMPARED_DAY_COUNT) {
     return { minimum: 0, maximum: Infinity };
   }
-  const sortedCentilitres = [...dailyCentilitres].sort((first, second) => first - second);
-  const median = sortedCentilitres[Math.floor(dayCount / 2)];
+  const median = calculateMedian(dailyCentilitres);
   const medianDayCount = dailyCentilitres.filter(centilitres => centilitres === median).length;
   const tolerance = medianDayCount > dayCount / 2 ? 0 : median * VARYING_QUANTITY_TOLERANCE_RATIO;
   return { minimum: median - tolerance, maximum: median + tolerance };

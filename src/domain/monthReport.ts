@@ -9,7 +9,7 @@ import {
 import { type EntryKind, MILK_TYPES, type MilkType } from './milk';
 import type { PaymentDirection } from './records';
 import {
-  calculateAverageTenths,
+  calculatePurchaseAverageTenths,
   type DailyMilkTotal,
   type DailyPaymentTotal,
   type MilkTotal,
@@ -43,8 +43,8 @@ export type MonthlyMilk = Record<EntryKind, MilkTotal> & { month: LedgerMonth };
 function summarizeMilk(totals: DailyMilkTotal[]): MilkSummary {
   return {
     ...sumMilkTotals(totals),
-    averageFatTenths: calculateAverageTenths(totals, 'fat'),
-    averageSnfTenths: calculateAverageTenths(totals, 'snf'),
+    averageFatTenths: calculatePurchaseAverageTenths(totals, 'fat'),
+    averageSnfTenths: calculatePurchaseAverageTenths(totals, 'snf'),
   };
 }
 

@@ -1,3 +1,4 @@
+import { calculateMedian } from './arithmetic';
 import type { EntryInput, EntryText, MeasurementField, ReadingField } from './entryInput';
 import type { MilkEntry } from './records';
 
@@ -12,8 +13,8 @@ const READING_THRESHOLDS_TENTHS: Record<ReadingField, number> = { fat: 10, snf: 
 export type OutlierMedians = Partial<Record<MeasurementField, number>>;
 
 function findMedian(values: (number | null)[]): number | null {
-  const samples = values.filter(value => value !== null).sort((first, second) => first - second);
-  return samples.length < MIN_SAMPLE_COUNT ? null : samples[Math.floor(samples.length / 2)];
+  const samples = values.filter(value => value !== null);
+  return samples.length < MIN_SAMPLE_COUNT ? null : calculateMedian(samples);
 }
 
 type OutlierSearch = {

@@ -1,4 +1,4 @@
-import { divideHalfUp, sumBy } from './arithmetic';
+import { sumBy } from './arithmetic';
 import { type Customer, isOnRoute, listCustomerMilkTypes } from './customer';
 import type { LedgerDate } from './dates';
 import { parseCustomerNumber } from './inputParsers';
@@ -6,6 +6,7 @@ import type { MilkType, Shift } from './milk';
 import type { PriceBook } from './prices';
 import type { MilkEntry } from './records';
 import type { RouteFilter } from './route';
+import { calculateEntryAverageTenths, sumCentilitres } from './totals';
 
 export type QueueKey = { date: LedgerDate; shift: Shift; routeFilter: RouteFilter };
 
@@ -29,18 +30,12 @@ export type FarmerQueue = QueueKey & {
   totals: QueueTotals;
 };
 
-function sumCentilitres(entries: MilkEntry[]): number {
-  return sumBy(entries, entry => entry.quantityCentilitres);
-}
-
 function calculateQueueTotals(entries: MilkEntry[]): QueueTotals {
-  const testedCentilitres = sumCentilitres(entries.filter(entry => entry.fatTenths !== null));
-  const weightedFat = sumBy(entries, entry => entry.quantityCentilitres * (entry.fatTenths ?? 0));
   return {
     farmerCount: new Set(entries.map(entry => entry.customerId)).size,
     quantityCentilitres: sumCentilitres(entries),
     amountPaise: sumBy(entries, entry => entry.amountPaise),
-    averageFatTenths: testedCentilitres > 0 ? divideHalfUp(weightedFat, testedCentilitres) : null,
+    averageFatTenths: calculateEntryAverageTenths(entries, 'fatTenths'),
   };
 }
 

@@ -1,6 +1,7 @@
 import { sumBy } from './arithmetic';
 import { groupBy } from './collections';
 import { getExpectedCentilitres, isRowDone, type RoundRow, type RoundRowStatus } from './round';
+import { sumCentilitres } from './totals';
 
 /** The rows of one customer in a round, taken together. */
 export type RoundVisit = Pick<RoundRow, 'customer' | 'status' | 'entries' | 'awayToDate'> & {
@@ -46,7 +47,7 @@ function toVisit(rows: RoundRow[]): RoundVisit {
     entries,
     awayToDate: firstRow.awayToDate,
     nextRow: expectedRows[0] ?? firstRow,
-    savedCentilitres: sumBy(entries, entry => entry.quantityCentilitres),
+    savedCentilitres: sumCentilitres(entries),
     savedPaise: sumBy(entries, entry => entry.amountPaise),
     pendingCentilitres: sumBy(expectedRows, row => getExpectedCentilitres(row) ?? 0),
     hasDraft: rows.some(row => row.draft !== null),

@@ -1,7 +1,7 @@
 import { divideHalfUp, sumBy } from './arithmetic';
 import type { LedgerDate } from './dates';
 import type { EntryKind, MilkType } from './milk';
-import type { PaymentDirection } from './records';
+import type { MilkEntry, PaymentDirection } from './records';
 
 /** A row of `daily_milk_totals`. */
 export type DailyMilkTotal = {
@@ -24,13 +24,17 @@ export type DailyPaymentTotal = {
 
 export type MilkTotal = { quantityCentilitres: number; amountPaise: number };
 
+export function sumCentilitres(items: { quantityCentilitres: number }[]): number {
+  return sumBy(items, item => item.quantityCentilitres);
+}
+
 export function sumMilkTotals(
   totals: (MilkTotal & { kind: EntryKind })[],
 ): Record<EntryKind, MilkTotal> {
   function sumKind(kind: EntryKind): MilkTotal {
     const kindTotals = totals.filter(total => total.kind === kind);
     return {
-      quantityCentilitres: sumBy(kindTotals, total => total.quantityCentilitres),
+      quantityCentilitres: sumCentilitres(kindTotals),
       amountPaise: sumBy(kindTotals, total => total.amountPaise),
     };
   }
@@ -45,12 +49,22 @@ export function sumPaymentTotals(totals: DailyPaymentTotal[]): Record<PaymentDir
 }
 
 /** Weighted by litres, over the purchases that have the reading. Null when none has it. */
-export function calculateAverageTenths(
+export function calculatePurchaseAverageTenths(
   totals: DailyMilkTotal[],
   reading: 'fat' | 'snf',
 ): number | null {
   const purchases = totals.filter(total => total.kind === 'purchase');
   const centilitres = sumBy(purchases, total => total[`${reading}Centilitres`]);
   const weightedSum = sumBy(purchases, total => total[`${reading}WeightedSum`]);
+  return centilitres === 0 ? null : divideHalfUp(weightedSum, centilitres);
+}
+
+/** Weighted by litres, over the entries that have the reading. Null when none has it. */
+export function calculateEntryAverageTenths(
+  entries: MilkEntry[],
+  key: 'fatTenths' | 'snfTenths',
+): number | null {
+  const centilitres = sumCentilitres(entries.filter(entry => entry[key] !== null));
+  const weightedSum = sumBy(entries, entry => entry.quantityCentilitres * (entry[key] ?? 0));
   return centilitres === 0 ? null : divideHalfUp(weightedSum, centilitres);
 }

@@ -20,7 +20,7 @@ import {
   formatShortDate,
   joinDetails,
 } from './formatters';
-import { describeRecord } from './recordText';
+import { describeMilkType, describeRecord } from './recordText';
 
 /** `paise` is never negative: `operator` or the label gives the direction. */
 export type LineText = { label: string; paise: number; operator?: '+' | '−'; caption?: string };
@@ -47,7 +47,7 @@ export function describeMilkGroup(
   const hasOtherKind = records.entries.some(entry => entry.kind !== usualKind);
   return joinDetails(
     hasOtherKind ? t(`bills.movements.${group.kind}`) : t('ledger.milk'),
-    group.milkType !== 'mixed' && t(`ledger.milkTypes.${group.milkType}`),
+    describeMilkType(t, group.milkType),
     formatLitres(t, group.centilitres),
   );
 }

@@ -1,11 +1,15 @@
 import type { TFunction } from 'i18next';
 
-import type { NullableReading } from '../domain/entryPricing';
+import { type NullableReading, READING_KEYS } from '../domain/entryPricing';
+import type { MilkType } from '../domain/milk';
 import { formatReading, formatRupees } from '../domain/numberFormat';
 import type { TypedRecord } from '../domain/records';
 import { formatLitres, joinDetails } from './formatters';
 
-const READING_KEYS = ['fatTenths', 'snfTenths', 'clrTenths'] as const;
+/** "Cow" or "Buffalo". Mixed milk is the default, and has no label. */
+export function describeMilkType(t: TFunction, milkType: MilkType): string | null {
+  return milkType === 'mixed' ? null : t(`ledger.milkTypes.${milkType}`);
+}
 
 /** "Fat 6.5 · SNF 8.5", or an empty string without readings. */
 export function describeReadings(t: TFunction, reading: NullableReading): string {
@@ -27,7 +31,7 @@ export function describeRecord(
         summary: `${formatLitres(t, record.quantityCentilitres)} × ${formatRupees(record.ratePaise)}`,
         details: joinDetails(
           t(`ledger.shifts.${record.shift}`),
-          record.milkType !== 'mixed' && t(`ledger.milkTypes.${record.milkType}`),
+          describeMilkType(t, record.milkType),
           describeReadings(t, record),
         ),
       };

@@ -8,7 +8,7 @@ import { Touchable } from '../../components/buttons/Touchable';
 import { MoneyFigure } from '../../components/Figure';
 import type { MilkEntry } from '../../domain/records';
 import { formatShortDate, joinDetails } from '../../i18n/formatters';
-import { describeReadings, describeRecord } from '../../i18n/recordText';
+import { describeMilkType, describeReadings, describeRecord } from '../../i18n/recordText';
 import { GAP, TOUCH_TARGET_SIZE } from '../../styles/metrics';
 
 /** One line of a bill's milk. A tap opens the entry for editing. */
@@ -19,10 +19,7 @@ export function BillEntryRow({ entry }: { entry: MilkEntry }): ReactNode {
   const { summary } = describeRecord(t, { ...entry, recordType: 'milkEntry' });
   const lines = [
     joinDetails(t(`ledger.shifts.${entry.shift}`), summary),
-    joinDetails(
-      entry.milkType !== 'mixed' && t(`ledger.milkTypes.${entry.milkType}`),
-      describeReadings(t, entry),
-    ),
+    joinDetails(describeMilkType(t, entry.milkType), describeReadings(t, entry)),
   ];
   return (
     <Touchable

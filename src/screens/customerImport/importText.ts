@@ -9,6 +9,7 @@ import { getTermWords } from '../../domain/customerImport/terms';
 import { formatPhoneNumber } from '../../domain/numberFormat';
 import { describeInputError } from '../../i18n/errorMessages';
 import { formatLitres, formatRatePerLitre, joinDetails } from '../../i18n/formatters';
+import { describeMilkType } from '../../i18n/recordText';
 
 const MAX_QUOTED_LENGTH = 40;
 
@@ -53,7 +54,7 @@ export function describeImportedCustomer(t: TFunction, customer: ImportedCustome
     dailyCentilitres > 0 && t('customerImport.dailyQuantity', { litres }),
     pricingMode && t(`ledger.pricingModes.${pricingMode}`),
     ...milks.flatMap(({ milkType, customRatePaise }) => [
-      milkType !== 'mixed' && t(`ledger.milkTypes.${milkType}`),
+      describeMilkType(t, milkType),
       customRatePaise !== null && formatRatePerLitre(t, customRatePaise),
     ]),
   );

@@ -10,6 +10,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useOfferUndo } from '../../hooks/useOfferUndo';
 import { useToday } from '../../hooks/useToday';
 import { formatLitres, joinDetails } from '../../i18n/formatters';
+import { describeMilkType } from '../../i18n/recordText';
 import type { ScreenProps } from '../../navigation/screenParams';
 import type { EntryFormData } from '../../services/records/milkEntryService';
 import { CustomerSheetHeader } from './CustomerSheetHeader';
@@ -59,7 +60,7 @@ function MilkEntryForm({ formData, requested }: FormProps): ReactNode {
   const subtitle = joinDetails(
     t('ledger.customerNumber', { number: customer.number }),
     t(`ledger.shifts.${selection.shift}`),
-    selection.milkType !== 'mixed' && t(`ledger.milkTypes.${selection.milkType}`),
+    describeMilkType(t, selection.milkType),
   );
 
   return (

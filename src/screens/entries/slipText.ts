@@ -9,14 +9,14 @@ import {
   formatRatePerLitre,
   joinDetails,
 } from '../../i18n/formatters';
-import { describeReadings } from '../../i18n/recordText';
+import { describeMilkType, describeReadings } from '../../i18n/recordText';
 
 /** The receipt for one entry as a message, in the customer's language. */
 export function buildSlipText(business: Business, customer: Customer, entry: MilkEntry): string {
   const t = getTranslator(customer.language ?? business.language);
   const milk = joinDetails(
     formatLitres(t, entry.quantityCentilitres),
-    entry.milkType !== 'mixed' && t(`ledger.milkTypes.${entry.milkType}`),
+    describeMilkType(t, entry.milkType),
   );
   const lines = [
     business.name,

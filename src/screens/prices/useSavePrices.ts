@@ -39,8 +39,9 @@ export function useSavePrices(onSaved: () => void): LedgerMutation<PriceDefaults
   return useLedgerMutation(
     async (services, changes: PriceDefaultsChange) => {
       const rateChanges = await services.prices.previewCustomRateChanges(changes);
-      const movesCustomRates = rateChanges.length > 0 && (await askToMoveCustomRates(rateChanges));
-      await services.prices.saveDefaults(changes, { movesCustomRates });
+      const shouldMoveCustomRates =
+        rateChanges.length > 0 && (await askToMoveCustomRates(rateChanges));
+      await services.prices.saveDefaults(changes, { shouldMoveCustomRates });
     },
     {
       onSuccess: () => {

@@ -17,9 +17,10 @@ import { DELIVERY_FREQUENCIES, hasWeekday, toggleWeekday } from '../../domain/sc
 import { useToday } from '../../hooks/useToday';
 import { describeInputError } from '../../i18n/errorMessages';
 import { joinDetails, WEEKDAY_KEYS } from '../../i18n/formatters';
+import { describeMilkType } from '../../i18n/recordText';
 import type { ScheduleSlot } from '../../services/rounds/scheduleService';
 import type { ScheduleControl } from './scheduleForm';
-import { findSlotMilkLabel, getSlotLabel } from './scheduleText';
+import { getSlotLabel } from './scheduleText';
 
 type SlotProps = { control: ScheduleControl; slotIndex: number };
 
@@ -92,7 +93,7 @@ export function UsualQuantityCard({
         <View style={styles.label}>
           <AppText variant="bodyStrong">{t(`ledger.shifts.${slot.shift}`)}</AppText>
           <AppText variant="caption" color="muted">
-            {findSlotMilkLabel(t, slot) ?? t('ledger.litres')}
+            {describeMilkType(t, slot.milkType) ?? t('ledger.litres')}
           </AppText>
         </View>
         <QuantityStepper

@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { countDaysBetween, type DateRange, type LedgerDate } from '../../domain/dates';
 import { type AwayPeriod, hasWeekday, type UsualQuantity } from '../../domain/schedule';
 import { formatLitres, formatShortDate, joinDetails, WEEKDAY_KEYS } from '../../i18n/formatters';
+import { describeMilkType } from '../../i18n/recordText';
 import type { ScheduleSlot } from '../../services/rounds/scheduleService';
 
 /** "Every day", or "Mon, Thu". */
@@ -15,13 +16,9 @@ function describeFrequency(t: TFunction, { frequency, weekdayMask }: UsualQuanti
     .join(', ');
 }
 
-export function findSlotMilkLabel(t: TFunction, { milkType }: ScheduleSlot): string | null {
-  return milkType === 'mixed' ? null : t(`ledger.milkTypes.${milkType}`);
-}
-
 /** "Morning · Cow" */
 export function getSlotLabel(t: TFunction, slot: ScheduleSlot): string {
-  return joinDetails(t(`ledger.shifts.${slot.shift}`), findSlotMilkLabel(t, slot));
+  return joinDetails(t(`ledger.shifts.${slot.shift}`), describeMilkType(t, slot.milkType));
 }
 
 /** One line for each usual quantity: "Morning · 1.5 L · Every day". */

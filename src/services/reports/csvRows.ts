@@ -6,6 +6,7 @@ import type { Due } from '../../domain/dues';
 import { formatFixedDecimal, toReadingText } from '../../domain/numberFormat';
 import type { RecordType } from '../../domain/records';
 import { joinDetails } from '../../i18n/formatters';
+import { describeMilkType } from '../../i18n/recordText';
 
 // Shift, litres, fat, SNF, CLR and rate.
 const EMPTY_MILK_CELLS = Array<null>(6).fill(null);
@@ -42,7 +43,7 @@ export function buildRegisterRow(t: TFunction, record: HistoryRow<RecordType>): 
         toReadingText(record.clrTenths),
         formatFixedDecimal(record.ratePaise, 2),
         amount,
-        record.milkType === 'mixed' ? null : t(`ledger.milkTypes.${record.milkType}`),
+        describeMilkType(t, record.milkType),
       ];
     case 'payment':
       return [

@@ -36,16 +36,19 @@ export function createPriceDefaultsService(context: ServiceContext) {
       return database.runQuery(sql => selectPriceBook(sql, date));
     },
 
-    /** Lists what `saveDefaults` would change with `movesCustomRates`. */
+    /** Lists what `saveDefaults` would change with `shouldMoveCustomRates`. */
     previewCustomRateChanges(changes: PriceDefaultsChange): Promise<CustomRateChange[]> {
       return database.runQuery(sql => loadCustomRateChanges(sql, changes));
     },
 
     /** Applies to new entries only: saved entries carry their own prices. */
-    saveDefaults(changes: PriceDefaultsChange, { movesCustomRates = false } = {}): Promise<void> {
+    saveDefaults(
+      changes: PriceDefaultsChange,
+      { shouldMoveCustomRates = false } = {},
+    ): Promise<void> {
       return runLedgerTransaction(context, async ({ sql, timestamp }) => {
         const validChanges = validateInput(priceDefaultsChangeSchema, changes);
-        if (movesCustomRates) {
+        if (shouldMoveCustomRates) {
           await updateCustomRates(sql, await loadCustomRateChanges(sql, validChanges));
         }
         await updatePriceDefaults(sql, validChanges, timestamp);

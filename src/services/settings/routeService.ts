@@ -9,7 +9,7 @@ import {
 import { LedgerError } from '../../domain/errors';
 import { createId } from '../../domain/ids';
 import type { Shift } from '../../domain/milk';
-import type { Route, RouteSummary } from '../../domain/route';
+import { getNextSortOrder, type Route, type RouteSummary } from '../../domain/route';
 import { nameSchema, validateInput } from '../../domain/schemas';
 import { toSearchKey } from '../../domain/text';
 import type { ServiceContext } from '../serviceContext';
@@ -35,8 +35,7 @@ export function createRouteService({ database }: ServiceContext) {
     addRoute({ name, shift }: Pick<Route, 'name' | 'shift'>): Promise<Route> {
       return database.runTransaction(async sql => {
         const routes = await selectRoutes(sql);
-        const sortOrder = (routes.at(-1)?.sortOrder ?? -1) + 1;
-        const route = { id: createId(), name, shift, sortOrder };
+        const route = { id: createId(), name, shift, sortOrder: getNextSortOrder(routes) };
         validateRouteName(route, routes);
         await insertRoutes(sql, [route]);
         return route;

@@ -24,7 +24,7 @@ it('keeps the rate of a saved entry when custom rates move', async () => {
   const sale = buildSale(customer);
   await services.milkEntries.saveEntry(sale);
 
-  await services.prices.saveDefaults(SELLING_PRICE_RISE, { movesCustomRates: true });
+  await services.prices.saveDefaults(SELLING_PRICE_RISE, { shouldMoveCustomRates: true });
 
   expect(await services.milkEntries.getEntry(sale.id)).toMatchObject({ ratePaise: 5800 });
 });
@@ -55,7 +55,7 @@ it('moves only the custom rate of the milk type whose price changed', async () =
 
   await services.prices.saveDefaults(
     { milkPrices: { buffalo: { sellRatePaise: 7500 } } },
-    { movesCustomRates: true },
+    { shouldMoveCustomRates: true },
   );
 
   expect(await getCustomRatesPaise(services, customer)).toEqual({ cow: 5200, buffalo: 7300 });
@@ -66,7 +66,7 @@ it('moves no custom rate when the price fails to save', async () => {
   platform.database.failStatement(/^UPDATE milk_prices/);
 
   await expect(
-    services.prices.saveDefaults(SELLING_PRICE_RISE, { movesCustomRates: true }),
+    services.prices.saveDefaults(SELLING_PRICE_RISE, { shouldMoveCustomRates: true }),
   ).rejects.toThrow();
 
   expect(await getCustomRatesPaise(services, customer)).toEqual({ mixed: 5800 });
