@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { PROJECT_ROOT } from './metroBundle';
+import { PROJECT_ROOT } from './projectRoot';
 
 export type SourceMap = { sources: string[]; sourcesContent: (string | null)[] };
 

@@ -4,7 +4,8 @@ import path from 'node:path';
 
 import { assertHermesSupport, assertReleaseSources, type SourceMap } from './bundleChecks';
 import { getHermesBinaryPath } from './hermesBinary';
-import { PROJECT_ROOT, writeMetroBundle } from './metroBundle';
+import { writeMetroBundle } from './metroBundle';
+import { PROJECT_ROOT } from './projectRoot';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/bundles');
 

@@ -1,7 +1,8 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-const PROJECT_ROOT = path.resolve(__dirname, '..');
+import { PROJECT_ROOT } from './projectRoot';
+
 const BUNDLE_DIRECTORY = path.join(PROJECT_ROOT, 'build/bundles');
 const FONT_LICENSE_DIRECTORY = path.join(PROJECT_ROOT, 'assets/licenses');
 const OUTPUT_PATH = path.join(PROJECT_ROOT, 'src/screens/about/licenseNotices.json');
@@ -30,11 +31,10 @@ function listBundledPackageDirectories(): string[] {
     .flatMap<string>(
       fileName => JSON.parse(readFileSync(path.join(BUNDLE_DIRECTORY, fileName), 'utf8')).sources,
     );
-  return [
-    ...new Set(
-      sourcePaths.flatMap(sourcePath => PACKAGE_DIRECTORY_PATTERN.exec(sourcePath)?.[0] ?? []),
-    ),
-  ];
+  const directories = sourcePaths.flatMap(
+    sourcePath => PACKAGE_DIRECTORY_PATTERN.exec(sourcePath)?.[0] ?? [],
+  );
+  return [...new Set(directories)];
 }
 
 /** A package without a licence file gets the address of its licence's standard text. */

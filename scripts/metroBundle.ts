@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-export const PROJECT_ROOT = path.resolve(__dirname, '..');
+import { PROJECT_ROOT } from './projectRoot';
 
 /** Bundles as a release build does, and writes the source map to `<bundlePath>.map`. */
 export function writeMetroBundle(

@@ -6,7 +6,8 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { getHermesBinaryPath } from '../../scripts/hermesBinary';
-import { PROJECT_ROOT, writeMetroBundle } from '../../scripts/metroBundle';
+import { writeMetroBundle } from '../../scripts/metroBundle';
+import { PROJECT_ROOT } from '../../scripts/projectRoot';
 import { runScenario, type ScenarioInput, type StepResult } from './scenario';
 import { buildScenarioInput } from './scenarioInput';
 

@@ -10,10 +10,8 @@ import {
   type LedgerDate,
   listDates,
 } from '../../src/domain/dates';
-import { createServices } from '../../src/services/createServices';
-import { createServiceContext } from '../../src/services/serviceContext';
-import { createMemoryPlatform } from '../standIns/memoryPlatform';
 import { createNodeDatabaseDriver } from '../standIns/nodeDatabaseDriver';
+import { type NodeLedger, runWithNodeLedger } from '../standIns/nodeLedger';
 import { createCentreSample } from './centreSample';
 import { createMilkmanSample } from './milkmanSample';
 import type { DayRecorder, SampleContext, SampleName } from './sampleContext';
@@ -38,6 +36,25 @@ const SAMPLE_FACTORIES = {
   empty: createEmptySample,
 };
 
+async function writeSample(
+  { platform, context, services }: NodeLedger,
+  sampleName: SampleName,
+  today: LedgerDate,
+): Promise<void> {
+  // The file is temporary, so its thousands of commits need not wait for the disk.
+  await context.database.runQuery(sql => sql.runStatement('PRAGMA synchronous = OFF'));
+  const { fromDate } = getMonthRange(addMonths(getMonth(today), -HISTORY_MONTH_COUNT));
+  platform.clock.setTime(`${fromDate}T05:00`);
+
+  const random = createSeededRandom(RANDOM_SEED);
+  const sampleContext = { services, random, startDate: fromDate, today };
+  const recordDay = await SAMPLE_FACTORIES[sampleName](sampleContext);
+  for (const date of listDates({ fromDate, toDate: today })) {
+    platform.clock.setTime(`${date}T06:00`);
+    await recordDay(date);
+  }
+}
+
 /** Writes a sample business through the services, day by day, and returns its database file. */
 export async function buildSampleDatabase(
   sampleName: SampleName,
@@ -45,24 +62,9 @@ export async function buildSampleDatabase(
 ): Promise<Buffer> {
   const directory = await mkdtemp(path.join(tmpdir(), 'doodh-bahi-sample-'));
   try {
-    const platform = createMemoryPlatform(createNodeDatabaseDriver(directory));
-    const context = createServiceContext(platform);
-    const services = createServices(context);
-    const { fromDate } = getMonthRange(addMonths(getMonth(today), -HISTORY_MONTH_COUNT));
-
-    platform.clock.setTime(`${fromDate}T05:00`);
-    await services.business.openLedger();
-    // The file is temporary, so its thousands of commits need not wait for the disk.
-    await context.database.runQuery(sql => sql.runStatement('PRAGMA synchronous = OFF'));
-    const random = createSeededRandom(RANDOM_SEED);
-    const sampleContext = { services, random, startDate: fromDate, today };
-    const recordDay = await SAMPLE_FACTORIES[sampleName](sampleContext);
-    for (const date of listDates({ fromDate, toDate: today })) {
-      platform.clock.setTime(`${date}T06:00`);
-      await recordDay(date);
-    }
-
-    await context.database.closeConnection();
+    await runWithNodeLedger(createNodeDatabaseDriver(directory), ledger =>
+      writeSample(ledger, sampleName, today),
+    );
     return await readFile(path.join(directory, DATABASE_FILE_NAME));
   } finally {
     await rm(directory, { recursive: true });

@@ -2,7 +2,8 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
-const PROJECT_DIRECTORY = path.join(__dirname, '../..');
+import { PROJECT_ROOT } from '../../scripts/projectRoot';
+
 const SERVER_URL_PATTERN = /http:\/\/127\.0\.0\.1:\d+/;
 
 export type EntryOptions = {
@@ -32,13 +33,15 @@ export function spawnEntry(entryPath: string, options: EntryOptions): EntryProce
   const loaderArguments = ['--require', require.resolve('tsx/cjs')];
   const child = spawn(
     process.execPath,
-    [...loaderArguments, path.join(PROJECT_DIRECTORY, entryPath), ...commandArguments],
+    [...loaderArguments, path.join(PROJECT_ROOT, entryPath), ...commandArguments],
     { cwd: workingDirectory, env: environment as NodeJS.ProcessEnv },
   );
   const exitPromise = once(child, 'close').then(() => child.exitCode);
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
-    stream.setEncoding('utf8').on('data', chunk => (output += chunk));
+    stream.setEncoding('utf8').on('data', chunk => {
+      output += chunk;
+    });
   }
 
   function waitForOutput(pattern: RegExp): Promise<string> {

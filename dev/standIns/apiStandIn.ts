@@ -22,7 +22,7 @@ type StandInRequest = {
   headers: Headers;
   body: Record<string, unknown>;
 };
-type RouteHandler = (request: StandInRequest) => Response | Promise<Response>;
+export type RouteHandler = (request: StandInRequest) => Response | Promise<Response>;
 
 export type ApiStandIn = {
   fetch: AppPlatform['fetch'];

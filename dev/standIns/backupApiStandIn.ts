@@ -7,9 +7,13 @@ import {
   missingPartsRequestSchema,
 } from '../../src/api/contract';
 import { createId } from '../../src/domain/ids';
-import { type ApiStandIn, createEmptyResponse, createErrorResponse } from './apiStandIn';
+import {
+  type ApiStandIn,
+  createEmptyResponse,
+  createErrorResponse,
+  type RouteHandler,
+} from './apiStandIn';
 
-type RouteHandler = Parameters<ApiStandIn['setRoute']>[1];
 type StoredRevision = { revisionId: string; lastCloudBackupAt: string; backup: BackupFile };
 
 /** One account's backups, which several phones can share. `revisions` is newest first. */

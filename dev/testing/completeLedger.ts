@@ -1,5 +1,5 @@
-import { applyRecoveries } from '../../src/domain/payout';
 import { ALL_ROUTES } from '../../src/domain/route';
+import { buildPayoutRequest, DECEMBER, LAST_CYCLE } from './testBills';
 import {
   buildAdjustment,
   buildPayment,
@@ -10,8 +10,6 @@ import {
 } from './testLedger';
 import { buildUsualQuantity } from './testRounds';
 
-const DECEMBER = { fromDate: '2026-12-01', toDate: '2026-12-31' };
-const PAYOUT_CYCLE = { fromDate: '2026-12-21', toDate: '2026-12-31' };
 const RATE_CHART = {
   milkType: 'mixed',
   axes: 'fatSnf',
@@ -36,8 +34,10 @@ async function addBilledBuyer({ services, morningRoute }) {
   await services.milkEntries.saveEntry(deletedSale);
   await services.records.deleteRecord('milkEntry', deletedSale.id);
   await services.adjustments.saveAdjustment(buildAdjustment(buyer, { date: '2026-12-03' }));
-  await services.bills.cancelBill((await services.bills.issueBill(buyer.id, DECEMBER)).id);
-  await services.bills.markBillSent((await services.bills.issueBill(buyer.id, DECEMBER)).id);
+  const cancelledBill = await services.bills.issueBill(buyer.id, DECEMBER);
+  await services.bills.cancelBill(cancelledBill.id);
+  const sentBill = await services.bills.issueBill(buyer.id, DECEMBER);
+  await services.bills.markBillSent(sentBill.id);
   await services.payments.savePayment(buildPayment(buyer, { note: '"Diwali"\n₹400' }));
   return buyer;
 }
@@ -64,13 +64,9 @@ async function addPaidSeller({ services }) {
     buildPayment(seller, { date: '2026-12-10', direction: 'paid' }),
   );
   await services.milkEntries.saveEntry(buildPurchase(seller, { date: '2026-12-22' }));
-  const { pendingPayouts } = await services.payouts.getSheet(PAYOUT_CYCLE);
-  await services.payouts.recordPayout({
-    cycleLength: 'tenDays',
-    cycle: PAYOUT_CYCLE,
-    mode: 'upi',
-    lines: applyRecoveries(pendingPayouts, { [seller.id]: 10_000 }),
-  });
+  await services.payouts.recordPayout(
+    await buildPayoutRequest(services, LAST_CYCLE, { [seller.id]: 10_000 }),
+  );
 }
 
 /** A ledger with rows in every table. रमेश owes ₹250, and Baban has an advance of ₹300. */

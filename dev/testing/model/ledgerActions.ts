@@ -3,6 +3,7 @@ import fc from 'fast-check';
 
 import { addDays } from '../../../src/domain/dates';
 import { createId } from '../../../src/domain/ids';
+import { exportBackupText, restoreFile } from '../testBackups';
 import {
   calculateAmountPaise,
   calculateRatePaise,
@@ -183,13 +184,8 @@ const BUSINESS_ACTIONS = {
     platform.clock.setTime(`${model.today}T05:00`);
   },
 
-  async exportAndRestore({ services, platform }) {
-    await services.backup.exportBackup('saveDialog');
-    platform.queuePickedFile('backup.json', platform.outputs.savedFiles.pop().text);
-    const { path } = await platform.documents.pickFile();
-    await services.restore.applyRestore(
-      await services.restore.prepareRestore({ kind: 'pickedFile', path }),
-    );
+  async exportAndRestore(ledger) {
+    await restoreFile(ledger, await exportBackupText(ledger));
   },
 };
 
