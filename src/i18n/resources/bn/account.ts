@@ -15,7 +15,7 @@ export const account: Translation['account'] = {
     tooManyAttempts: 'অনেকবার ভুল হয়েছে।',
     tooManyOtpRequests: 'অনেকবার কোড চাওয়া হয়ে গেছে।',
     smsFailed: 'SMS পাঠানো যায়নি। আবার চেষ্টা করুন।',
-    invalidReceipt: 'স্টোর এই কেনাকাটা নিশ্চিত করেনি।',
+    invalidReceipt: 'কেনা হয়েছে বলে স্টোর নিশ্চিত করেনি।',
     receiptAlreadyUsed: 'এটা অন্য অ্যাকাউন্টের জন্য কেনা হয়েছে।',
     purchaseUnavailable: 'এখন অ্যাপ থেকে প্রিমিয়াম কেনা যাচ্ছে না।',
     backupNotFound: 'এই অ্যাকাউন্টে কোনো ক্লাউড ব্যাকআপ নেই।',
@@ -80,7 +80,7 @@ export const account: Translation['account'] = {
     price_one: '{{count}} মাসের জন্য {{price}}',
     price_other: '{{count}} মাসের জন্য {{price}}',
     buy: 'প্রিমিয়াম কিনুন',
-    restore: 'আগে কেনা প্রিমিয়াম ফেরান',
+    restore: 'আগে কেনা প্রিমিয়াম চালু করুন',
     errors: {
       cancelled: 'কেনা বাতিল হয়েছে। আপনার টাকা কাটা হয়নি।',
       failed: 'কেনা যায়নি। আবার চেষ্টা করুন।',

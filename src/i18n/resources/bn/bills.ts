@@ -33,7 +33,7 @@ export const bills: Translation['bills'] = {
     paidSince: 'পরে শোধ হয়েছে',
     paidSeparately: 'আলাদা দেওয়া হয়েছে',
     carriedForward: 'পরের হিসাবে যাবে',
-    advanceRecovered: 'অগ্রিম থেকে কাটা',
+    advanceRecovered: 'অগ্রিম বাবদ কাটা',
     advanceRemaining: 'অগ্রিম রইল',
     due: 'বাকি টাকা',
     payable: 'প্রাপ্য টাকা',
@@ -43,8 +43,8 @@ export const bills: Translation['bills'] = {
   movements: {
     sale: 'দুধ নিয়েছেন',
     purchase: 'দুধ দিয়েছেন',
-    received: 'জমা হয়েছে',
-    paid: 'দেওয়া হয়েছে',
+    received: 'টাকা জমা দিয়েছেন',
+    paid: 'আপনাকে দেওয়া হয়েছে',
     charge: 'অন্যান্য জিনিস',
     credit: 'ছাড় ও বোনাস',
   },
@@ -106,7 +106,7 @@ export const bills: Translation['bills'] = {
     reasons: {
       alreadyBilled: 'আগেই বিল হয়েছে',
       noRecords: 'এই তারিখগুলোয় দুধ নেই',
-      archived: 'গ্রাহক বন্ধ, কিছু বাকি নেই',
+      archived: 'বন্ধ রাখা, কিছু বাকি নেই',
     },
   },
   sendList: {

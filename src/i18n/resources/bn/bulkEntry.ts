@@ -38,6 +38,6 @@ export const bulkEntry: Translation['bulkEntry'] = {
   leave: {
     message: '“সব সেভ করুন” না টেপা পর্যন্ত আপনার লেখা খাতায় উঠবে না।',
     keep: 'পরে শেষ করব',
-    discard: 'বদল বাদ দিন',
+    discard: 'নতুন লেখা বাদ দিন',
   },
 };

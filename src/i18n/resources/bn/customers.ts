@@ -10,7 +10,7 @@ export const customers: Translation['customers'] = {
     sellerCount_one: '{{count}} জন কৃষক',
     sellerCount_other: '{{count}} জন কৃষক',
     emptyTitle: 'এখনও কোনো গ্রাহক নেই',
-    emptyMessage: 'যাঁদের দুধ বিক্রি করেন বা যাঁদের থেকে দুধ কেনেন, তাঁদের যোগ করুন।',
+    emptyMessage: 'যাঁদের কাছে দুধ বিক্রি করেন বা যাঁদের থেকে দুধ কেনেন, তাঁদের যোগ করুন।',
     clearFilters: 'সব গ্রাহক দেখান',
   },
   menu: {
@@ -52,11 +52,11 @@ export const customers: Translation['customers'] = {
   },
   removal: {
     archive: 'বন্ধ রাখুন',
-    archiveTitle: '{{name}}: এই গ্রাহক বন্ধ রাখবেন?',
+    archiveTitle: '{{name}}: এই গ্রাহকের দুধ বন্ধ রাখবেন?',
     archiveMessage: 'ইনি আপনার রুটে আর থাকবেন না। এঁর হিসাব আর বাকি যেমন আছে তেমনই থাকবে।',
-    blockedTitle: '{{name}}: এই গ্রাহক মোছা যাবে না',
+    blockedTitle: '{{name}}: এই গ্রাহককে মোছা যাবে না',
     blockedMessage: 'এঁর নামে হিসাব বা বাকি আছে। বন্ধ রাখলে সেগুলো থাকবে, আর ইনি রুট থেকে সরে যাবেন।',
-    deleteTitle: '{{name}}: এই গ্রাহক মুছবেন?',
+    deleteTitle: '{{name}}: এই গ্রাহককে মুছবেন?',
     deleteMessage: 'মুছলে আর ফেরানো যাবে না।',
     deleted: 'মোছা হয়েছে: {{name}}',
   },

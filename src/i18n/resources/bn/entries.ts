@@ -38,7 +38,7 @@ export const entries: Translation['entries'] = {
     title: 'অন্য আইটেম',
     kinds: {
       buyer: { charge: 'বিলে যোগ', credit: 'বিল থেকে বাদ' },
-      seller: { charge: 'প্রাপ্য থেকে বাদ', credit: 'প্রাপ্যে যোগ' },
+      seller: { charge: 'পেমেন্ট থেকে বাদ', credit: 'পেমেন্টে যোগ' },
     },
     label: 'কী বাবদ?',
     labels: {

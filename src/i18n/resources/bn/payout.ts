@@ -13,7 +13,7 @@ export const payout: Translation['payout'] = {
   deductions: 'কাটা টাকা',
   bonus: 'বোনাস',
   remaining: '{{amount}} রয়ে যাবে',
-  recover: '{{amount}} অগ্রিম থেকে কাটুন',
+  recover: 'অগ্রিম আছে {{amount}}। কত কাটবেন?',
   recoverFrom: '{{name}}: কত অগ্রিম কাটবেন',
   recoveryTooHigh: '{{amount}} পর্যন্ত কাটা যাবে',
   includesToday: 'এই দফায় আজকের দিনও আছে। টাকা দেওয়ার আগে আজকের সব দুধ লিখে নিন।',

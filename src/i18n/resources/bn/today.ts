@@ -2,7 +2,7 @@ import type { Translation } from '..';
 
 export const today: Translation['today'] = {
   history: 'আগের হিসাব',
-  returnToToday: 'আজকে ফিরুন',
+  returnToToday: 'আজকের দিনে যান',
   progress_one: '/ {{count}} জনের হয়ে গেছে',
   progress_other: '/ {{count}} জনের হয়ে গেছে',
   litresNeeded: 'এই রাউন্ডে {{litres}} লাগবে',

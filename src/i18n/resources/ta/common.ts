@@ -15,7 +15,7 @@ export const common: Translation['common'] = {
   next: 'அடுத்து',
   back: 'பின்செல்',
   close: 'மூடு',
-  retry: 'மீண்டும் முயல்க',
+  retry: 'மீண்டும் முயற்சி',
   undo: 'வாபஸ்',
   share: 'பகிர்',
   all: 'எல்லாம்',

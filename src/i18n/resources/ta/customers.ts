@@ -63,7 +63,7 @@ export const customers: Translation['customers'] = {
   },
   detail: {
     call: 'அழை',
-    noPhone: 'போன் எண் சேமிக்கப்படவில்லை',
+    noPhone: 'இவரது போன் எண் இல்லை',
     addPhone: 'போன் எண் சேர்',
     callUnavailable: 'இந்தச் சாதனத்திலிருந்து அழைக்க முடியாது. ஒரு போனில் இந்த எண்ணை அழையுங்கள்.',
     makeBill: 'பில் போடு',

@@ -47,7 +47,7 @@ export const ledger: Translation['ledger'] = {
   adjustmentKinds: { charge: 'பொருள், கட்டணம்', credit: 'தள்ளுபடி, போனஸ்' },
   paymentTitles: {
     received: { cash: 'ரொக்க வரவு', upi: 'UPI மூலம் வரவு', other: 'வரவு' },
-    paid: { cash: 'ரொக்கம் செலுத்தியது', upi: 'UPI மூலம் செலுத்தியது', other: 'செலுத்தியது' },
+    paid: { cash: 'ரொக்கமாகச் செலுத்தியது', upi: 'UPI மூலம் செலுத்தியது', other: 'செலுத்தியது' },
   },
   pricingModes: { flat: 'ஒரே விலை', fat: 'Fat படி', fatSnf: 'Fat, SNF படி', chart: 'விலைப் பட்டியல்' },
   balance: { toGet: 'வர வேண்டியது', toPay: 'தர வேண்டியது', advance: 'முன்பணம்', settled: 'பாக்கி இல்லை' },
@@ -58,8 +58,8 @@ export const ledger: Translation['ledger'] = {
   },
   billChange: {
     title: 'இது ஏற்கனவே பில்லில் உள்ளது',
-    message_one: 'மீண்டும் போடும் வரை பில் {{billNumber}} “பழையது” என்று காட்டப்படும்.',
-    message_other: 'மீண்டும் போடும் வரை {{count}} பில்கள் “பழையது” என்று காட்டப்படும்.',
+    message_one: 'மீண்டும் போடும் வரை பில் {{billNumber}} “மாறியுள்ளது” என்று காட்டப்படும்.',
+    message_other: 'மீண்டும் போடும் வரை {{count}} பில்கள் “மாறியுள்ளது” என்று காட்டப்படும்.',
     confirm: 'இருந்தாலும் மாற்று',
   },
 };

@@ -13,7 +13,7 @@ export const payout: Translation['payout'] = {
   deductions: 'பிடித்தம்',
   bonus: 'போனஸ்',
   remaining: '{{amount}} மீதி இருக்கும்',
-  recover: '{{amount}} முன்பணத்தில் பிடித்தம்',
+  recover: 'முன்பணம் {{amount}}. பிடித்தம் எவ்வளவு?',
   recoverFrom: '{{name}} கணக்கில் பிடிக்க வேண்டிய முன்பணம்',
   recoveryTooHigh: 'அதிகபட்சம் {{amount}} பிடிக்கலாம்',
   includesToday: 'இந்தக் காலத்தில் இன்றும் அடங்கும். பணம் செலுத்தும் முன் இன்றைய பால் முழுவதையும் பதியுங்கள்.',

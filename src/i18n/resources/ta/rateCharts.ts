@@ -34,7 +34,7 @@ export const rateCharts: Translation['rateCharts'] = {
   deleted: 'விலைப் பட்டியல் நீக்கப்பட்டது',
   milkTypes: { mixed: 'மற்ற பால்', cow: 'பசும்பால்', buffalo: 'எருமைப் பால்' },
   axes: { fat: 'Fat மட்டும்', fatSnf: 'Fat + SNF', fatClr: 'Fat + CLR' },
-  statuses: { upcoming: 'வரவுள்ளது', current: 'நடப்பு', superseded: 'பழையது' },
+  statuses: { upcoming: 'அடுத்தது', current: 'நடப்பு', superseded: 'பழையது' },
   pager: {
     label: '{{label}} · பக்கம் {{page}}/{{pageCount}}',
     previous: 'முந்தைய பத்திகள்',
@@ -59,7 +59,7 @@ export const rateCharts: Translation['rateCharts'] = {
     enablesMilkTypes:
       'ஃபைலில் ஒவ்வொரு பாலுக்கும் பட்டியல் உள்ளது. சேமித்தால் பசு, எருமைப் பால் வசதி ஆன் ஆகும்; பிறகு ஒவ்வொரு விவசாயியின் பால் வகையையும் தேர்வுசெய்யுங்கள்.',
   },
-  replace: { title: '{{date}} முதல் உள்ள பட்டியலை மாற்றவா?', confirm: 'மாற்று' },
+  replace: { title: '{{date}} முதல் உள்ள பட்டியலுக்குப் பதில் இதை வைக்கவா?', confirm: 'மாற்று' },
   delete: {
     title: 'இந்தப் பட்டியலை நீக்கவா?',
     message: 'சேமித்த பதிவுகளின் விலை மாறாது. முந்தைய பட்டியல் இருந்தால் புதிய பதிவுகளுக்கு அது பொருந்தும்.',

@@ -10,7 +10,7 @@ export const bills: Translation['bills'] = {
   title: 'బిల్లులు',
   bill: 'బిల్లు',
   language: 'భాష',
-  statuses: { unpaid: 'బాకీ', paid: 'తీరింది', outdated: 'పాతది', cancelled: 'రద్దు' },
+  statuses: { unpaid: 'బాకీ', paid: 'తీరింది', outdated: 'లెక్క మారింది', cancelled: 'రద్దు' },
   channels: { whatsApp: 'WhatsApp', sms: 'SMS', pdf: 'PDF', shareText: 'మెసేజ్ షేర్' },
   periods: {
     lastMonth: 'గత నెల',
@@ -43,8 +43,8 @@ export const bills: Translation['bills'] = {
   movements: {
     sale: 'మీరు తీసుకున్న పాలు',
     purchase: 'మీరు పోసిన పాలు',
-    received: 'అందింది',
-    paid: 'చెల్లించింది',
+    received: 'మీ నుంచి అందింది',
+    paid: 'మీకు చెల్లించింది',
     charge: 'ఇతర సరుకులు',
     credit: 'తగ్గింపులు, బోనస్',
   },

@@ -12,7 +12,7 @@ export const common: Translation['common'] = {
   delete: 'తొలగించండి',
   edit: 'మార్చండి',
   done: 'అయింది',
-  next: 'తర్వాత',
+  next: 'ముందుకు',
   back: 'వెనక్కి',
   close: 'మూసేయండి',
   retry: 'మళ్లీ ప్రయత్నించండి',

@@ -87,8 +87,8 @@ export const customers: Translation['customers'] = {
   calendar: {
     milkDayCount_one: '{{count}} రోజు పాలు ఉన్నాయి',
     milkDayCount_other: '{{count}} రోజులు పాలు ఉన్నాయి',
-    noMilkDayCount_one: '{{count}} రోజు లేవు',
-    noMilkDayCount_other: '{{count}} రోజులు లేవు',
+    noMilkDayCount_one: '{{count}} రోజు పాలు లేవు',
+    noMilkDayCount_other: '{{count}} రోజులు పాలు లేవు',
     unusual: 'వాడుకకు భిన్నమైన లీటర్లు',
     otherRecords: 'చెల్లింపు లేదా ఇతర పద్దు',
   },

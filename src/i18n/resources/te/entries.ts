@@ -18,7 +18,7 @@ export const entries: Translation['entries'] = {
   },
   duplicate: {
     message: 'ఈ పూటకు ఇప్పటికే {{litres}} ({{amount}}) ఎంట్రీ ఉంది.',
-    replace: 'పాతది మార్చండి',
+    replace: 'పాతదాని బదులు పెట్టండి',
     add: 'మరో ఎంట్రీగా చేర్చండి',
     replaced: 'ఎంట్రీ మారింది',
   },

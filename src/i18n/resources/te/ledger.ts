@@ -6,7 +6,7 @@ export const ledger: Translation['ledger'] = {
     notFound: 'ఇది ఇప్పుడు ఖాతా పుస్తకంలో లేదు.',
     futureDate: 'రాబోయే తేదీ పెట్టడం కుదరదు.',
     rateMissing: 'ఈ పాలకు రేటు పెట్టలేదు. రేటు రాయండి.',
-    duplicateEntry: 'ఎంట్రీ ఇప్పటికే ఉంది — మార్చాలా, చేర్చాలా?',
+    duplicateEntry: 'ఎంట్రీ ఇప్పటికే ఉంది — దాని బదులు పెట్టాలా, మరొకటి చేర్చాలా?',
     customerArchived: 'ఈ కస్టమర్ ఖాతా నిలిపివేశారు. పాలు రాయాలంటే మళ్లీ మొదలుపెట్టండి.',
     customerHasRecords: 'ఈ కస్టమర్‌కు లెక్కలు లేదా బాకీ ఉంది. తొలగించే బదులు ఖాతా నిలిపివేయండి.',
     customerNumberTaken: 'నంబర్ {{number}} ఇప్పటికే {{name}} పేరు మీద ఉంది.',
@@ -28,7 +28,7 @@ export const ledger: Translation['ledger'] = {
   litres: 'లీటర్లు',
   rate: 'రేటు',
   amount: 'మొత్తం',
-  total: 'మొత్తం',
+  total: 'టోటల్',
   milkBought: 'కొన్న పాలు',
   milkSold: 'అమ్మిన పాలు',
   moneyIn: 'వచ్చిన డబ్బు',
@@ -44,7 +44,7 @@ export const ledger: Translation['ledger'] = {
   entryKinds: { sale: 'అమ్మకం', purchase: 'కొనుగోలు' },
   paymentDirections: { received: 'అందింది', paid: 'చెల్లించింది' },
   paymentModes: { cash: 'నగదు', upi: 'UPI', other: 'ఇతర' },
-  adjustmentKinds: { charge: 'సరుకు, ఖర్చు', credit: 'తగ్గింపు, బోనస్' },
+  adjustmentKinds: { charge: 'సరుకు, ఛార్జీ', credit: 'తగ్గింపు, బోనస్' },
   paymentTitles: {
     received: { cash: 'నగదు అందింది', upi: 'UPI ద్వారా అందింది', other: 'అందింది' },
     paid: { cash: 'నగదుగా చెల్లించింది', upi: 'UPI ద్వారా చెల్లించింది', other: 'చెల్లించింది' },
@@ -54,8 +54,8 @@ export const ledger: Translation['ledger'] = {
   deleted: { milkEntry: 'ఎంట్రీ తొలగించారు', payment: 'చెల్లింపు తొలగించారు', adjustment: 'పద్దు తొలగించారు' },
   billChange: {
     title: 'ఇది ఇప్పటికే బిల్లులో ఉంది',
-    message_one: 'మళ్లీ వేసే వరకు బిల్లు {{billNumber}} “పాతది” అని కనిపిస్తుంది.',
-    message_other: 'మళ్లీ వేసే వరకు {{count}} బిల్లులు “పాతది” అని కనిపిస్తాయి.',
+    message_one: 'మళ్లీ వేసే వరకు బిల్లు {{billNumber}} మీద “లెక్క మారింది” అని కనిపిస్తుంది.',
+    message_other: 'మళ్లీ వేసే వరకు {{count}} బిల్లుల మీద “లెక్క మారింది” అని కనిపిస్తుంది.',
     confirm: 'అయినా మార్చండి',
   },
 };

@@ -13,7 +13,7 @@ export const payout: Translation['payout'] = {
   deductions: 'కోతలు',
   bonus: 'బోనస్',
   remaining: '{{amount}} మిగులుతుంది',
-  recover: '{{amount}} అడ్వాన్స్ కింద కోత',
+  recover: 'అడ్వాన్స్ {{amount}} ఉంది. కోత ఎంత?',
   recoverFrom: '{{name}} ఖాతాలో అడ్వాన్స్ కోత',
   recoveryTooHigh: 'కోత {{amount}} దాటకూడదు',
   includesToday: 'ఈ విడతలో ఈరోజు కూడా ఉంది. చెల్లించే ముందు ఈరోజు పాలన్నీ రాయండి.',

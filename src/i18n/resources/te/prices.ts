@@ -13,7 +13,7 @@ export const prices: Translation['prices'] = {
     buyRate: 'కొనే రేటు (లీటరుకు ₹)',
     fatRate: 'వెన్న రేటు (పాయింట్‌కు ₹)',
     snfRate: 'SNF రేటు (పాయింట్‌కు ₹)',
-    fatCoefficient: 'వెన్న గుణకం',
+    fatCoefficient: 'వెన్న ఫ్యాక్టర్',
     snfOffset: 'కలిపే సంఖ్య',
   },
   examples: {
@@ -23,7 +23,7 @@ export const prices: Translation['prices'] = {
   },
   calculator: {
     open: 'కిలో వెన్న రేటుతో లెక్కించండి',
-    label: '1 కిలో వెన్న రేటు (₹)',
+    label: '1 కిలో వెన్న (ఫ్యాట్) రేటు (₹)',
     hint: 'పైన ఉన్న వెన్న రేటు దానంతట అదే నిండుతుంది. లీటరు పాలు 1.0296 కిలోలుగా లెక్క.',
   },
   milkTypes: {
@@ -36,7 +36,7 @@ export const prices: Translation['prices'] = {
   snfFromClr: {
     title: 'CLR నుంచి SNF',
     subtitle: 'SNF బదులు లాక్టోమీటర్ రీడింగ్ రాయండి',
-    formula: 'SNF = CLR ÷ 4 + వెన్న × వెన్న గుణకం + కలిపే సంఖ్య',
+    formula: 'SNF = CLR ÷ 4 + వెన్న × వెన్న ఫ్యాక్టర్ + కలిపే సంఖ్య',
     hint: 'భారత ప్రమాణం ప్రకారం 0.25, 0.44. చాలా డెయిరీలు 0.21, 0.36 వాడతాయి.',
     outOfRange: '0 నుంచి 2 వరకు సంఖ్య రాయండి',
   },

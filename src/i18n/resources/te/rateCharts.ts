@@ -54,7 +54,7 @@ export const rateCharts: Translation['rateCharts'] = {
     enablesMilkTypes:
       'ఫైల్‌లో ప్రతి రకం పాలకు ఒక చార్టు ఉంది. సేవ్ చేస్తే ఆవు, గేదె పాలు ఆన్ అవుతాయి; తర్వాత ప్రతి రైతు పాల రకం ఎంచుకోండి.',
   },
-  replace: { title: '{{date}} నుంచి ఉన్న చార్టు మార్చాలా?', confirm: 'మార్చండి' },
+  replace: { title: '{{date}} నుంచి ఉన్న చార్టు బదులు ఇది పెట్టాలా?', confirm: 'మార్చేయండి' },
   delete: {
     title: 'ఈ చార్టు తొలగించాలా?',
     message: 'సేవ్ చేసిన ఎంట్రీల రేట్లు మారవు. మునుపటి చార్టు ఉంటే కొత్త ఎంట్రీలకు అది వర్తిస్తుంది.',
@@ -87,6 +87,6 @@ export const rateCharts: Translation['rateCharts'] = {
     minimum: '{{reading}} ఎంత నుంచి',
     maximum: '{{reading}} ఎంత వరకు',
     reversedRange: 'మొదటి రీడింగ్ కంటే తక్కువ ఉండకూడదు',
-    preview: 'చూడండి',
+    preview: 'చార్టు చూడండి',
   },
 };
