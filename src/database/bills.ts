@@ -1,4 +1,5 @@
 import type { Bill, SendProgress } from '../domain/bill';
+import type { BatchFilter } from '../domain/billDraft';
 import { addDays, type DateRange, type LedgerDate, type Timestamp } from '../domain/dates';
 import { LedgerError } from '../domain/errors';
 import { selectByIds, splitIds } from './selectByIds';
@@ -82,10 +83,14 @@ export async function selectLastBillSequence(sql: SqlExecutor, year: number): Pr
 }
 
 /** Counts the customers with milk in `period` after their last bill, in two index seeks each. */
-export async function countUnbilledCustomers(sql: SqlExecutor, period: DateRange): Promise<number> {
+export async function countUnbilledCustomers(
+  sql: SqlExecutor,
+  period: DateRange,
+  customerType: BatchFilter['customerType'],
+): Promise<number> {
   const [{ customerCount }] = await sql.selectRows<{ customerCount: number }>(
     `SELECT COUNT(*) AS customer_count FROM customers
-    WHERE (status = 'active' OR receivable_paise <> 0) AND EXISTS (
+    WHERE ? IN ('all', type) AND (status = 'active' OR receivable_paise <> 0) AND EXISTS (
       SELECT 1 FROM milk_entries
       WHERE customer_id = customers.id AND is_deleted = 0 AND date <= ? AND date > MAX(?, IFNULL((
         SELECT to_date FROM bills
@@ -93,9 +98,31 @@ export async function countUnbilledCustomers(sql: SqlExecutor, period: DateRange
         ORDER BY to_date DESC LIMIT 1
       ), ''))
     )`,
-    [period.toDate, addDays(period.fromDate, -1), period.toDate],
+    [customerType, period.toDate, addDays(period.fromDate, -1), period.toDate],
   );
   return customerCount;
+}
+
+/** Whether a seller with milk in `cycle` has neither a statement to its end nor a payment since. */
+export async function hasUnpaidSellers(
+  sql: SqlExecutor,
+  { fromDate, toDate }: DateRange,
+): Promise<boolean> {
+  const seller = await sql.selectFirstRow(
+    `SELECT id FROM customers
+    WHERE type = 'seller' AND receivable_paise <> 0 AND NOT EXISTS (
+      SELECT 1 FROM bills WHERE customer_id = customers.id AND to_date >= ? AND is_cancelled = 0
+    ) AND EXISTS (
+      SELECT 1 FROM milk_entries
+      WHERE customer_id = customers.id AND date BETWEEN ? AND ? AND is_deleted = 0
+    ) AND NOT EXISTS (
+      SELECT 1 FROM payments
+      WHERE customer_id = customers.id AND date >= ? AND direction = 'paid' AND is_deleted = 0
+    )
+    LIMIT 1`,
+    [toDate, fromDate, toDate, toDate],
+  );
+  return seller !== null;
 }
 
 export async function selectSendProgress(

@@ -51,6 +51,11 @@ export async function selectRateCharts(sql: SqlExecutor): Promise<StoredRateChar
   return rows.map(toStoredRateChart);
 }
 
+export async function hasRateCharts(sql: SqlExecutor): Promise<boolean> {
+  const statement = 'SELECT id FROM rate_charts WHERE is_deleted = 0 LIMIT 1';
+  return (await sql.selectFirstRow(statement)) !== null;
+}
+
 export async function findRateChartByKey(
   sql: SqlExecutor,
   { milkType, startDate }: RateChartKey,

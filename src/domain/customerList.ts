@@ -35,12 +35,6 @@ export function countCustomers(customers: Customer[], group: CustomerGroup): num
   return customers.filter(customer => isInGroup(customer, filter)).length;
 }
 
-/** The likely type of the next customer: a seller at a collection centre, otherwise a buyer. */
-export function getMajorityType(customers: Customer[]): CustomerType {
-  const sellerCount = countCustomers(customers, 'seller');
-  return sellerCount > countCustomers(customers, 'buyer') ? 'seller' : 'buyer';
-}
-
 /** Includes archived customers, whose money is still owed. */
 export function sumDuesPaise(customers: Customer[]): Record<'toGet' | 'toPay', number> {
   return {

@@ -1,9 +1,10 @@
+import { isCollectionCentre } from './businessProfile';
 import { type Customer, getRouteId, isOnRoute } from './customer';
 import { type Shift, SHIFTS } from './milk';
 import type { RoundKey } from './round';
 import { ALL_ROUTES, NO_ROUTE, type Route, type RouteFilter, type RouteSummary } from './route';
 
-export function listShiftCustomers(customers: Customer[], shift: Shift): Customer[] {
+function listShiftCustomers(customers: Customer[], shift: Shift): Customer[] {
   return customers.filter(
     customer => customer.status === 'active' && isOnRoute(customer, ALL_ROUTES, shift),
   );
@@ -29,10 +30,13 @@ export function listRoundCustomers(
     .sort(compareCustomers);
 }
 
-/** The clock's shift, unless only the other shift has customers. */
+/**
+ * The clock's shift, unless only the other shift has customers. A collection centre always follows
+ * the clock, because its queue takes the farmers of either shift.
+ */
 export function chooseOpeningShift(customers: Customer[], clockShift: Shift): Shift {
   const shifts = SHIFTS.filter(shift => listShiftCustomers(customers, shift).length > 0);
-  return shifts.length === 1 ? shifts[0] : clockShift;
+  return shifts.length === 1 && !isCollectionCentre(customers) ? shifts[0] : clockShift;
 }
 
 /** The filter last used, while its route exists, or else the first route that has customers. */

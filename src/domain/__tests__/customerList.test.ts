@@ -1,10 +1,5 @@
 import { matchesCustomerSearch } from '../customer';
-import {
-  DEFAULT_CUSTOMER_FILTER,
-  filterCustomers,
-  getMajorityType,
-  sumDuesPaise,
-} from '../customerList';
+import { DEFAULT_CUSTOMER_FILTER, filterCustomers, sumDuesPaise } from '../customerList';
 import { NO_ROUTE } from '../route';
 
 function buildCustomer(overrides) {
@@ -63,15 +58,6 @@ describe('filterCustomers', () => {
     const matches = filterCustomers(customers, { ...DEFAULT_CUSTOMER_FILTER, ...filter });
 
     expect(matches.map(customer => customer.name)).toEqual(expectedNames);
-  });
-});
-
-describe('getMajorityType', () => {
-  it.each([
-    [[], 'buyer'],
-    [['seller', 'buyer', 'seller'], 'seller'],
-  ])('of %p is %s', (types, expectedType) => {
-    expect(getMajorityType(types.map(type => buildCustomer({ type })))).toBe(expectedType);
   });
 });
 

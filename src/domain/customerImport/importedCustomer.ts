@@ -1,5 +1,6 @@
 import { sumBy } from '../arithmetic';
 import { toBalancePaise } from '../balance';
+import { getDefaultCustomerShift } from '../businessProfile';
 import {
   type CustomerMilk,
   type CustomerShift,
@@ -34,7 +35,7 @@ export function getRouteKey({ name, shift }: RouteReference): string {
 }
 
 /** Without a shift or litres, the row takes the shift of the existing route that it names. */
-function resolveShift(values: RowValues, routes: Route[]): CustomerShift {
+function resolveShift(values: RowValues, type: CustomerType, routes: Route[]): CustomerShift {
   const statedShifts = values.shift ? listCustomerShifts({ shift: values.shift }) : [];
   const shifts = SHIFTS.filter(shift => statedShifts.includes(shift) || values[`${shift}Quantity`]);
   if (shifts.length > 0) {
@@ -42,7 +43,11 @@ function resolveShift(values: RowValues, routes: Route[]): CustomerShift {
   }
   const routeKey = toSearchKey(values.route ?? '');
   const namedRoutes = routes.filter(route => toSearchKey(route.name) === routeKey);
-  return namedRoutes.length === 1 ? namedRoutes[0].shift : 'morning';
+  if (namedRoutes.length === 1) {
+    return namedRoutes[0].shift;
+  }
+  // A single quantity cannot be divided between two shifts.
+  return values.quantity === undefined ? getDefaultCustomerShift(type) : 'morning';
 }
 
 /** A row that names no route joins the shift's only route, or none if there are several. */
@@ -90,7 +95,7 @@ export function buildImportedCustomer(
 ): ImportedCustomer {
   const { number = null, phone = null, type = defaults.type } = values;
   const { routes, priceSettings } = defaults;
-  const customerShift = resolveShift(values, routes);
+  const customerShift = resolveShift(values, type, routes);
   const shifts = listCustomerShifts({ shift: customerShift });
   const milks = resolveMilks(values);
   const defaultMode =

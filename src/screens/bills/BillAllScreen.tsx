@@ -18,6 +18,7 @@ import { useRoutes } from '../../hooks/ledgerQueries';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { formatDateRange } from '../../i18n/formatters';
+import type { ScreenProps } from '../../navigation/screenParams';
 import { requestConfirmation } from '../../stores/dialogStore';
 import { BatchPreviewList } from './BatchPreviewList';
 import { PeriodSelector } from './PeriodSelector';
@@ -112,11 +113,11 @@ function useBatchAction(
   return undefined;
 }
 
-export function BillAllScreen(): ReactNode {
+export function BillAllScreen({ route }: ScreenProps<'BillAll'>): ReactNode {
   const { t } = useTranslation();
   const form = usePeriodForm();
   const [customerFilter, setCustomerFilter] = useState<CustomerFilter>({
-    customerType: 'all',
+    customerType: route.params?.customerType ?? 'all',
     routeFilter: ALL_ROUTES,
   });
   const filter = { ...customerFilter, period: form.period };

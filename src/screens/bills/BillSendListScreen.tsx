@@ -12,10 +12,11 @@ import { LoadingSkeleton } from '../../components/states/LoadingSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
 import { StatusMessage } from '../../components/states/StatusMessage';
 import { type BillSummary, findNextUnsentBill } from '../../domain/bill';
-import type { BatchFilter } from '../../domain/billDraft';
+import { type BatchFilter, sumCurrentDues } from '../../domain/billDraft';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { formatDateRange } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/screenParams';
+import { MissingUpiIdNotice } from './MissingUpiIdNotice';
 import { SendListRow } from './SendListRow';
 import { SendProgressCard } from './SendProgressCard';
 import { type BillChannel, useBillSender } from './useBillSender';
@@ -53,6 +54,7 @@ function SendList({ bills, filter, channelControl, onSend }: ListProps): ReactNo
   const header = (
     <View style={styles.header}>
       <SendProgressCard bills={bills} filter={filter} />
+      {sumCurrentDues(bills).buyer > 0 && <MissingUpiIdNotice />}
       {channelControl}
       <ChipRow>
         {STATUS_FILTERS.map(value => (
@@ -89,6 +91,9 @@ function SendList({ bills, filter, channelControl, onSend }: ListProps): ReactNo
 export function BillSendListScreen({ route }: ScreenProps<'BillSendList'>): ReactNode {
   const { t } = useTranslation();
   const filter = route.params;
+  const title = t(
+    filter.customerType === 'seller' ? 'payout.sendStatements' : 'bills.sendList.title',
+  );
   const [channel, setChannel] = useState<BillChannel>('whatsApp');
   const sendMutation = useBillSender(channel);
   const billsQuery = useLedgerQuery(['batchBills', filter], services =>
@@ -113,7 +118,7 @@ export function BillSendListScreen({ route }: ScreenProps<'BillSendList'>): Reac
   );
   return (
     <Screen primaryAction={sendNextAction}>
-      <StackHeader title={t('bills.sendList.title')} subtitle={formatDateRange(t, filter.period)} />
+      <StackHeader title={title} subtitle={formatDateRange(t, filter.period)} />
       <QueryContent query={billsQuery} skeleton={<LoadingSkeleton cardHeights={[210, 48]} />}>
         {bills => (
           <SendList

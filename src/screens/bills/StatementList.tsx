@@ -15,13 +15,14 @@ import { GAP } from '../../styles/metrics';
 import { BillEntryRow } from './BillEntryRow';
 import { BillSlip } from './BillSlip';
 import { IssuedBillActions } from './IssuedBillActions';
+import { MissingUpiIdNotice } from './MissingUpiIdNotice';
 
 type Props = { statement: BillStatement; language: LanguageCode };
 
 function StatementHeader({ statement, language }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { bill } = statement;
+  const { bill, customer, figures } = statement;
   const entryCount = statement.records.entries.length;
   return (
     <View style={styles.header}>
@@ -37,6 +38,7 @@ function StatementHeader({ statement, language }: Props): ReactNode {
         />
       )}
       {bill && <IssuedBillActions bill={bill} />}
+      {customer.type === 'buyer' && figures.duePaise > 0 && <MissingUpiIdNotice />}
       {entryCount > 0 && (
         <View style={styles.entriesHeading}>
           <AppText role="heading" variant="subheading">

@@ -39,12 +39,13 @@ function UnsentNotice({ period }: { period: DateRange }): ReactNode {
 }
 
 /** The next step for last month's bills: to make them, or to finish sending them. */
-export function UnbilledNotice(): ReactNode {
+export function UnbilledNotice({ customerType }: Pick<BatchFilter, 'customerType'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const period = getPresetPeriod('lastMonth', useToday());
-  const { data: customerCount } = useLedgerQuery(['unbilledCustomerCount', period], services =>
-    services.billBatches.countUnbilledCustomers(period),
+  const { data: customerCount } = useLedgerQuery(
+    ['unbilledCustomerCount', period, customerType],
+    services => services.billBatches.countUnbilledCustomers(period, customerType),
   );
   if (customerCount === undefined) {
     return null;
@@ -59,7 +60,7 @@ export function UnbilledNotice(): ReactNode {
         tone="warning"
         title={t('bills.unbilled.title', { month: formatMonthName(t, getMonth(period.toDate)) })}
         subtitle={t('bills.unbilled.message', { count: customerCount })}
-        onPress={() => navigation.navigate('BillAll')}
+        onPress={() => navigation.navigate('BillAll', { customerType })}
         testID="unbilled-notice"
       />
     </RowCard>

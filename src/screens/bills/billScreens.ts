@@ -14,7 +14,7 @@ export type BillScreenParams = {
   BillBuilder: { customerId: string; period?: DateRange };
   BillDetail: { billId: string };
   BillMessage: { billId: string; language: LanguageCode };
-  BillAll: undefined;
+  BillAll: Pick<BatchFilter, 'customerType'> | undefined;
   BillSendList: BatchFilter;
   Payout: undefined;
   Reminder: { customerId: string };

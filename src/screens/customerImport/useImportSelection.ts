@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 
+import { getDefaultCustomerType } from '../../domain/businessProfile';
 import type { CustomerType } from '../../domain/customer';
 import type { ImportedCustomer } from '../../domain/customerImport/importedCustomer';
 import {
@@ -7,7 +8,6 @@ import {
   type ImportRow,
   type ValidImportRow,
 } from '../../domain/customerImport/importPreview';
-import { getMajorityType } from '../../domain/customerList';
 import type { ImportSource } from '../../services/customers/customerImportService';
 
 export type ImportSelection = {
@@ -24,7 +24,7 @@ export type ImportSelection = {
 export function useImportSelection(source: ImportSource): ImportSelection {
   const { table, savedCustomers, routes, priceSettings } = source;
   const [type, setDefaultType] = useState<CustomerType>(
-    table.hasSellerHeading ? 'seller' : getMajorityType(savedCustomers),
+    table.hasSellerHeading ? 'seller' : getDefaultCustomerType(savedCustomers, priceSettings),
   );
   const [choicesByRowNumber, setChoicesByRowNumber] = useState<Record<number, boolean>>({});
   const rows = useMemo(

@@ -27,22 +27,22 @@ export function CustomerMenuSheet(): ReactNode {
           {customers.length > 0 && (
             <LinkRow
               icon="receipt-text-outline"
-              title={t('customers.menu.billAll')}
+              title={t('bills.batch.title')}
               onPress={() => openScreen('BillAll')}
               testID="menu-bill-all"
             />
           )}
           {customers.some(customer => customer.type === 'seller') && (
             <LinkRow
-              icon="cash-multiple"
-              title={t('customers.menu.payout')}
+              icon="hand-coin-outline"
+              title={t('payout.title')}
               onPress={() => openScreen('Payout')}
               testID="menu-payout"
             />
           )}
           <LinkRow
             icon="map-marker-path"
-            title={t('customers.menu.routes')}
+            title={t('routes.title')}
             onPress={() => openScreen('Routes')}
             testID="menu-routes"
           />

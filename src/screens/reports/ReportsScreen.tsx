@@ -12,6 +12,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { MonthSwitcher } from '../../components/MonthSwitcher';
 import { LoadingSkeleton } from '../../components/states/LoadingSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
+import { hasFarmers } from '../../domain/businessProfile';
 import { getMonth, type LedgerMonth } from '../../domain/dates';
 import type { MonthlyMilk } from '../../domain/monthReport';
 import { useCustomers } from '../../hooks/ledgerQueries';
@@ -59,7 +60,7 @@ function MonthEndActions(): ReactNode {
         testID="reports-bill-all"
         variant="secondary"
       />
-      {customers.some(customer => customer.type === 'seller') && (
+      {hasFarmers(customers) && (
         <AppButton
           icon="hand-coin-outline"
           label={t('payout.title')}

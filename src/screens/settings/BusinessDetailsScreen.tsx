@@ -21,6 +21,7 @@ import { createFieldSchema } from '../../domain/schemas';
 import { useBusiness } from '../../hooks/ledgerQueries';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
+import type { ScreenProps } from '../../navigation/screenParams';
 
 const businessFormSchema = v.object({
   name: createFieldSchema(allowEmpty(parseName)),
@@ -29,7 +30,9 @@ const businessFormSchema = v.object({
   upiId: createFieldSchema(allowEmpty(parseUpiId)),
 });
 
-function BusinessDetailsForm({ business }: { business: Business }): ReactNode {
+type FormProps = { business: Business; focusesUpiId?: boolean };
+
+function BusinessDetailsForm({ business, focusesUpiId }: FormProps): ReactNode {
   const { t } = useTranslation();
   const { control, formState, handleSubmit } = useSchemaForm(businessFormSchema, {
     name: business.name ?? '',
@@ -90,6 +93,7 @@ function BusinessDetailsForm({ business }: { business: Business }): ReactNode {
           hint={t('settings.business.upiIdHint')}
           isOptional
           autoCapitalize="none"
+          autoFocus={focusesUpiId}
           inputMode="email"
         />
       </ScrollContent>
@@ -97,11 +101,11 @@ function BusinessDetailsForm({ business }: { business: Business }): ReactNode {
   );
 }
 
-export function BusinessDetailsScreen(): ReactNode {
+export function BusinessDetailsScreen({ route }: ScreenProps<'BusinessDetails'>): ReactNode {
   const { t } = useTranslation();
   const businessQuery = useBusiness();
   if (businessQuery.data) {
-    return <BusinessDetailsForm business={businessQuery.data} />;
+    return <BusinessDetailsForm business={businessQuery.data} {...route.params} />;
   }
   return (
     <Screen>

@@ -29,7 +29,7 @@ function BusinessRows(): ReactNode {
         icon="storefront-outline"
         title={business?.name ?? t('settings.business.title')}
         subtitle={t('settings.business.subtitle')}
-        onPress={() => navigation.navigate('BusinessDetails')}
+        onPress={() => navigation.navigate('BusinessDetails', {})}
         testID="open-business-details"
       />
       <LinkRow

@@ -20,7 +20,7 @@ import { LanguageScreen } from './LanguageScreen';
 
 export type SettingsScreenParams = {
   About: undefined;
-  BusinessDetails: undefined;
+  BusinessDetails: { focusesUpiId?: boolean };
   Language: undefined;
   Licenses: undefined;
   LicenseText: LicenseNotice;

@@ -101,7 +101,7 @@ function RoundActions({ overview }: Pick<Props, 'overview'>): ReactNode {
           testID="open-bulk-entry"
         />
       )}
-      {overview.hasShiftSellers && (
+      {overview.hasFarmers && (
         <AppButton
           variant="heroSecondary"
           icon="human-queue"
@@ -126,7 +126,7 @@ export function RoundHero({ overview, onRouteChange }: Props): ReactNode {
           <RoutePicker overview={overview} onRouteChange={onRouteChange} />
           {hasVisits && <ProgressSummary progress={overview.progress} />}
         </View>
-        {(hasVisits || overview.hasShiftSellers) && (
+        {(hasVisits || overview.hasFarmers) && (
           <View style={columnStyle}>
             <RoundActions overview={overview} />
           </View>

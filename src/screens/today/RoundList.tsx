@@ -11,6 +11,8 @@ import type { TodayOverview } from '../../services/rounds/todayService';
 import { GAP } from '../../styles/metrics';
 import { BackupReminder } from '../backup/BackupReminder';
 import { UnbilledNotice } from '../bills/UnbilledNotice';
+import { PayoutNotice } from '../payout/PayoutNotice';
+import { MissingChartNotice } from '../rateCharts/MissingChartNotice';
 import { DayTotalsCard } from './DayTotalsCard';
 import { EmptyRouteMessage } from './EmptyStates';
 import { RoundHero } from './RoundHero';
@@ -39,7 +41,7 @@ function VisitsTitle({ overview: { round, visits } }: Pick<Props, 'overview'>): 
 }
 
 export function RoundList({ overview, actions }: Props): ReactNode {
-  const { round, visits, totals } = overview;
+  const { round, visits, totals, hasFarmers, isRateChartMissing } = overview;
   return (
     <RowList
       data={visits}
@@ -50,8 +52,10 @@ export function RoundList({ overview, actions }: Props): ReactNode {
           <ShiftToggle value={round.shift} onChange={actions.selectShift} testID="today-shift" />
           <RoundHero overview={overview} onRouteChange={actions.selectRoute} />
           <UnsavedRoundNotice />
+          {isRateChartMissing && <MissingChartNotice />}
           <DayTotalsCard totals={totals} />
-          <UnbilledNotice />
+          {hasFarmers && <PayoutNotice />}
+          <UnbilledNotice customerType={hasFarmers ? 'buyer' : 'all'} />
           <BackupReminder />
           {visits.length > 0 && <VisitsTitle overview={overview} />}
         </View>

@@ -100,8 +100,11 @@ export function createBillBatchService(context: ServiceContext) {
       return database.runQuery(sql => selectSendProgress(sql, period));
     },
 
-    countUnbilledCustomers(period: DateRange): Promise<number> {
-      return database.runQuery(sql => countUnbilledCustomers(sql, period));
+    countUnbilledCustomers(
+      period: DateRange,
+      customerType: BatchFilter['customerType'] = 'all',
+    ): Promise<number> {
+      return database.runQuery(sql => countUnbilledCustomers(sql, period, customerType));
     },
   };
 }

@@ -1,9 +1,16 @@
+import { hasUnpaidSellers } from '../../database/bills';
 import { selectCustomer } from '../../database/customers';
 import { findDeviceValue, saveDeviceValue } from '../../database/deviceState';
+import type { SqlExecutor } from '../../database/sqlExecutor';
 import { BillError, type BillPayout } from '../../domain/bill';
 import type { BillTarget } from '../../domain/billDraft';
-import { assertValidPeriod, CYCLE_LENGTHS, type CycleLength } from '../../domain/billPeriods';
-import type { DateRange } from '../../domain/dates';
+import {
+  assertValidPeriod,
+  CYCLE_LENGTHS,
+  type CycleLength,
+  getLastCompleteCycle,
+} from '../../domain/billPeriods';
+import type { DateRange, LedgerDate } from '../../domain/dates';
 import { createId } from '../../domain/ids';
 import {
   calculateAmountsForRecovery,
@@ -94,12 +101,24 @@ async function writeStatements(
   await writeNewBills(transaction, await loadBillDrafts(transaction.sql, unbilledTargets));
 }
 
+async function loadLastCycleLength(sql: SqlExecutor): Promise<CycleLength> {
+  const storedValue = await findDeviceValue(sql, CYCLE_LENGTH_KEY);
+  return CYCLE_LENGTHS.find(cycleLength => cycleLength === storedValue) ?? 'tenDays';
+}
+
 export function createPayoutService(context: ServiceContext) {
   const { database } = context;
   return {
-    async getLastCycleLength(): Promise<CycleLength> {
-      const storedValue = await database.runQuery(sql => findDeviceValue(sql, CYCLE_LENGTH_KEY));
-      return CYCLE_LENGTHS.find(cycleLength => cycleLength === storedValue) ?? 'tenDays';
+    getLastCycleLength(): Promise<CycleLength> {
+      return database.runQuery(loadLastCycleLength);
+    },
+
+    /** Resolves the last cycle while a farmer awaits its payout, from the day after its end. */
+    findUnpaidCycle(today: LedgerDate): Promise<DateRange | null> {
+      return database.runQuery(async sql => {
+        const cycle = getLastCompleteCycle(await loadLastCycleLength(sql), today);
+        return cycle.toDate < today && (await hasUnpaidSellers(sql, cycle)) ? cycle : null;
+      });
     },
 
     getSheet(cycle: DateRange): Promise<PayoutSheet> {

@@ -11,7 +11,7 @@ import { listNewRoutes, needsMilkTypes } from '../../domain/customerImport/impor
 import { buildFileName } from '../../domain/fileNames';
 import { createId } from '../../domain/ids';
 import type { Shift } from '../../domain/milk';
-import type { PriceSettings } from '../../domain/prices';
+import type { PriceDefaults } from '../../domain/prices';
 import type { Route } from '../../domain/route';
 import { ALL_WEEKDAYS_MASK } from '../../domain/schedule';
 import { type FilePath, TRANSFER_DIRECTORY } from '../../platform/files';
@@ -31,7 +31,7 @@ export type ImportSource = {
   table: CustomerTable;
   savedCustomers: Customer[];
   routes: Route[];
-  priceSettings: PriceSettings;
+  priceSettings: PriceDefaults;
 };
 
 /** Returns the ids of all routes, old and new, by `getRouteKey`. */

@@ -1,9 +1,11 @@
 import { selectCustomers } from '../../database/customers';
 import { findDeviceValue, saveDeviceValue } from '../../database/deviceState';
 import { selectPriceDefaults } from '../../database/prices';
+import { hasRateCharts } from '../../database/rateCharts';
 import { selectDayTotals, selectShiftRecords } from '../../database/rounds';
 import { selectRoutes } from '../../database/routes';
 import type { SqlExecutor } from '../../database/sqlExecutor';
+import { hasFarmers } from '../../domain/businessProfile';
 import type { LedgerDate } from '../../domain/dates';
 import type { Shift } from '../../domain/milk';
 import { buildRoundRows, type RoundKey } from '../../domain/round';
@@ -18,7 +20,6 @@ import {
   chooseOpeningShift,
   chooseRouteFilter,
   listRoundCustomers,
-  listShiftCustomers,
 } from '../../domain/roundSelection';
 import type { RouteFilter, RouteSummary } from '../../domain/route';
 import type { ServiceContext } from '../serviceContext';
@@ -36,7 +37,9 @@ export type TodayOverview = {
   hasCustomers: boolean;
   round: RoundKey;
   shiftRoutes: RouteSummary[];
-  hasShiftSellers: boolean;
+  hasFarmers: boolean;
+  /** Whether milk is bought by a rate chart that the owner has yet to add. */
+  isRateChartMissing: boolean;
   visits: RoundVisit[];
   progress: RoundProgress;
   totals: DayTotals;
@@ -55,7 +58,7 @@ async function loadOverview(sql: SqlExecutor, selection: TodaySelection): Promis
   const routeFilter = chooseRouteFilter(shiftRoutes, lastRouteFilter);
   const round = { date: selection.date, shift, routeFilter };
 
-  const { hasMilkTypes } = await selectPriceDefaults(sql);
+  const { buyPricingMode, hasMilkTypes } = await selectPriceDefaults(sql);
   const records = await selectShiftRecords(sql, round);
   const roundCustomers = listRoundCustomers(customers, shiftRoutes, round);
   const visits = listVisits(buildRoundRows(roundCustomers, records, hasMilkTypes));
@@ -63,7 +66,8 @@ async function loadOverview(sql: SqlExecutor, selection: TodaySelection): Promis
     hasCustomers: customers.length > 0,
     round,
     shiftRoutes,
-    hasShiftSellers: listShiftCustomers(customers, shift).some(({ type }) => type === 'seller'),
+    hasFarmers: hasFarmers(customers),
+    isRateChartMissing: buyPricingMode === 'chart' && !(await hasRateCharts(sql)),
     visits,
     progress: calculateProgress(visits),
     totals: await selectDayTotals(sql, round.date),

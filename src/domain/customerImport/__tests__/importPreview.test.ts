@@ -56,6 +56,14 @@ describe('an imported customer', () => {
     expect(customer.phone).toBe('9000000001');
   });
 
+  it.each([
+    ['Buyer,', 'morning'],
+    ['Seller,', 'both'],
+    ['Seller,5', 'morning'],
+  ])('with the type and litres %p and no shift is on %s', (cells, expectedShift) => {
+    expect(previewLastRow('Name,Type,Qty', `Anil,${cells}`).customer.shift).toBe(expectedShift);
+  });
+
   it('takes the shift of their route', () => {
     expect(previewLastRow('Name,Route', 'Anil,market yard').customer.shift).toBe('evening');
   });

@@ -24,29 +24,26 @@ type Props = {
   isInitiallyExpanded: boolean;
 };
 
+/** The direction comes first: below the amount, the keypad would cover it while offering Save. */
 function OpeningBalanceFields({ form: { control } }: Pick<Props, 'form'>): ReactNode {
   const { t } = useTranslation();
-  const hasAmount = useWatch({ control, name: 'openingBalance' }) !== '';
   const directionOptions = OPENING_DIRECTIONS.map(direction => ({
     value: direction,
     label: t(`ledger.balance.${direction}`),
   }));
   return (
     <>
+      <SegmentedField
+        control={control}
+        name="openingDirection"
+        label={t('customers.form.openingBalanceHint')}
+        options={directionOptions}
+      />
       <NumberField
         control={control}
         name="openingBalance"
         label={t('customers.fields.openingBalance')}
-        hint={t('customers.form.openingBalanceHint')}
       />
-      {hasAmount && (
-        <SegmentedField
-          control={control}
-          name="openingDirection"
-          label={t('customers.fields.openingDirection')}
-          options={directionOptions}
-        />
-      )}
     </>
   );
 }

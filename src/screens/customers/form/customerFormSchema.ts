@@ -2,6 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import * as v from 'valibot';
 
 import { LANGUAGE_CODES } from '../../../domain/business';
+import { getDefaultCustomerShift, getDefaultCustomerType } from '../../../domain/businessProfile';
 import {
   type Customer,
   CUSTOMER_SHIFTS,
@@ -12,7 +13,6 @@ import {
   getRouteId,
   listCustomerShifts,
 } from '../../../domain/customer';
-import { getMajorityType } from '../../../domain/customerList';
 import {
   allowEmpty,
   allowZero,
@@ -76,16 +76,16 @@ function getFirstRouteId(routes: Route[], shift: Shift): string {
 
 export function createNewCustomerValues(
   { routes, priceBook, otherCustomers }: CustomerFormData,
-  { shift = 'morning', routeId }: { shift?: Shift; routeId?: string },
+  { shift, routeId }: { shift?: Shift; routeId?: string },
 ): CustomerFormValues {
-  const type = getMajorityType(otherCustomers);
+  const type = getDefaultCustomerType(otherCustomers, priceBook);
   const requestedRoute = routes.find(route => route.id === routeId);
   const preferredRoutes = requestedRoute ? [requestedRoute, ...routes] : routes;
   return {
     name: '',
     phone: '',
     type,
-    shift: requestedRoute?.shift ?? shift,
+    shift: requestedRoute?.shift ?? shift ?? getDefaultCustomerShift(type),
     morningRoute: getFirstRouteId(preferredRoutes, 'morning'),
     eveningRoute: getFirstRouteId(preferredRoutes, 'evening'),
     milkTypes: [priceBook.hasMilkTypes ? 'cow' : 'mixed'],

@@ -114,6 +114,17 @@ describe('unbilled customer count', () => {
     expect(await services.billBatches.countUnbilledCustomers(DECEMBER)).toBe(expectedCount);
   });
 
+  it.each([
+    ['all', 2],
+    ['buyer', 1],
+  ])('for the customer type %p is %i', async (customerType, expectedCount) => {
+    const { services } = await createLedgerWithBothTypes();
+
+    expect(await services.billBatches.countUnbilledCustomers(DECEMBER, customerType)).toBe(
+      expectedCount,
+    );
+  });
+
   it('includes a customer whose bill is cancelled', async () => {
     const { services, bill } = await createLedgerWithBill();
     await services.bills.cancelBill(bill.id);

@@ -38,6 +38,14 @@ describe('opening shift and route', () => {
     expect(round.shift).toBe('morning');
   });
 
+  it('opens a centre with only morning farmers on the shift of the clock', async () => {
+    const { services } = await createLedgerWithSeller();
+
+    const { round } = await getOverview(services, { clockShift: 'evening' });
+
+    expect(round.shift).toBe('evening');
+  });
+
   it('keeps a chosen shift that has no customers', async () => {
     const { services } = await createLedgerWithBuyer();
 
