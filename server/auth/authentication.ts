@@ -24,9 +24,8 @@ export function registerAuthentication(server: FastifyInstance): void {
     verify: {
       algorithms: ['HS256'],
       requiredClaims: ['sessionId', 'exp'],
-      // Caches only the signature check, by the whole token and never past its `exp`.
+      // Caches only the signature check, and never past the token's `exp`.
       cache: true,
-      cacheKeyBuilder: token => token,
     },
   });
 }
