@@ -8,7 +8,7 @@ export const account: Translation['account'] = {
     unauthorized: 'તમે સાઇન આઉટ થઈ ગયા છો. તમારો ચોપડો આ ફોનમાં જ છે.',
     forbidden: 'તમારા એકાઉન્ટને આ કરવાની મંજૂરી નથી.',
     premiumRequired: 'આના માટે પ્રીમિયમ જોઈશે.',
-    phoneCheckRequired: 'પહેલાં કોડથી તમારા ફોનની ખાતરી કરો.',
+    phoneCheckRequired: 'પહેલાં કોડથી તમારા નંબરની ખાતરી કરો.',
     invalidOtpCode: 'આ કોડ ખોટો છે અથવા તેની મુદત પૂરી થઈ ગઈ છે.',
     invalidCredentials: 'ફોન નંબર કે પાસવર્ડ ખોટો છે.',
     passwordTooCommon: 'આ પાસવર્ડ સહેલાઈથી પકડાઈ જાય એવો છે. બીજો રાખો.',
@@ -62,9 +62,9 @@ export const account: Translation['account'] = {
     saved: 'પાસવર્ડ સેવ થયો',
   },
   phoneCheck: {
-    title: 'ફોનની ખાતરી કરો',
+    title: 'નંબરની ખાતરી કરો',
     message: 'તમે પાસવર્ડથી સાઇન ઇન કર્યું છે. આ નંબર તમારો જ છે તેની SMS કોડથી ખાતરી કરો.',
-    done: 'ફોનની ખાતરી થઈ ગઈ',
+    done: 'નંબરની ખાતરી થઈ ગઈ',
   },
   premium: {
     title: 'પ્રીમિયમ',

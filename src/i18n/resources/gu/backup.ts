@@ -99,7 +99,7 @@ export const backup: Translation['backup'] = {
   },
   deletion: {
     title: 'મારો ડેટા કાઢી નાખો',
-    removed: 'શું નીકળી જશે',
+    removed: 'શું કાઢી નખાશે',
     ledger: 'આ ફોનમાંનો તમારો ચોપડો',
     files: 'બિલની PDF, સલામતીની કોપી અને એપ પાસવર્ડ',
     account: 'તમારું એકાઉન્ટ, પ્રીમિયમ અને ક્લાઉડ બેકઅપ',

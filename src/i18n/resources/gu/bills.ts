@@ -25,7 +25,7 @@ export const bills: Translation['bills'] = {
   statement: {
     titles: { buyer: 'દૂધનું બિલ', seller: 'દૂધનો હિસાબ' },
     entries: 'એન્ટ્રી',
-    moneyRecords: 'પેમેન્ટ અને બીજા વ્યવહાર',
+    moneyRecords: 'પેમેન્ટ અને અન્ય વ્યવહાર',
   },
   lines: {
     previousBalance: 'જૂની બાકી',
@@ -36,16 +36,16 @@ export const bills: Translation['bills'] = {
     advanceRecovered: 'એડવાન્સ કપાત',
     advanceRemaining: 'એડવાન્સ બાકી',
     due: 'બાકી રકમ',
-    payable: 'ચૂકવવાની રકમ',
+    payable: 'પશુપાલકને આપવાના',
     advance: 'એડવાન્સ',
     paid: 'ચૂકવેલી રકમ',
   },
   movements: {
     sale: 'તમે લીધેલું દૂધ',
     purchase: 'તમે ભરેલું દૂધ',
-    received: 'મળ્યા',
-    paid: 'ચૂકવ્યા',
-    charge: 'બીજી વસ્તુઓ',
+    received: 'તમારી પાસેથી મળ્યા',
+    paid: 'તમને ચૂકવ્યા',
+    charge: 'અન્ય વસ્તુઓ',
     credit: 'ડિસ્કાઉન્ટ અને બોનસ',
   },
   upi: {
@@ -79,7 +79,7 @@ export const bills: Translation['bills'] = {
   },
   message: {
     greeting: 'નમસ્તે {{name}},',
-    reminder: '{{date}} સુધીના તમારા દૂધના {{amount}} બાકી છે. અનુકૂળતાએ ચૂકવી આપવા વિનંતી.',
+    reminder: '{{date}} સુધીના દૂધના {{amount}} તમારે ચૂકવવાના બાકી છે. અનુકૂળતાએ ચૂકવી આપવા વિનંતી.',
     upiId: 'UPI ID: {{upiId}}',
     thanks: 'આભાર.',
   },

@@ -87,8 +87,8 @@ export const customers: Translation['customers'] = {
   calendar: {
     milkDayCount_one: '{{count}} દિવસ દૂધ',
     milkDayCount_other: '{{count}} દિવસ દૂધ',
-    noMilkDayCount_one: '{{count}} દિવસ નહીં',
-    noMilkDayCount_other: '{{count}} દિવસ નહીં',
+    noMilkDayCount_one: '{{count}} દિવસ દૂધ નહીં',
+    noMilkDayCount_other: '{{count}} દિવસ દૂધ નહીં',
     unusual: 'રોજ કરતાં વધઘટ',
     otherRecords: 'પેમેન્ટ કે બીજી એન્ટ્રી',
   },

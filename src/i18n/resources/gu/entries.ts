@@ -35,7 +35,7 @@ export const entries: Translation['entries'] = {
     saved: { received: '{{name}} પાસેથી {{amount}} મળ્યા', paid: '{{name}} ને {{amount}} ચૂકવ્યા' },
   },
   adjustment: {
-    title: 'બીજો વ્યવહાર',
+    title: 'અન્ય વ્યવહાર',
     kinds: {
       buyer: { charge: 'બિલમાં ઉમેરો', credit: 'બિલમાંથી બાદ' },
       seller: { charge: 'પગારમાંથી કાપો', credit: 'પગારમાં ઉમેરો' },

@@ -13,7 +13,7 @@ export const prices: Translation['prices'] = {
     buyRate: 'ખરીદ ભાવ (₹ લિટર દીઠ)',
     fatRate: 'ફેટનો ભાવ (1.0 ફેટ દીઠ ₹)',
     snfRate: 'SNF નો ભાવ (1.0 SNF દીઠ ₹)',
-    fatCoefficient: 'ફેટનો ગુણક',
+    fatCoefficient: 'ફેટ ફેક્ટર',
     snfOffset: 'ઉમેરવાનો આંકડો',
   },
   examples: {
@@ -36,15 +36,15 @@ export const prices: Translation['prices'] = {
   snfFromClr: {
     title: 'CLR પરથી SNF',
     subtitle: 'SNF ને બદલે લેક્ટોમીટરનું રીડિંગ લખો',
-    formula: 'SNF = CLR ÷ 4 + ફેટ × ફેટનો ગુણક + ઉમેરવાનો આંકડો',
+    formula: 'SNF = CLR ÷ 4 + ફેટ × ફેટ ફેક્ટર + ઉમેરવાનો આંકડો',
     hint: 'ભારતીય ધોરણ 0.25 અને 0.44 છે. ઘણી ડેરીઓ 0.21 અને 0.36 વાપરે છે.',
     outOfRange: '0 થી 2 સુધીનો આંકડો લખો',
   },
   customRates: {
     title: 'ગ્રાહકોના અલગ ભાવ પણ બદલવા છે?',
-    message_one: '{{name}} નો ભાવ અલગ છે. તે {{oldRate}} ને બદલે {{newRate}} થશે.',
+    message_one: '{{name}} નો ભાવ અલગ છે. બદલશો તો તે {{oldRate}} ને બદલે {{newRate}} થશે.',
     message_other:
-      '{{count}} ગ્રાહકોના ભાવ અલગ છે. જેમ કે, {{name}} નો ભાવ {{oldRate}} ને બદલે {{newRate}} થશે.',
+      '{{count}} ગ્રાહકોના ભાવ અલગ છે. જેમ કે, બદલશો તો {{name}} નો ભાવ {{oldRate}} ને બદલે {{newRate}} થશે.',
     move: 'એટલા જ ફરકથી બદલો',
     keep: 'તેમના ભાવ એમ જ રાખો',
   },

@@ -25,7 +25,7 @@ export const rateCharts: Translation['rateCharts'] = {
   blankCell: 'ભાવ નથી',
   saved: 'ભાવપત્રક સેવ થયું',
   deleted: 'ભાવપત્રક કાઢી નાખ્યું',
-  milkTypes: { mixed: 'બીજું દૂધ', cow: 'ગાયનું દૂધ', buffalo: 'ભેંસનું દૂધ' },
+  milkTypes: { mixed: 'અન્ય દૂધ', cow: 'ગાયનું દૂધ', buffalo: 'ભેંસનું દૂધ' },
   axes: { fat: 'ફક્ત ફેટ', fatSnf: 'ફેટ + SNF', fatClr: 'ફેટ + CLR' },
   statuses: { upcoming: 'આવનારું', current: 'ચાલુ', superseded: 'જૂનું' },
   pager: {

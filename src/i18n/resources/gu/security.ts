@@ -30,6 +30,6 @@ export const security: Translation['security'] = {
   premiumOnly: 'સુરક્ષા પ્રીમિયમમાં મળે છે',
   premiumOnlyMessage: 'એપને પાસવર્ડથી લોક કરો, અને ક્લાઉડ બેકઅપને SMS કોડથી સલામત રાખો.',
   seePremium: 'પ્રીમિયમ જુઓ',
-  phoneCheck: 'બેકઅપ લાવતી વખતે ફોનની ખાતરી',
+  phoneCheck: 'બેકઅપ લાવતી વખતે નંબરની ખાતરી',
   phoneCheckHint: 'નવા ફોનમાં ક્લાઉડ બેકઅપ ખોલવા SMS કોડ જોઈશે',
 };

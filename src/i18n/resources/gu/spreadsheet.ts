@@ -3,7 +3,7 @@ import type { Translation } from '..';
 export const spreadsheet: Translation['spreadsheet'] = {
   errors: {
     emptyFile: 'આ ફાઇલ ખાલી છે.',
-    fileTooLarge: 'આ ફાઇલ બહુ મોટી છે. ફક્ત કોઠો નવી ફાઇલમાં કોપી કરો.',
+    fileTooLarge: 'આ ફાઇલ બહુ મોટી છે. ફક્ત ટેબલ નવી ફાઇલમાં કોપી કરો.',
     legacyExcel: 'આ Excel ફાઇલ જૂની (.xls) છે અથવા તેમાં પાસવર્ડ છે. તેને સાદી .xlsx ફાઇલ તરીકે સેવ કરો.',
     pdf: 'PDF વાંચી શકાતી નથી. Excel (.xlsx) કે CSV ફાઇલ પસંદ કરો.',
     unsupportedFormat: 'આ પ્રકારની ફાઇલ વાંચી શકાતી નથી. Excel (.xlsx) કે CSV ફાઇલ પસંદ કરો.',

@@ -13,7 +13,7 @@ export const today: Translation['today'] = {
   onRoute: 'આ રૂટ પર',
   changeOrder: 'ક્રમ બદલો',
   addCustomer: 'ગ્રાહક ઉમેરો',
-  unsaved: 'સેવ નથી',
+  unsaved: 'સેવ થયું નથી',
   unsavedCount_one: 'લખેલી {{count}} એન્ટ્રી સેવ થઈ નથી',
   unsavedCount_other: 'લખેલી {{count}} એન્ટ્રી સેવ થઈ નથી',
   status: {

@@ -3,7 +3,7 @@ import type { Translation } from '..';
 export const bulkEntry: Translation['bulkEntry'] = {
   title: 'सबकी एंट्री',
   closeSearch: 'खोज बंद करें',
-  filters: { all: 'सभी', pending: 'बाकी', saved: 'सेव' },
+  filters: { all: 'सभी', pending: 'बचे हुए', saved: 'सेव हुए' },
   noRows: { pending: 'सबकी एंट्री हो गई', saved: 'अभी कुछ सेव नहीं हुआ' },
   showAll: 'सभी दिखाएँ',
   ownRate: 'अलग भाव {{rate}}',
@@ -23,8 +23,8 @@ export const bulkEntry: Translation['bulkEntry'] = {
   invalidCount_other: '{{count}} एंट्री ठीक करें',
   savedCount_one: '{{count}} एंट्री सेव हुई',
   savedCount_other: '{{count}} एंट्री सेव हुईं',
-  deletedCount_one: '{{count}} एंट्री हटाई',
-  deletedCount_other: '{{count}} एंट्री हटाईं',
+  deletedCount_one: '{{count}} एंट्री मिटाई',
+  deletedCount_other: '{{count}} एंट्री मिटाईं',
   zeroedCount_one: '{{count}} का दूध नहीं',
   zeroedCount_other: '{{count}} का दूध नहीं',
   carried: {

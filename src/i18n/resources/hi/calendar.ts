@@ -3,10 +3,10 @@ import type { Translation } from '..';
 export const calendar: Translation['calendar'] = {
   today: 'आज',
   yesterday: 'कल',
-  date: 'तारीख़',
+  date: 'तारीख',
   fromDate: 'कब से',
   toDate: 'कब तक',
-  chooseDate: 'तारीख़ चुनें',
+  chooseDate: 'तारीख चुनें',
   previousMonth: 'पिछला महीना',
   nextMonth: 'अगला महीना',
   dateTimeAm: '{{date}}, {{time}} am',

@@ -9,7 +9,7 @@ export const common: Translation['common'] = {
   appName: 'दूध बही',
   save: 'सेव करें',
   cancel: 'रहने दें',
-  delete: 'हटाएँ',
+  delete: 'मिटाएँ',
   edit: 'बदलें',
   done: 'हो गया',
   next: 'आगे',
@@ -36,7 +36,7 @@ export const common: Translation['common'] = {
     cancel: 'लिखते रहें',
   },
   keypad: {
-    backspace: 'आख़िरी अंक मिटाएँ',
+    backspace: 'आखिरी अंक मिटाएँ',
     decimalPoint: 'दशमलव बिंदु',
     hide: 'कीपैड छिपाएँ',
   },

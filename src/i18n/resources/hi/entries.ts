@@ -1,23 +1,23 @@
 import type { Translation } from '..';
 
 export const entries: Translation['entries'] = {
-  date: 'तारीख़',
+  date: 'तारीख',
   balanceAfter: 'इसके बाद बाकी',
   milk: {
-    kind: 'बिक्री या ख़रीद',
+    kind: 'बिक्री या खरीद',
     saved: '{{name}} का {{litres}} दूध लिख लिया',
     sendSlip: 'पर्ची भेजें',
   },
   rate: {
     label: 'भाव प्रति लीटर',
     typed: '{{rate}} की जगह आपने लिखा',
-    reset: 'तय भाव वापस लगाएँ',
+    reset: 'हिसाब से बना भाव लगाएँ',
     chartCell: 'चार्ट में {{cell}}',
     outsideChart: 'चार्ट में इस दूध का भाव नहीं है। भाव लिखें।',
     firstPrice: 'एक लीटर का भाव लिखें। आगे यही भाव लगेगा।',
   },
   duplicate: {
-    message: 'इस समय का {{litres}} दूध ({{amount}}) पहले से लिखा है।',
+    message: 'इस शिफ्ट का {{litres}} दूध ({{amount}}) पहले से लिखा है।',
     replace: 'पुरानी एंट्री बदलें',
     add: 'एक और एंट्री जोड़ें',
     replaced: 'एंट्री बदल दी',
@@ -35,7 +35,7 @@ export const entries: Translation['entries'] = {
     saved: { received: '{{name}} से {{amount}} मिले', paid: '{{name}} को {{amount}} दिए' },
   },
   adjustment: {
-    title: 'अन्य मद',
+    title: 'अन्य लेन-देन',
     kinds: {
       buyer: { charge: 'बिल में जोड़ें', credit: 'बिल से घटाएँ' },
       seller: { charge: 'भुगतान से काटें', credit: 'भुगतान में जोड़ें' },

@@ -1,12 +1,12 @@
 import type { Translation } from '..';
 
 export const history: Translation['history'] = {
-  title: 'पुराना हिसाब',
-  dates: 'तारीख़ें',
+  title: 'पूरा हिसाब',
+  dates: 'तारीखें',
   allCustomers: 'सभी ग्राहक',
   chooseCustomer: 'ग्राहक चुनें',
   noMatch: 'यहाँ कुछ लिखा नहीं है',
-  noMatchHint: 'दूसरी तारीख़, प्रकार या ग्राहक चुनकर देखें।',
+  noMatchHint: 'दूसरी तारीख, प्रकार या ग्राहक चुनकर देखें।',
   showEverything: 'सब दिखाएँ',
   empty: 'अभी कुछ लिखा नहीं है',
   emptyHint: 'दूध, भुगतान और बिल लिखने पर यहाँ दिखेंगे।',
@@ -15,8 +15,8 @@ export const history: Translation['history'] = {
     today: 'आज',
     thisMonth: 'यह महीना',
     lastMonth: 'पिछला महीना',
-    allDates: 'सभी तारीख़ें',
-    custom: 'दूसरी तारीख़ें',
+    allDates: 'सभी तारीखें',
+    custom: 'दूसरी तारीखें',
   },
-  types: { all: 'सभी', milkEntry: 'दूध', payment: 'भुगतान', adjustment: 'दूसरी मदें', bill: 'बिल' },
+  types: { all: 'सभी', milkEntry: 'दूध', payment: 'भुगतान', adjustment: 'अन्य', bill: 'बिल' },
 };

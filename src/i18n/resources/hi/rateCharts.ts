@@ -3,9 +3,9 @@ import type { Translation } from '..';
 export const rateCharts: Translation['rateCharts'] = {
   errors: {
     headerMissing:
-      'लाइन {{row}}, कॉलम {{column}}: यह रेट चार्ट नहीं लगता। इसमें Fat और Rate नाम के कॉलम हों, या बाईं ओर और ऊपर रीडिंग लिखी हों।',
+      'लाइन {{row}}, कॉलम {{column}}: यह रेट चार्ट नहीं लगता। इसमें “फैट” और “भाव” नाम के कॉलम हों, या बाईं ओर और ऊपर रीडिंग लिखी हों।',
     ambiguousAxes:
-      'लाइन {{row}}, कॉलम {{column}}: इस खाने में Fat, SNF या CLR लिखकर बताएँ कि बाईं ओर कौन-सी रीडिंग है।',
+      'लाइन {{row}}, कॉलम {{column}}: इस खाने में फैट, SNF या CLR लिखकर बताएँ कि बाईं ओर कौन-सी रीडिंग है।',
     fatInvalid: 'लाइन {{row}}, कॉलम {{column}} में “{{text}}” लिखा है। यहाँ 2.0 से 12.0 तक फैट चाहिए।',
     snfInvalid: 'लाइन {{row}}, कॉलम {{column}} में “{{text}}” लिखा है। यहाँ 6.0 से 11.0 तक SNF चाहिए।',
     clrInvalid: 'लाइन {{row}}, कॉलम {{column}} में “{{text}}” लिखा है। यहाँ 15 से 40 तक CLR चाहिए।',
@@ -23,10 +23,10 @@ export const rateCharts: Translation['rateCharts'] = {
   startDate: 'कब से लागू',
   rateLabel: 'भाव (₹ प्रति लीटर)',
   editHint: 'भाव ₹ प्रति लीटर में हैं। बदलने के लिए भाव दबाएँ।',
-  blankHint: 'ख़ाली छोड़ने पर हर एंट्री में भाव पूछा जाएगा।',
+  blankHint: 'खाली छोड़ने पर हर एंट्री में भाव पूछा जाएगा।',
   blankCell: 'भाव नहीं है',
   saved: 'रेट चार्ट सेव हो गया',
-  deleted: 'रेट चार्ट हटा दिया',
+  deleted: 'रेट चार्ट मिटा दिया',
   milkTypes: { mixed: 'अन्य दूध', cow: 'गाय का दूध', buffalo: 'भैंस का दूध' },
   axes: { fat: 'सिर्फ़ फैट', fatSnf: 'फैट + SNF', fatClr: 'फैट + CLR' },
   statuses: { upcoming: 'आने वाला', current: 'चालू', superseded: 'पुराना' },
@@ -37,9 +37,9 @@ export const rateCharts: Translation['rateCharts'] = {
   },
   empty: {
     title: 'अभी कोई रेट चार्ट नहीं है',
-    message: 'अपनी डेयरी की Excel या CSV फ़ाइल लाएँ, या बेस भाव से चार्ट बनाएँ।',
+    message: 'अपनी डेयरी की Excel या CSV फ़ाइल से चार्ट जोड़ें, या बेस भाव से बनाएँ।',
   },
-  import: { action: 'फ़ाइल से लाएँ', failed: 'चार्ट नहीं आ पाया' },
+  import: { action: 'फ़ाइल से जोड़ें', failed: 'फ़ाइल से चार्ट नहीं जुड़ा' },
   irregular: {
     title_one: '{{count}} भाव अचानक घटा या बढ़ा',
     title_other: '{{count}} भाव अचानक घटे या बढ़े',
@@ -55,15 +55,15 @@ export const rateCharts: Translation['rateCharts'] = {
   },
   replace: { title: '{{date}} वाला चार्ट बदल दें?', confirm: 'बदल दें' },
   delete: {
-    title: 'यह चार्ट हटाएँ?',
+    title: 'यह चार्ट मिटाएँ?',
     message: 'पुरानी एंट्री का भाव नहीं बदलेगा। इससे पहले का चार्ट हो तो नई एंट्री में वही लगेगा।',
   },
   buyingMode: {
-    title: 'दूध रेट चार्ट से ख़रीदें?',
-    message: 'नई ख़रीद का भाव चार्ट से लगेगा। जिस किसान का अपना तरीका तय है, उसका वही रहेगा।',
-    confirm: 'रेट चार्ट से ख़रीदें',
+    title: 'दूध रेट चार्ट से खरीदें?',
+    message: 'नई खरीद का भाव चार्ट से लगेगा। जिस किसान का अपना तरीका तय है, उसका वही रहेगा।',
+    confirm: 'रेट चार्ट से खरीदें',
     cancel: 'अभी नहीं',
-    current: 'अभी ख़रीद का तरीका: {{mode}}',
+    current: 'अभी खरीद का तरीका: {{mode}}',
   },
   revision: {
     title: 'सभी भाव बढ़ाएँ या घटाएँ',
@@ -86,6 +86,6 @@ export const rateCharts: Translation['rateCharts'] = {
     minimum: '{{reading}} कहाँ से',
     maximum: '{{reading}} कहाँ तक',
     reversedRange: 'पहली रीडिंग से कम न लिखें',
-    preview: 'देखें',
+    preview: 'चार्ट देखें',
   },
 };

@@ -9,8 +9,8 @@ export const reports: Translation['reports'] = {
   lastTwelveMonths: 'पिछले 12 महीने',
   value: {
     title: 'दूध की रकम',
-    soldMore: 'ख़रीद से ज़्यादा बिक्री',
-    boughtMore: 'बिक्री से ज़्यादा ख़रीद',
+    soldMore: 'खरीद से ज़्यादा बिक्री',
+    boughtMore: 'बिक्री से ज़्यादा खरीद',
   },
   dues: {
     title: 'बाकी',

@@ -11,13 +11,13 @@ export const routes: Translation['routes'] = {
   name: 'रूट का नाम',
   namePlaceholder: 'गली, कॉलोनी या गाँव',
   saved: 'रूट सेव हो गया',
-  deleted: 'रूट हटा दिया',
+  deleted: 'रूट मिटा दिया',
   empty: {
     title: 'अभी कोई रूट नहीं है',
     message: 'रूट में ग्राहक उसी क्रम में दिखते हैं जिसमें आप उनके पास जाते हैं।',
   },
   delete: {
-    title: '{{name}} हटाएँ?',
+    title: 'रूट {{name}} मिटाएँ?',
     message_one: 'इसका {{count}} ग्राहक “बिना रूट” में चला जाएगा। उसका हिसाब बना रहेगा।',
     message_other: 'इसके {{count}} ग्राहक “बिना रूट” में चले जाएँगे। उनका हिसाब बना रहेगा।',
   },

@@ -30,6 +30,6 @@ export const security: Translation['security'] = {
   premiumOnly: 'सुरक्षा प्रीमियम के साथ मिलती है',
   premiumOnlyMessage: 'ऐप पर पासवर्ड लगाएँ, और क्लाउड बैकअप को SMS कोड से सुरक्षित रखें।',
   seePremium: 'प्रीमियम देखें',
-  phoneCheck: 'बैकअप लाने से पहले नंबर की जाँच',
+  phoneCheck: 'रीस्टोर से पहले नंबर की जाँच',
   phoneCheckHint: 'नए फ़ोन में क्लाउड बैकअप खोलने के लिए SMS कोड लगेगा',
 };

@@ -3,7 +3,7 @@ import type { Translation } from '..';
 export const settings: Translation['settings'] = {
   language: 'भाषा',
   theme: 'थीम',
-  themes: { light: 'हल्का', dark: 'गहरा', system: 'फ़ोन जैसा' },
+  themes: { light: 'लाइट', dark: 'डार्क', system: 'फ़ोन जैसा' },
   business: {
     title: 'डेयरी की जानकारी',
     subtitle: 'बिल पर नाम, फ़ोन और UPI ID',

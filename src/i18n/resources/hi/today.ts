@@ -1,14 +1,14 @@
 import type { Translation } from '..';
 
 export const today: Translation['today'] = {
-  history: 'पिछला हिसाब',
+  history: 'पूरा हिसाब',
   returnToToday: 'आज पर लौटें',
   progress_one: '/ {{count}} ग्राहक हो गया',
   progress_other: '/ {{count}} ग्राहक हो गए',
   litresNeeded: 'इस फेरे में {{litres}} लगेगा',
   litresRemaining: '{{litres}} देना बाकी',
   litresDelivered: '{{litres}} दूध दिया',
-  bulkEntry: 'सबकी एंट्री करें',
+  bulkEntry: 'सबकी एंट्री',
   queue: 'लाइन',
   onRoute: 'इस रूट पर',
   changeOrder: 'क्रम बदलें',
@@ -19,15 +19,15 @@ export const today: Translation['today'] = {
   status: {
     pending: 'एंट्री बाकी है',
     skipped: 'दूध नहीं',
-    away: '{{date}} तक बाहर',
+    away: '{{date}} तक छुट्टी',
     notScheduled: 'दूध का दिन नहीं',
   },
   noCustomers: {
     title: 'पहला ग्राहक जोड़ें',
-    message: 'जिसे आप दूध बेचते हैं या जिससे ख़रीदते हैं। शुरू करने के लिए नाम ही काफ़ी है।',
+    message: 'जिसे आप दूध बेचते हैं या जिससे खरीदते हैं। शुरू करने के लिए नाम ही काफ़ी है।',
   },
   emptyRoute: {
     title: 'इस रूट पर कोई नहीं है',
-    message: 'यहाँ ग्राहक जोड़ें, या दूसरा रूट या समय चुनें।',
+    message: 'यहाँ ग्राहक जोड़ें, या दूसरा रूट या शिफ्ट चुनें।',
   },
 };

@@ -8,7 +8,7 @@ export const account: Translation['account'] = {
     unauthorized: 'तुम्ही साइन आउट झाला आहात. तुमची वही याच फोनमध्ये आहे.',
     forbidden: 'तुमच्या अकाउंटला हे करण्याची परवानगी नाही.',
     premiumRequired: 'यासाठी प्रीमियम हवे.',
-    phoneCheckRequired: 'आधी कोड टाकून तुमच्या फोनची खात्री करा.',
+    phoneCheckRequired: 'आधी कोड टाकून तुमच्या नंबरची खात्री करा.',
     invalidOtpCode: 'हा कोड चुकीचा आहे किंवा त्याची मुदत संपली आहे.',
     invalidCredentials: 'फोन नंबर किंवा पासवर्ड चुकीचा आहे.',
     passwordTooCommon: 'हा पासवर्ड सहज ओळखता येईल. दुसरा निवडा.',
@@ -62,9 +62,9 @@ export const account: Translation['account'] = {
     saved: 'पासवर्ड सेव्ह झाला',
   },
   phoneCheck: {
-    title: 'फोनची खात्री करा',
+    title: 'नंबरची खात्री करा',
     message: 'तुम्ही पासवर्डने साइन इन केले आहे. हा नंबर तुमचाच आहे याची SMS कोडने खात्री करा.',
-    done: 'फोनची खात्री झाली',
+    done: 'नंबरची खात्री झाली',
   },
   premium: {
     title: 'प्रीमियम',

@@ -37,7 +37,7 @@ export const backup: Translation['backup'] = {
     savingSafetyCopy: 'राखीव कॉपी सेव्ह होत आहे',
     restoring: 'तुमची वही परत आणत आहे',
   },
-  title: 'बॅकअप आणि वही परत आणणे',
+  title: 'बॅकअप घ्या किंवा परत आणा',
   lastBackup: 'शेवटचा बॅकअप',
   noBackup: 'अजून बॅकअप नाही',
   onlyCopy: 'तुमची वही फक्त याच फोनमध्ये आहे.',
@@ -91,7 +91,7 @@ export const backup: Translation['backup'] = {
   reminder: {
     title: 'वहीचा बॅकअप घ्या',
     message: 'आठवडाभराच्या नोंदींचा बॅकअप नाही',
-    blocked: 'रोजचा क्लाउड बॅकअप तुमच्यासाठी थांबला आहे',
+    blocked: 'रोजचा क्लाउड बॅकअप तुमच्या उत्तरासाठी थांबला आहे',
   },
   failure: {
     title: 'तुमची वही उघडली नाही',

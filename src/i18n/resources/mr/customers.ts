@@ -67,7 +67,7 @@ export const customers: Translation['customers'] = {
     addPhone: 'फोन नंबर जोडा',
     callUnavailable: 'या डिव्हाइसवरून कॉल होत नाही. फोनवरून हा नंबर लावा.',
     makeBill: 'बिल बनवा',
-    remind: 'आठवण द्या',
+    remind: 'आठवण करा',
     addPayment: 'पेमेंट नोंदवा',
     addMilk: 'दूध नोंदवा',
     addAdjustment: 'वस्तू किंवा सूट नोंदवा',

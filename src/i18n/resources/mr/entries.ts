@@ -17,7 +17,7 @@ export const entries: Translation['entries'] = {
     firstPrice: 'तुमचा प्रति लिटर दर लिहा. तो पुढच्या वेळेसाठी सेव्ह राहील.',
   },
   duplicate: {
-    message: 'या वेळेची {{litres}}, {{amount}} अशी नोंद आधीच आहे.',
+    message: 'या वेळेचे {{litres}} दूध ({{amount}}) आधीच नोंदवले आहे.',
     replace: 'आधीची नोंद बदला',
     add: 'आणखी एक नोंद करा',
     replaced: 'नोंद बदलली',

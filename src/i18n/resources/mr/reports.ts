@@ -17,7 +17,7 @@ export const reports: Translation['reports'] = {
     top: 'आजची सर्वात जास्त बाकी',
     seeAll: 'सर्व पाहा',
     none: 'काहीही बाकी नाही',
-    noneHint: { toGet: 'तुम्हाला कोणाकडूनही पैसे येणे नाही.', toPay: 'तुम्हाला कोणाचेही पैसे देणे नाही.' },
+    noneHint: { toGet: 'कोणाकडूनही पैसे येणे बाकी नाही.', toPay: 'कोणालाही पैसे देणे बाकी नाही.' },
     paidToday: 'शेवटचे पेमेंट आज',
     paidDaysAgo_one: 'शेवटचे पेमेंट {{count}} दिवसापूर्वी',
     paidDaysAgo_other: 'शेवटचे पेमेंट {{count}} दिवसांपूर्वी',

@@ -30,6 +30,6 @@ export const security: Translation['security'] = {
   premiumOnly: 'सुरक्षा प्रीमियममध्ये मिळते',
   premiumOnlyMessage: 'ॲपला पासवर्ड लावा, आणि क्लाउड बॅकअप SMS कोडने सुरक्षित ठेवा.',
   seePremium: 'प्रीमियम पाहा',
-  phoneCheck: 'बॅकअप आणताना फोनची खात्री',
+  phoneCheck: 'बॅकअप आणताना नंबरची खात्री',
   phoneCheckHint: 'नव्या फोनवर क्लाउड बॅकअप उघडण्यासाठी SMS कोड लागेल',
 };

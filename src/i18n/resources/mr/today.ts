@@ -13,7 +13,7 @@ export const today: Translation['today'] = {
   onRoute: 'या रूटवर',
   changeOrder: 'क्रम बदला',
   addCustomer: 'ग्राहक जोडा',
-  unsaved: 'सेव्ह नाही',
+  unsaved: 'सेव्ह झाले नाही',
   unsavedCount_one: 'लिहिलेली {{count}} नोंद सेव्ह झालेली नाही',
   unsavedCount_other: 'लिहिलेल्या {{count}} नोंदी सेव्ह झालेल्या नाहीत',
   status: {

@@ -26,7 +26,7 @@ export const backup: Translation['backup'] = {
     bills: 'ਬਿੱਲ',
     milk_entries: 'ਦੁੱਧ ਦੀਆਂ ਐਂਟਰੀਆਂ',
     payments: 'ਪੇਮੈਂਟਾਂ',
-    adjustments: 'ਸਮਾਨ, ਛੋਟ ਅਤੇ ਬੋਨਸ',
+    adjustments: 'ਸਾਮਾਨ, ਛੋਟ ਅਤੇ ਬੋਨਸ',
     skipped_entries: 'ਛੱਡੀਆਂ ਐਂਟਰੀਆਂ',
   },
   phases: {
@@ -37,7 +37,7 @@ export const backup: Translation['backup'] = {
     savingSafetyCopy: 'ਸੁਰੱਖਿਆ ਕਾਪੀ ਸੇਵ ਹੋ ਰਹੀ ਹੈ',
     restoring: 'ਤੁਹਾਡੀ ਵਹੀ ਵਾਪਸ ਆ ਰਹੀ ਹੈ',
   },
-  title: 'ਬੈਕਅੱਪ ਅਤੇ ਵਾਪਸੀ',
+  title: 'ਬੈਕਅੱਪ ਲਵੋ ਜਾਂ ਵਾਪਸ ਲਿਆਓ',
   lastBackup: 'ਪਿਛਲਾ ਬੈਕਅੱਪ',
   noBackup: 'ਹਾਲੇ ਕੋਈ ਬੈਕਅੱਪ ਨਹੀਂ',
   onlyCopy: 'ਤੁਹਾਡੀ ਵਹੀ ਸਿਰਫ਼ ਇਸੇ ਫੋਨ ਵਿੱਚ ਹੈ।',
@@ -66,7 +66,7 @@ export const backup: Translation['backup'] = {
   conflict: {
     title: 'ਕਿਹੜੀ ਵਹੀ ਰੱਖਣੀ ਹੈ?',
     message: 'ਕਲਾਊਡ ਵਿੱਚ ਤੁਹਾਡੇ ਪਿਛਲੇ 7 ਬੈਕਅੱਪ ਰਹਿੰਦੇ ਹਨ, ਇਸ ਲਈ ਬਦਲਿਆ ਗਿਆ ਬੈਕਅੱਪ ਵੀ ਕੁਝ ਦਿਨ ਪਿਆ ਰਹੇਗਾ।',
-    confirmTitle: 'ਕਲਾਊਡ ਵਾਲਾ ਬੈਕਅੱਪ ਬਦਲਣਾ ਹੈ?',
+    confirmTitle: 'ਕਲਾਊਡ ਬੈਕਅੱਪ ਦੀ ਥਾਂ ਇਹ ਵਹੀ ਰੱਖਣੀ ਹੈ?',
     confirm: 'ਬਦਲ ਦਿਓ',
     restoreCloud: 'ਕਲਾਊਡ ਬੈਕਅੱਪ ਵਾਪਸ ਲਿਆਓ',
     replaceCloud: 'ਇਸ ਫੋਨ ਵਾਲੀ ਵਹੀ ਰੱਖੋ',
@@ -86,7 +86,7 @@ export const backup: Translation['backup'] = {
     replacesDamaged: 'ਇਸ ਫੋਨ ਵਾਲੀ ਵਹੀ ਪੜ੍ਹੀ ਨਹੀਂ ਜਾ ਰਹੀ। ਉਹ ਪਾਸੇ ਰੱਖੀ ਜਾਵੇਗੀ, ਮਿਟਾਈ ਨਹੀਂ ਜਾਵੇਗੀ।',
     done: 'ਤੁਹਾਡੀ ਵਹੀ ਵਾਪਸ ਆ ਗਈ',
     failed: 'ਕੁਝ ਵੀ ਨਹੀਂ ਬਦਲਿਆ',
-    goBack: 'ਵਾਪਸੀ ਤੋਂ ਪਹਿਲਾਂ ਵਾਲੀ ਵਹੀ ਲਿਆਓ',
+    goBack: 'ਬੈਕਅੱਪ ਲਿਆਉਣ ਤੋਂ ਪਹਿਲਾਂ ਵਾਲੀ ਵਹੀ ’ਤੇ ਮੁੜੋ',
   },
   reminder: {
     title: 'ਆਪਣੀ ਵਹੀ ਦਾ ਬੈਕਅੱਪ ਲਵੋ',

@@ -38,6 +38,6 @@ export const bulkEntry: Translation['bulkEntry'] = {
   leave: {
     message: '“ਸਭ ਸੇਵ ਕਰੋ” ਦਬਾਉਣ ਤੱਕ ਤੁਹਾਡਾ ਲਿਖਿਆ ਵਹੀ ਵਿੱਚ ਨਹੀਂ ਚੜ੍ਹੇਗਾ।',
     keep: 'ਬਾਅਦ ਵਿੱਚ ਪੂਰਾ ਕਰੋ',
-    discard: 'ਬਦਲਾਅ ਛੱਡ ਦਿਓ',
+    discard: 'ਬਦਲਾਅ ਮਿਟਾ ਦਿਓ',
   },
 };

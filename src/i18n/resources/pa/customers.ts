@@ -69,7 +69,7 @@ export const customers: Translation['customers'] = {
     remind: 'ਯਾਦ ਕਰਾਓ',
     addPayment: 'ਪੇਮੈਂਟ ਲਿਖੋ',
     addMilk: 'ਦੁੱਧ ਲਿਖੋ',
-    addAdjustment: 'ਸਮਾਨ ਜਾਂ ਛੋਟ ਲਿਖੋ',
+    addAdjustment: 'ਸਾਮਾਨ ਜਾਂ ਛੋਟ ਲਿਖੋ',
     adjustmentHint: 'ਘਿਓ, ਪਨੀਰ, ਫੀਡ, ਬੋਨਸ',
     history: 'ਸਾਰਾ ਪਿਛਲਾ ਹਿਸਾਬ',
     view: 'ਦੇਖਣ ਦਾ ਤਰੀਕਾ',

@@ -44,7 +44,7 @@ export const ledger: Translation['ledger'] = {
   entryKinds: { sale: 'ਵਿਕਰੀ', purchase: 'ਖਰੀਦ' },
   paymentDirections: { received: 'ਮਿਲੇ', paid: 'ਦਿੱਤੇ' },
   paymentModes: { cash: 'ਨਕਦ', upi: 'UPI', other: 'ਹੋਰ' },
-  adjustmentKinds: { charge: 'ਸਮਾਨ ਜਾਂ ਖਰਚਾ', credit: 'ਛੋਟ ਜਾਂ ਬੋਨਸ' },
+  adjustmentKinds: { charge: 'ਸਾਮਾਨ ਜਾਂ ਖਰਚਾ', credit: 'ਛੋਟ ਜਾਂ ਬੋਨਸ' },
   paymentTitles: {
     received: { cash: 'ਨਕਦ ਮਿਲੇ', upi: 'UPI ਰਾਹੀਂ ਮਿਲੇ', other: 'ਪੈਸੇ ਮਿਲੇ' },
     paid: { cash: 'ਨਕਦ ਦਿੱਤੇ', upi: 'UPI ਰਾਹੀਂ ਦਿੱਤੇ', other: 'ਪੈਸੇ ਦਿੱਤੇ' },

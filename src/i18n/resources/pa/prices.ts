@@ -42,9 +42,9 @@ export const prices: Translation['prices'] = {
   },
   customRates: {
     title: 'ਗਾਹਕਾਂ ਦੇ ਵੱਖਰੇ ਰੇਟ ਵੀ ਬਦਲਣੇ ਹਨ?',
-    message_one: '{{name}} ਦਾ ਵੱਖਰਾ ਰੇਟ ਹੈ। ਉਹ {{oldRate}} ਤੋਂ {{newRate}} ਹੋ ਜਾਵੇਗਾ।',
+    message_one: '{{name}} ਦਾ ਵੱਖਰਾ ਰੇਟ ਹੈ। ਬਦਲਣ ’ਤੇ ਉਹ {{oldRate}} ਤੋਂ {{newRate}} ਹੋ ਜਾਵੇਗਾ।',
     message_other:
-      '{{count}} ਗਾਹਕਾਂ ਦੇ ਵੱਖਰੇ ਰੇਟ ਹਨ। ਜਿਵੇਂ, {{name}} ਦਾ ਰੇਟ {{oldRate}} ਤੋਂ {{newRate}} ਹੋ ਜਾਵੇਗਾ।',
+      '{{count}} ਗਾਹਕਾਂ ਦੇ ਵੱਖਰੇ ਰੇਟ ਹਨ। ਜਿਵੇਂ, ਬਦਲਣ ’ਤੇ {{name}} ਦਾ ਰੇਟ {{oldRate}} ਤੋਂ {{newRate}} ਹੋ ਜਾਵੇਗਾ।',
     move: 'ਓਨੇ ਹੀ ਫ਼ਰਕ ਨਾਲ ਬਦਲੋ',
     keep: 'ਉਹੀ ਰੇਟ ਰੱਖੋ',
   },

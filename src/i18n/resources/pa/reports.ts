@@ -8,7 +8,7 @@ export const reports: Translation['reports'] = {
   lakhs: '{{value}} ਲੱਖ',
   lastTwelveMonths: 'ਪਿਛਲੇ 12 ਮਹੀਨੇ',
   value: {
-    title: 'ਦੁੱਧ ਦੀ ਕੀਮਤ',
+    title: 'ਦੁੱਧ ਦੀ ਰਕਮ',
     soldMore: 'ਖਰੀਦ ਨਾਲੋਂ ਵਿਕਰੀ ਵੱਧ',
     boughtMore: 'ਵਿਕਰੀ ਨਾਲੋਂ ਖਰੀਦ ਵੱਧ',
   },

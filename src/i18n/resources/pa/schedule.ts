@@ -9,7 +9,7 @@ export const schedule: Translation['schedule'] = {
     hint: '“ਸਭ ਦੀ ਐਂਟਰੀ” ਵਿੱਚ ਇੰਨਾ ਦੁੱਧ ਆਪੇ ਭਰਿਆ ਆਵੇਗਾ। ਨਾ ਲਿਖੋਗੇ ਤਾਂ ਪਿਛਲੀ ਐਂਟਰੀ ਜਿੰਨਾ ਆਵੇਗਾ।',
     frequency: 'ਕਦੋਂ-ਕਦੋਂ',
     weekdays: 'ਦੁੱਧ ਦੇ ਦਿਨ',
-    frequencies: { daily: 'ਰੋਜ਼', alternateDays: 'ਦਿਨ ਛੱਡ ਕੇ', weekdays: 'ਕੁਝ ਦਿਨ' },
+    frequencies: { daily: 'ਰੋਜ਼', alternateDays: 'ਇੱਕ ਦਿਨ ਛੱਡ ਕੇ', weekdays: 'ਕੁਝ ਦਿਨ' },
     nextDelivery: 'ਦੁੱਧ ਦਾ ਅਗਲਾ ਦਿਨ',
     tomorrow: 'ਭਲਕੇ',
     weekdayRequired: 'ਘੱਟੋ-ਘੱਟ ਇੱਕ ਦਿਨ ਚੁਣੋ',

@@ -30,6 +30,6 @@ export const security: Translation['security'] = {
   premiumOnly: 'ਸੁਰੱਖਿਆ ਪ੍ਰੀਮੀਅਮ ਨਾਲ ਮਿਲਦੀ ਹੈ',
   premiumOnlyMessage: 'ਐਪ ਨੂੰ ਪਾਸਵਰਡ ਨਾਲ ਲੌਕ ਕਰੋ, ਅਤੇ ਕਲਾਊਡ ਬੈਕਅੱਪ ਨੂੰ SMS ਕੋਡ ਨਾਲ ਸੁਰੱਖਿਅਤ ਰੱਖੋ।',
   seePremium: 'ਪ੍ਰੀਮੀਅਮ ਦੇਖੋ',
-  phoneCheck: 'ਬੈਕਅੱਪ ਵਾਪਸੀ ਵੇਲੇ ਨੰਬਰ ਦੀ ਜਾਂਚ',
+  phoneCheck: 'ਬੈਕਅੱਪ ਲਿਆਉਣ ਵੇਲੇ ਨੰਬਰ ਦੀ ਜਾਂਚ',
   phoneCheckHint: 'ਨਵੇਂ ਫੋਨ ’ਤੇ ਤੁਹਾਡਾ ਕਲਾਊਡ ਬੈਕਅੱਪ SMS ਕੋਡ ਨਾਲ ਹੀ ਖੁੱਲ੍ਹੇਗਾ',
 };
