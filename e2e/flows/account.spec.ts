@@ -1,13 +1,9 @@
 import { expect } from '@playwright/test';
 
-import {
-  openSetting,
-  relaunchSignedIn,
-  submitAppPassword,
-  submitOtpCode,
-} from '../support/account';
+import { relaunchSignedIn, submitAppPassword, submitOtpCode } from '../support/account';
 import { createAccount, generatePhone } from '../support/api';
 import { findTestId, findText, openApp, test } from '../support/app';
+import { openSetting } from '../support/navigation';
 
 test('signing in by code and buying premium removes the ads', async ({ page }) => {
   const phone = generatePhone();

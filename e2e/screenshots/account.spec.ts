@@ -1,13 +1,11 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import { openSetting, relaunchSignedIn, submitOtpCode } from '../support/account';
+import { relaunchSignedIn, submitOtpCode } from '../support/account';
 import { createAccount, generatePhone } from '../support/api';
 import { findTestId, findText, openApp, test } from '../support/app';
+import { setOnline, SMALL_VIEWPORT } from '../support/device';
+import { openSetting } from '../support/navigation';
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
-
-function setOnline(page: Page, isOnline: boolean) {
-  return page.evaluate(value => window.preview.setOnline(value), isOnline);
-}
 
 test('sign-in by code', async ({ page }) => {
   await openApp(page);
@@ -148,7 +146,7 @@ test('ads and premium in a release', async ({ page }) => {
 
 test('account screens in Hindi on a small phone', async ({ page }) => {
   const phone = generatePhone();
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(SMALL_VIEWPORT);
   await openApp(page, { language: 'hi' });
   await openSetting(page, 'account');
   await findTestId(page, 'sign-in').click();

@@ -3,6 +3,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { createAccount, readLatestOtpCode } from '../support/api';
 import { test } from '../support/app';
+import { DEFAULT_VIEWPORT, SMALL_VIEWPORT } from '../support/device';
 import { captureScreen } from '../support/screenshots';
 
 async function submitForm(page: Page, text: string) {
@@ -16,8 +17,8 @@ async function captureAccessiblePage(page: Page, name: string) {
 }
 
 for (const { language, viewport } of [
-  { language: 'en', viewport: { width: 390, height: 844 } },
-  { language: 'hi', viewport: { width: 320, height: 568 } },
+  { language: 'en', viewport: DEFAULT_VIEWPORT },
+  { language: 'hi', viewport: SMALL_VIEWPORT },
 ]) {
   test(`account deletion page in ${language}`, async ({ page }) => {
     const { phone } = await createAccount(page);

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { submitOtpCode } from '../support/account';
 import { createAccount } from '../support/api';
@@ -11,18 +11,11 @@ import {
   pickBackupFile,
   signInByPassword,
 } from '../support/backup';
+import { setOnline, setStorageFault, SMALL_VIEWPORT } from '../support/device';
 import { captureWhenVisible } from '../support/screenshots';
-import { captureLoadStates, SMALL_VIEWPORT } from '../support/settings';
+import { captureLoadStates } from '../support/settings';
 
 const BACKUP_BYTES = readFileSync('dev/testing/__fixtures__/backup-v1.json');
-
-function setStorageFault(page: Page, fault: Parameters<Window['preview']['setStorageFault']>[0]) {
-  return page.evaluate(storageFault => window.preview.setStorageFault(storageFault), fault);
-}
-
-function setOnline(page: Page, isOnline: boolean) {
-  return page.evaluate(value => window.preview.setOnline(value), isOnline);
-}
 
 test('file backup and restore', async ({ page }) => {
   await openApp(page, { sample: 'centre' });

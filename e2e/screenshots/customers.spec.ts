@@ -1,10 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { StorageFault } from '../../dev/preview/browser/storageFault';
-import { findTestId, findText, openApp, test } from '../support/app';
+import { type AppOptions, findTestId, findText, openApp, test } from '../support/app';
+import { pickFile, setStorageFault, SMALL_VIEWPORT } from '../support/device';
+import { openCustomer, openCustomerMenuItem } from '../support/navigation';
 import { captureScreen } from '../support/screenshots';
-
-const SMALL_VIEWPORT = { width: 320, height: 568 };
 
 const IMPORT_CSV = `Customer list January 2027
 Sr No,Customer Name,Mobile No.,Shift,Route,Milk,Qty,Rate,Balance,Address
@@ -15,110 +14,93 @@ Sr No,Customer Name,Mobile No.,Shift,Route,Milk,Qty,Rate,Balance,Address
 5,Dinesh Rathod,90000 10005,Morning,Station Road,Cow,2,,,
 ,Total,,,,,,,"1,950",`;
 
-async function openCustomerList(page: Page, options?: Parameters<typeof openApp>[1]) {
+async function openCustomerList(page: Page, options?: AppOptions) {
   await openApp(page, options);
   await findTestId(page, 'tab-customers').click();
 }
 
-async function openCustomer(page: Page, customerNumber: number) {
-  await findTestId(page, 'search').fill(String(customerNumber));
-  await findTestId(page, `customer-${customerNumber}`).click();
-}
-
-async function openImport(page: Page) {
-  await findTestId(page, 'open-customer-menu').click();
-  await findTestId(page, 'menu-import').click();
-}
-
 async function chooseFile(page: Page, text: string) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await findTestId(page, 'choose-file').click();
-  const file = { name: 'Customer list.csv', mimeType: 'text/csv', buffer: Buffer.from(text) };
-  await (await fileChooser).setFiles(file);
+  await pickFile(page, 'choose-file', 'Customer list.csv', text);
 }
 
 /** Scrolls to the element, which also waits for the screen that has it. */
-async function captureAt(page: Page, testId: string, name: string) {
+async function captureElement(page: Page, testId: string, name: string) {
   await findTestId(page, testId).scrollIntoViewIfNeeded();
   await captureScreen(page, `customers/${name}`);
 }
 
-async function setStorageFault(page: Page, fault: StorageFault | null) {
-  await page.evaluate(storageFault => window.preview.setStorageFault(storageFault), fault);
-}
-
 test('list', async ({ page }) => {
   await openCustomerList(page);
-  await captureAt(page, 'customer-8', 'list');
+  await captureElement(page, 'customer-8', 'list');
 
   await findTestId(page, 'filter-archived').click();
-  await captureAt(page, 'customer-36', 'list-archived');
+  await captureElement(page, 'customer-36', 'list-archived');
 
   await findTestId(page, 'search').fill('Zubin');
-  await captureAt(page, 'clear-filters', 'list-no-match');
+  await captureElement(page, 'clear-filters', 'list-no-match');
 
   await findTestId(page, 'clear-filters').click();
   await findTestId(page, 'open-customer-menu').click();
-  await captureAt(page, 'menu-import', 'list-menu');
+  await captureElement(page, 'menu-import', 'list-menu');
 });
 
 test('first customer', async ({ page }) => {
   await openApp(page, { sample: null });
   await findTestId(page, 'onboarding-skip').click();
   await findTestId(page, 'tab-customers').click();
-  await captureAt(page, 'add-customer', 'list-empty');
+  await captureElement(page, 'add-customer', 'list-empty');
 
   await findTestId(page, 'add-customer').click();
-  await captureAt(page, 'name', 'form-new');
+  await captureElement(page, 'name', 'form-new');
 
   await findTestId(page, 'name').fill('Ramesh Patil');
   await findTestId(page, 'save').click();
   await findTestId(page, 'customer-1').click();
-  await captureAt(page, 'add-milk', 'detail-empty');
+  await captureElement(page, 'add-milk', 'detail-empty');
 
   await findTestId(page, 'call-customer').click();
-  await captureAt(page, 'dialog-confirm', 'detail-no-phone');
+  await captureElement(page, 'dialog-confirm', 'detail-no-phone');
 
   await findTestId(page, 'dialog-confirm').click();
   await findTestId(page, 'delete-customer').click();
-  await captureAt(page, 'dialog-confirm', 'form-delete');
+  await captureElement(page, 'dialog-confirm', 'form-delete');
 });
 
 test('buyer', async ({ page }) => {
   await openCustomerList(page);
   await openCustomer(page, 1);
-  await captureAt(page, 'add-milk', 'detail-ledger');
+  await captureElement(page, 'add-milk', 'detail-ledger');
 
   await findTestId(page, 'previous-month').click();
   await expect(findText(page, 'December 2026')).toBeVisible();
   await findTestId(page, 'view-calendar').click();
-  await captureAt(page, 'add-milk', 'detail-calendar');
+  await captureElement(page, 'add-milk', 'detail-calendar');
 
   await findTestId(page, 'previous-month').click();
   await expect(findText(page, 'November 2026')).toBeVisible();
   await findTestId(page, 'view-ledger').click();
-  await captureAt(page, 'add-milk', 'detail-billed-month');
+  await captureElement(page, 'add-milk', 'detail-billed-month');
 
   await findTestId(page, 'back').click();
   await openCustomer(page, 36);
-  await captureAt(page, 'activate-customer', 'detail-archived');
+  await captureElement(page, 'activate-customer', 'detail-archived');
 });
 
 test('seller', async ({ page }) => {
   await openCustomerList(page, { sample: 'centre' });
-  await captureAt(page, 'search', 'list-centre');
+  await captureElement(page, 'search', 'list-centre');
   await openCustomer(page, 24);
-  await captureAt(page, 'add-milk', 'detail-seller');
+  await captureElement(page, 'add-milk', 'detail-seller');
 
   await findTestId(page, 'edit-customer').click();
-  await captureAt(page, 'name', 'form-edit');
+  await captureElement(page, 'name', 'form-edit');
 
   await findTestId(page, 'delete-customer').click();
-  await captureAt(page, 'dialog-confirm', 'form-delete-blocked');
+  await captureElement(page, 'dialog-confirm', 'form-delete-blocked');
 
   await findTestId(page, 'dialog-cancel').click();
   await findTestId(page, 'archive-customer').click();
-  await captureAt(page, 'dialog-confirm', 'form-archive');
+  await captureElement(page, 'dialog-confirm', 'form-archive');
 });
 
 test('form errors', async ({ page }) => {
@@ -126,17 +108,17 @@ test('form errors', async ({ page }) => {
   await findTestId(page, 'add-customer').click();
   await findTestId(page, 'name').fill('Baban More');
   await findTestId(page, 'phone').fill('12345');
-  await captureAt(page, 'duplicate-name', 'form-errors');
+  await captureElement(page, 'duplicate-name', 'form-errors');
 
   await findTestId(page, 'type-buyer').click();
   await findTestId(page, 'milkTypes-buffalo').click();
   await findTestId(page, 'more-details').click();
   await findTestId(page, 'buffaloRate').fill('72');
-  await captureAt(page, 'buffaloRate', 'form-rates');
+  await captureElement(page, 'buffaloRate', 'form-rates');
 
   await findTestId(page, 'openingBalance').fill('1500');
   await findTestId(page, 'number').fill('3');
-  await captureAt(page, 'number', 'form-number-taken');
+  await captureElement(page, 'number', 'form-number-taken');
 });
 
 for (const [effect, state] of [
@@ -148,7 +130,7 @@ for (const [effect, state] of [
     await expect(findTestId(page, 'today-list')).toBeVisible();
     await setStorageFault(page, { sqlPattern: 'FROM customers', effect });
     await findTestId(page, 'tab-customers').click();
-    await captureAt(page, 'open-customer-menu', `list-${state}`);
+    await captureElement(page, 'open-customer-menu', `list-${state}`);
   });
 
   for (const [screenName, testId] of [
@@ -160,33 +142,33 @@ for (const [effect, state] of [
       await expect(findTestId(page, testId)).toBeVisible();
       await setStorageFault(page, { sqlPattern: 'FROM customers', effect });
       await findTestId(page, testId).click();
-      await captureAt(page, 'back', `${screenName}-${state}`);
+      await captureElement(page, 'back', `${screenName}-${state}`);
     });
   }
 }
 
 test('import', async ({ page }) => {
   await openCustomerList(page);
-  await openImport(page);
-  await captureAt(page, 'choose-file', 'import-guide');
+  await openCustomerMenuItem(page, 'menu-import');
+  await captureElement(page, 'choose-file', 'import-guide');
 
   await chooseFile(page, 'Fat,Rate\n3.5,32');
-  await captureAt(page, 'import-error', 'import-refused');
+  await captureElement(page, 'import-error', 'import-refused');
 
   await chooseFile(page, 'Name\nRamesh Patil');
-  await captureAt(page, 'import-row-2', 'import-nothing-new');
+  await captureElement(page, 'import-row-2', 'import-nothing-new');
 
   await chooseFile(page, IMPORT_CSV);
-  await captureAt(page, 'confirm-import', 'import-preview');
-  await captureAt(page, 'import-row-6', 'import-preview-rows');
+  await captureElement(page, 'confirm-import', 'import-preview');
+  await captureElement(page, 'import-row-6', 'import-preview-rows');
 
   await setStorageFault(page, { sqlPattern: 'INSERT INTO customers', effect: 'diskFull' });
   await findTestId(page, 'confirm-import').click();
-  await captureAt(page, 'confirm-import', 'import-failed');
+  await captureElement(page, 'confirm-import', 'import-failed');
 
   await setStorageFault(page, null);
   await findTestId(page, 'confirm-import').click();
-  await captureAt(page, 'customer-37', 'import-done');
+  await captureElement(page, 'customer-37', 'import-done');
 });
 
 async function addLongestCustomer() {
@@ -202,25 +184,25 @@ for (const language of ['en', 'hi'] as const) {
   test(`small phone in ${language}`, async ({ page }) => {
     await page.setViewportSize(SMALL_VIEWPORT);
     await openCustomerList(page, { sample: 'centre', language, prepare: addLongestCustomer });
-    await captureAt(page, 'search', `small-${language}-list`);
+    await captureElement(page, 'search', `small-${language}-list`);
 
     await findTestId(page, 'add-customer').click();
-    await captureAt(page, 'name', `small-${language}-form`);
+    await captureElement(page, 'name', `small-${language}-form`);
 
     await findTestId(page, 'back').click();
     await openCustomer(page, 500);
-    await captureAt(page, 'add-milk', `small-${language}-detail`);
+    await captureElement(page, 'add-milk', `small-${language}-detail`);
 
     await findTestId(page, 'back').click();
     await openCustomer(page, 24);
     await findTestId(page, 'view-calendar').click();
-    await captureAt(page, 'calendar-day-2027-01-08', `small-${language}-calendar`);
+    await captureElement(page, 'calendar-day-2027-01-08', `small-${language}-calendar`);
 
     await findTestId(page, 'back').click();
-    await openImport(page);
-    await captureAt(page, 'choose-file', `small-${language}-import`);
+    await openCustomerMenuItem(page, 'menu-import');
+    await captureElement(page, 'choose-file', `small-${language}-import`);
 
     await chooseFile(page, IMPORT_CSV);
-    await captureAt(page, 'confirm-import', `small-${language}-import-preview`);
+    await captureElement(page, 'confirm-import', `small-${language}-import-preview`);
   });
 }

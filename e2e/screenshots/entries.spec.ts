@@ -1,19 +1,15 @@
 import { expect, type Page } from '@playwright/test';
 
 import { findTestId, findText, openApp, pressKeys, test } from '../support/app';
+import { LANDSCAPE_VIEWPORT, setStorageFault, SMALL_VIEWPORT } from '../support/device';
+import { openCustomer } from '../support/navigation';
 import { captureScreen } from '../support/screenshots';
 
 const COMPACT_LAYOUTS = [
-  { name: 'small', language: 'en', viewport: { width: 320, height: 568 } },
-  { name: 'small-hindi', language: 'hi', viewport: { width: 320, height: 568 } },
-  { name: 'landscape', language: 'en', viewport: { width: 740, height: 360 } },
+  { name: 'small', language: 'en', viewport: SMALL_VIEWPORT },
+  { name: 'small-hindi', language: 'hi', viewport: SMALL_VIEWPORT },
+  { name: 'landscape', language: 'en', viewport: LANDSCAPE_VIEWPORT },
 ] as const;
-
-async function openCustomer(page: Page, name: string, number: number) {
-  await findTestId(page, 'tab-customers').click();
-  await findTestId(page, 'search').fill(name);
-  await findTestId(page, `customer-${number}`).click();
-}
 
 /** Types each text on the keypad, with Next between them. */
 async function typeFields(page: Page, [firstText, ...otherTexts]: string[]) {
@@ -45,7 +41,7 @@ async function prepareLongValues() {
 
 test('milk entry at a flat rate', async ({ page }) => {
   await openApp(page);
-  await openCustomer(page, 'Ramesh', 1);
+  await openCustomer(page, 1);
   await findTestId(page, 'add-milk').click();
   await captureScreen(page, 'entries/milk-empty');
 
@@ -84,14 +80,12 @@ test('milk entry without a price', async ({ page }) => {
       await customers.addCustomer({ name: 'Ramesh Patil' });
     },
   });
-  await openCustomer(page, 'Ramesh', 1);
+  await openCustomer(page, 1);
   await findTestId(page, 'add-milk').click();
   await captureScreen(page, 'entries/milk-first-price');
 
   await typeFields(page, ['2', '60']);
-  await page.evaluate(() =>
-    window.preview.setStorageFault({ sqlPattern: '^INSERT', effect: 'diskFull' }),
-  );
+  await setStorageFault(page, { sqlPattern: '^INSERT', effect: 'diskFull' });
   await findTestId(page, 'save').click();
   await captureScreen(page, 'entries/milk-disk-full');
 });
@@ -100,10 +94,7 @@ for (const effect of ['stall', 'error'] as const) {
   test(`milk entry and queue with a storage ${effect}`, async ({ page }) => {
     await openApp(page, { sample: 'centre' });
     await findTestId(page, 'visit-1').waitFor();
-    await page.evaluate(fault => window.preview.setStorageFault(fault), {
-      sqlPattern: 'FROM milk_entries',
-      effect,
-    });
+    await setStorageFault(page, { sqlPattern: 'FROM milk_entries', effect });
     await findTestId(page, 'visit-1').click();
     await captureScreen(page, `entries/milk-${effect}`);
 
@@ -115,7 +106,7 @@ for (const effect of ['stall', 'error'] as const) {
 
 test('payment and adjustment', async ({ page }) => {
   await openApp(page);
-  await openCustomer(page, 'Ramesh', 1);
+  await openCustomer(page, 1);
   await findTestId(page, 'add-payment').click();
   await captureScreen(page, 'entries/payment-empty');
 
@@ -145,7 +136,7 @@ test('day sheet', async ({ page }) => {
       await bills.issueBill(buyer.id, { fromDate: '2027-01-01', toDate: '2027-01-07' });
     },
   });
-  await openCustomer(page, 'Sai Tea', 16);
+  await openCustomer(page, 16);
   await findTestId(page, 'view-calendar').click();
   await findTestId(page, 'calendar-day-2027-01-05').click();
   await captureScreen(page, 'entries/day-filled');
@@ -158,7 +149,7 @@ test('day sheet', async ({ page }) => {
 
 test('day sheet after its only entry is deleted', async ({ page }) => {
   await openApp(page);
-  await openCustomer(page, 'Ramesh', 1);
+  await openCustomer(page, 1);
   await findTestId(page, 'view-calendar').click();
   await findTestId(page, 'calendar-day-2027-01-08').click();
   await findTestId(page, /^record-/).click();
@@ -251,7 +242,7 @@ for (const { name, language, viewport } of COMPACT_LAYOUTS) {
     });
 
     test('sheets', async ({ page }) => {
-      await openCustomer(page, 'Marutirao', 27);
+      await openCustomer(page, 27);
       await findTestId(page, 'add-payment').click();
       await captureScreen(page, `entries/${name}-payment`);
 

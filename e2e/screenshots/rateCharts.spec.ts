@@ -1,9 +1,10 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { LanguageCode } from '../../src/domain/business';
 import { findTestId, pressKeys, test } from '../support/app';
-import { captureScreen } from '../support/screenshots';
-import { captureLoadStates, openSettings, SMALL_VIEWPORT } from '../support/settings';
+import { pickFile, SMALL_VIEWPORT } from '../support/device';
+import { captureScreen, captureWhenVisible } from '../support/screenshots';
+import { captureLoadStates, openSettings } from '../support/settings';
 
 const IRREGULAR_CHART_CSV = `CLR/Fat,5.0,5.5,6.0,6.5,7.0,7.5,8.0
 26,21.40,45.10,48.90,52.70,56.50,60.30,64.10
@@ -25,14 +26,7 @@ async function openRateCharts(
 }
 
 async function importChart(page: Page, csvText: string) {
-  const fileChooserPromise = page.waitForEvent('filechooser');
-  await findTestId(page, 'import-chart').click();
-  const fileChooser = await fileChooserPromise;
-  await fileChooser.setFiles({
-    name: 'chart.csv',
-    mimeType: 'text/csv',
-    buffer: Buffer.from(csvText),
-  });
+  await pickFile(page, 'import-chart', 'chart.csv', csvText);
 }
 
 /** Generates and saves a chart, and leaves it open. */
@@ -83,8 +77,7 @@ test('generating, editing and deleting a chart', async ({ page }) => {
   await findTestId(page, 'startDate').click();
   await findTestId(page, 'date-2027-01-21').click();
   await findTestId(page, 'save-revision').click();
-  await expect(findTestId(page, 'chart-mixed-2027-01-21')).toBeVisible();
-  await captureScreen(page, 'rateCharts/list');
+  await captureWhenVisible(page, 'chart-mixed-2027-01-21', 'rateCharts/list');
 
   await findTestId(page, 'chart-mixed-2027-01-21').click();
   await findTestId(page, 'delete-chart').click();
@@ -94,23 +87,19 @@ test('generating, editing and deleting a chart', async ({ page }) => {
 test('importing a chart', async ({ page }) => {
   await openRateCharts(page, 'milkman');
   await importChart(page, 'Fat,Rate\n6,48\n6.5,fifty');
-  await expect(findTestId(page, 'dialog-cancel')).toBeVisible();
-  await captureScreen(page, 'rateCharts/import-refused');
+  await captureWhenVisible(page, 'dialog-cancel', 'rateCharts/import-refused');
 
   await findTestId(page, 'dialog-cancel').click();
   await importChart(page, IRREGULAR_CHART_CSV);
-  await expect(findTestId(page, 'irregular-rates')).toBeVisible();
-  await captureScreen(page, 'rateCharts/import-irregular');
+  await captureWhenVisible(page, 'irregular-rates', 'rateCharts/import-irregular');
 
   await findTestId(page, 'back').click();
   await importChart(page, TWO_MILKS_CSV);
-  await expect(findTestId(page, 'milkType-buffalo')).toBeVisible();
-  await captureScreen(page, 'rateCharts/import-two-milks');
+  await captureWhenVisible(page, 'milkType-buffalo', 'rateCharts/import-two-milks');
 
   await findTestId(page, 'save-chart').click();
   await findTestId(page, 'dialog-cancel').click();
-  await expect(findTestId(page, 'buy-by-chart')).toBeVisible();
-  await captureScreen(page, 'rateCharts/list-unused');
+  await captureWhenVisible(page, 'buy-by-chart', 'rateCharts/list-unused');
 });
 
 test("a centre's charts", async ({ page }) => {

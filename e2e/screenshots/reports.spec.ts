@@ -1,4 +1,5 @@
 import { findTestId, openApp, test } from '../support/app';
+import { setStorageFault } from '../support/device';
 import { captureScreen } from '../support/screenshots';
 
 for (const sample of ['milkman', 'centre'] as const) {
@@ -72,10 +73,7 @@ for (const effect of ['stall', 'error'] as const) {
   test(`reports and history with a storage ${effect}`, async ({ page }) => {
     await openApp(page);
     await findTestId(page, 'tab-reports').waitFor();
-    await page.evaluate(fault => window.preview.setStorageFault(fault), {
-      sqlPattern: 'FROM payments',
-      effect,
-    });
+    await setStorageFault(page, { sqlPattern: 'FROM payments', effect });
     await findTestId(page, 'tab-reports').click();
     await captureScreen(page, `reports/${effect}`);
 

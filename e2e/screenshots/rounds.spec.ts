@@ -1,29 +1,22 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { StorageFault } from '../../dev/preview/browser/storageFault';
-import { findTestId, findText, openApp, pressKeys, test } from '../support/app';
-import { captureScreen } from '../support/screenshots';
-
-const SMALL_VIEWPORT = { width: 320, height: 568 };
-const LANDSCAPE_VIEWPORT = { width: 740, height: 360 };
-
-function setStorageFault(page: Page, fault: StorageFault | null) {
-  return page.evaluate(storageFault => window.preview.setStorageFault(storageFault), fault);
-}
+import { findTestId, findText, openApp, pressKeys, test, typeOnKeypad } from '../support/app';
+import {
+  DEFAULT_VIEWPORT,
+  LANDSCAPE_VIEWPORT,
+  setStorageFault,
+  SMALL_VIEWPORT,
+} from '../support/device';
+import { openCustomer } from '../support/navigation';
+import { captureScreen, captureWhenVisible } from '../support/screenshots';
 
 async function openBulkEntry(page: Page) {
   await findTestId(page, 'open-bulk-entry').click();
   await expect(findTestId(page, 'save-all')).toBeVisible();
 }
 
-async function typeInField(page: Page, fieldId: string, characters: string) {
-  await findTestId(page, fieldId).click();
-  await pressKeys(page, characters);
-}
-
 async function captureToday(page: Page, name: string) {
-  await expect(findTestId(page, 'today-list')).toBeVisible();
-  await captureScreen(page, `today/${name}`);
+  await captureWhenVisible(page, 'today-list', `today/${name}`);
 }
 
 async function scrollToday(page: Page, distance: number) {
@@ -63,21 +56,18 @@ test('Today of a milkman', async ({ page }) => {
 
 test('Today without customers', async ({ page }) => {
   await openApp(page, { sample: 'empty' });
-  await expect(findTestId(page, 'add-first-customer')).toBeVisible();
-  await captureScreen(page, 'today/empty');
+  await captureWhenVisible(page, 'add-first-customer', 'today/empty');
 });
 
 test('Today that fails, then loads', async ({ page }) => {
   await openApp(page, {
     prepare: () => window.preview.setStorageFault({ sqlPattern: 'bulk_drafts', effect: 'error' }),
   });
-  await expect(findTestId(page, 'retry')).toBeVisible();
-  await captureScreen(page, 'today/failed');
+  await captureWhenVisible(page, 'retry', 'today/failed');
 
   await setStorageFault(page, { sqlPattern: 'bulk_drafts', effect: 'stall' });
   await page.reload();
-  await expect(findTestId(page, 'loading')).toBeVisible();
-  await captureScreen(page, 'today/loading');
+  await captureWhenVisible(page, 'loading', 'today/loading');
 });
 
 test('bulk entry of deliveries', async ({ page }) => {
@@ -87,7 +77,7 @@ test('bulk entry of deliveries', async ({ page }) => {
 
   await findTestId(page, 'bulk-filter-pending').click();
   await findTestId(page, 'quantity-15-mixed-increase').click();
-  await typeInField(page, 'quantity-24-mixed', '0');
+  await typeOnKeypad(page, 'quantity-24-mixed', '0');
   await captureScreen(page, 'bulk-entry/keypad');
   await findTestId(page, 'key-hide').click();
   await captureScreen(page, 'bulk-entry/to-do');
@@ -126,11 +116,11 @@ test('bulk entry with readings', async ({ page }) => {
   await openBulkEntry(page);
   await captureScreen(page, 'bulk-entry/readings-carried');
 
-  await typeInField(page, 'quantity-1-buffalo', '10');
-  await typeInField(page, 'fat-1-buffalo', '6.5');
-  await typeInField(page, 'snf-1-buffalo', '8.5');
-  await typeInField(page, 'quantity-2-cow', '0');
-  await typeInField(page, 'fat-3-cow', '15');
+  await typeOnKeypad(page, 'quantity-1-buffalo', '10');
+  await typeOnKeypad(page, 'fat-1-buffalo', '6.5');
+  await typeOnKeypad(page, 'snf-1-buffalo', '8.5');
+  await typeOnKeypad(page, 'quantity-2-cow', '0');
+  await typeOnKeypad(page, 'fat-3-cow', '15');
   await captureScreen(page, 'bulk-entry/readings-invalid');
 
   await findTestId(page, 'fat-3-cow').fill('2.5');
@@ -155,8 +145,7 @@ test('bulk entry of buyers and sellers, without a selling price', async ({ page 
   await openBulkEntry(page);
   await findTestId(page, 'toggle-search').click();
   await findTestId(page, 'search').fill('sa');
-  await expect(findTestId(page, 'set-prices')).toBeVisible();
-  await captureScreen(page, 'bulk-entry/no-price');
+  await captureWhenVisible(page, 'set-prices', 'bulk-entry/no-price');
 });
 
 test('bulk entry that fails, then loads', async ({ page }) => {
@@ -164,13 +153,11 @@ test('bulk entry that fails, then loads', async ({ page }) => {
   await expect(findTestId(page, 'open-bulk-entry')).toBeVisible();
   await setStorageFault(page, { sqlPattern: 'bulk_drafts', effect: 'error' });
   await findTestId(page, 'open-bulk-entry').click();
-  await expect(findTestId(page, 'retry')).toBeVisible();
-  await captureScreen(page, 'bulk-entry/failed');
+  await captureWhenVisible(page, 'retry', 'bulk-entry/failed');
 
   await setStorageFault(page, { sqlPattern: 'bulk_drafts', effect: 'stall' });
   await findTestId(page, 'retry').click();
-  await expect(findTestId(page, 'loading')).toBeVisible();
-  await captureScreen(page, 'bulk-entry/loading');
+  await captureWhenVisible(page, 'loading', 'bulk-entry/loading');
 });
 
 for (const sample of ['milkman', 'centre'] as const) {
@@ -188,7 +175,7 @@ for (const sample of ['milkman', 'centre'] as const) {
       await openBulkEntry(page);
       await captureScreen(page, `bulk-entry/${name}`);
       await findTestId(page, 'bulk-filter-saved').click();
-      await typeInField(page, firstFieldId, '7.5');
+      await typeOnKeypad(page, firstFieldId, '7.5');
       await captureScreen(page, `bulk-entry/${name}-keypad`);
     });
   }
@@ -200,27 +187,24 @@ for (const sample of ['milkman', 'centre'] as const) {
 
     await openBulkEntry(page);
     await findTestId(page, 'bulk-filter-saved').click();
-    await typeInField(page, firstFieldId, '7.5');
+    await typeOnKeypad(page, firstFieldId, '7.5');
     await captureScreen(page, `bulk-entry/landscape-${sample}`);
   });
 }
 
 for (const [name, viewport, language] of [
-  ['en', { width: 390, height: 844 }, 'en'],
+  ['en', DEFAULT_VIEWPORT, 'en'],
   ['small-hi', SMALL_VIEWPORT, 'hi'],
 ] as const) {
   test(`usual quantities and days away: ${name}`, async ({ page }) => {
     await page.setViewportSize(viewport);
     await openApp(page, { language });
-    await findTestId(page, 'tab-customers').click();
-    await findTestId(page, 'search').fill('Sai Tea');
-    await findTestId(page, 'customer-16').click();
+    await openCustomer(page, 16);
     await findTestId(page, 'open-schedule').click();
-    await expect(findTestId(page, 'save-schedule')).toBeVisible();
-    await captureScreen(page, `schedule/${name}`);
+    await captureWhenVisible(page, 'save-schedule', `schedule/${name}`);
 
     await findTestId(page, 'slots.0.frequency-alternateDays').click();
-    await typeInField(page, 'slots.1.quantity', '600');
+    await typeOnKeypad(page, 'slots.1.quantity', '600');
     await captureScreen(page, `schedule/${name}-invalid`);
 
     await findTestId(page, 'slots.1.quantity').fill('');
@@ -231,19 +215,15 @@ for (const [name, viewport, language] of [
     await captureScreen(page, `schedule/${name}-away-sheet`);
 
     await findTestId(page, 'save-away').click();
-    await expect(findTestId(page, 'remove-away-2027-01-09')).toBeVisible();
-    await captureScreen(page, `schedule/${name}-away`);
+    await captureWhenVisible(page, 'remove-away-2027-01-09', `schedule/${name}-away`);
   });
 }
 
 test('schedule that is not set, fails and loads', async ({ page }) => {
   await openApp(page, { sample: 'centre' });
-  await findTestId(page, 'tab-customers').click();
-  await findTestId(page, 'search').fill('Eknath');
-  await findTestId(page, 'customer-24').click();
+  await openCustomer(page, 24);
   await findTestId(page, 'open-schedule').click();
-  await expect(findTestId(page, 'save-schedule')).toBeVisible();
-  await captureScreen(page, 'schedule/empty');
+  await captureWhenVisible(page, 'save-schedule', 'schedule/empty');
   await findTestId(page, 'back').click();
   await expect(findTestId(page, 'open-schedule')).toBeVisible();
   await findTestId(page, 'back').click();
@@ -251,11 +231,9 @@ test('schedule that is not set, fails and loads', async ({ page }) => {
   await setStorageFault(page, { sqlPattern: 'usual_quantities', effect: 'error' });
   await findTestId(page, 'customer-24').click();
   await findTestId(page, 'open-schedule').click();
-  await expect(findTestId(page, 'retry')).toBeVisible();
-  await captureScreen(page, 'schedule/failed');
+  await captureWhenVisible(page, 'retry', 'schedule/failed');
 
   await setStorageFault(page, { sqlPattern: 'usual_quantities', effect: 'stall' });
   await findTestId(page, 'retry').click();
-  await expect(findTestId(page, 'loading')).toBeVisible();
-  await captureScreen(page, 'schedule/loading');
+  await captureWhenVisible(page, 'loading', 'schedule/loading');
 });

@@ -1,7 +1,6 @@
 import { expect } from '@playwright/test';
 
 import {
-  openSetting,
   relaunchSignedIn,
   submitAppPassword,
   submitOtpCode,
@@ -9,6 +8,8 @@ import {
 } from '../support/account';
 import { createAccount, generatePhone } from '../support/api';
 import { findTestId, findText, openApp, test } from '../support/app';
+import { setOnline, SMALL_VIEWPORT } from '../support/device';
+import { openSetting } from '../support/navigation';
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
 
 test('security settings', async ({ page }) => {
@@ -30,7 +31,7 @@ test('security settings', async ({ page }) => {
   await submitAppPassword(page, '2580');
   await submitAppPassword(page, '2580');
   await captureWhenVisible(page, 'remove-app-password', 'security/on');
-  await page.evaluate(() => window.preview.setOnline(false));
+  await setOnline(page, false);
   await captureWhenVisible(page, 'offline', 'security/offline');
   await findTestId(page, 'remove-app-password').click();
   await captureWhenVisible(page, 'forgot-password', 'security/remove');
@@ -69,7 +70,7 @@ test('security in Hindi on a small phone', async ({ page }) => {
   await relaunchSignedIn(page, await createAccount(page, { isPremium: true }), '2580');
   await submitAppPassword(page, '0000');
   await captureWhenVisible(page, 'pin-error', 'security/small-hi-lock-landscape');
-  await page.setViewportSize({ width: 320, height: 568 });
+  await page.setViewportSize(SMALL_VIEWPORT);
   await captureScreen(page, 'security/small-hi-lock');
 
   await submitAppPassword(page, '2580');

@@ -1,8 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
 import { findTestId, findText, openApp, pressKeys, test } from '../support/app';
-import { captureScreen } from '../support/screenshots';
-import { captureLoadStates, openSettings, SMALL_VIEWPORT } from '../support/settings';
+import { SMALL_VIEWPORT } from '../support/device';
+import { captureScreen, captureWhenVisible } from '../support/screenshots';
+import { captureLoadStates, openSettings } from '../support/settings';
 
 async function captureOnboarding(page: Page, prefix: string) {
   await captureScreen(page, `${prefix}-language`);
@@ -84,8 +85,7 @@ test("a milkman's prices", async ({ page }) => {
 
   await findTestId(page, 'sellRate').fill('65');
   await findTestId(page, 'save').click();
-  await expect(findTestId(page, 'dialog-move')).toBeVisible();
-  await captureScreen(page, 'settings/prices-custom-rates-dialog');
+  await captureWhenVisible(page, 'dialog-move', 'settings/prices-custom-rates-dialog');
 });
 
 test("a centre's prices", async ({ page }) => {
@@ -160,14 +160,9 @@ test('customer order', async ({ page }) => {
   await openFirstRoute(page);
   await captureScreen(page, 'settings/route-order');
 
-  const handle = await page
-    .getByTestId(/^drag-handle-/)
-    .first()
-    .boundingBox();
-  await page
-    .getByTestId(/^drag-handle-/)
-    .first()
-    .hover();
+  const firstHandle = page.getByTestId(/^drag-handle-/).first();
+  const handle = await firstHandle.boundingBox();
+  await firstHandle.hover();
   await page.mouse.down();
   await page.mouse.move(handle.x + handle.width / 2, handle.y + handle.height * 3, { steps: 20 });
   await captureScreen(page, 'settings/route-order-dragging');

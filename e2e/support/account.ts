@@ -3,11 +3,6 @@ import { expect, type Page } from '@playwright/test';
 import { readLatestOtpCode, type TestAccount } from './api';
 import { findTestId } from './app';
 
-export async function openSetting(page: Page, name: 'account' | 'premium' | 'security') {
-  await findTestId(page, 'tab-settings').click();
-  await findTestId(page, `open-${name}`).click();
-}
-
 /** Completes the phone step and the code step, with the code that the server has sent. */
 export async function submitOtpCode(page: Page, phone: string) {
   await findTestId(page, 'send-code').click();

@@ -3,7 +3,7 @@ import { expect, type Locator, type Page, test as baseTest } from '@playwright/t
 import type { SampleName } from '../../dev/samples/sampleContext';
 import type { LanguageCode } from '../../src/domain/business';
 
-type AppOptions = {
+export type AppOptions = {
   /** Null is a fresh install. */
   sample?: SampleName | null;
   language?: LanguageCode;
@@ -67,4 +67,9 @@ export async function pressKeys(page: Page, characters: string) {
   for (const character of characters) {
     await findTestId(page, `key-${character}`).click();
   }
+}
+
+export async function typeOnKeypad(page: Page, fieldId: string, characters: string) {
+  await findTestId(page, fieldId).click();
+  await pressKeys(page, characters);
 }

@@ -3,10 +3,11 @@ import type { Page } from '@playwright/test';
 import { submitOtpCode } from './account';
 import type { TestAccount } from './api';
 import { findTestId } from './app';
+import { pickFile } from './device';
+import { openSetting } from './navigation';
 
 export async function openBackupScreen(page: Page) {
-  await findTestId(page, 'tab-settings').click();
-  await findTestId(page, 'open-backup').click();
+  await openSetting(page, 'backup');
 }
 
 /** Starts on a screen that shows the signed-out cloud backup card. */
@@ -24,7 +25,5 @@ export async function confirmPhoneCheck(page: Page, { phone }: TestAccount) {
 }
 
 export async function pickBackupFile(page: Page, buffer: Buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await findTestId(page, 'restore-file').click();
-  await (await fileChooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  await pickFile(page, 'restore-file', 'backup.json', buffer);
 }

@@ -1,16 +1,15 @@
-import { expect, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
-import { findTestId, openApp } from './app';
-import { captureScreen } from './screenshots';
-
-export const SMALL_VIEWPORT = { width: 320, height: 568 };
+import { type AppOptions, findTestId, openApp } from './app';
+import { setStorageFault } from './device';
+import { captureWhenVisible } from './screenshots';
 
 const LOAD_STATES = [
   { suffix: 'loading', effect: 'stall', expectedTestId: 'loading' },
   { suffix: 'failed', effect: 'error', expectedTestId: 'retry' },
 ] as const;
 
-export async function openSettings(page: Page, options?: Parameters<typeof openApp>[1]) {
+export async function openSettings(page: Page, options?: AppOptions) {
   await openApp(page, options);
   await findTestId(page, 'tab-settings').click();
 }
@@ -22,11 +21,10 @@ export async function captureLoadStates(
 ) {
   await openApp(page, { sample: 'centre' });
   for (const { suffix, effect, expectedTestId } of LOAD_STATES) {
-    await page.evaluate(fault => window.preview.setStorageFault(fault), { sqlPattern, effect });
+    await setStorageFault(page, { sqlPattern, effect });
     await page.reload();
     await findTestId(page, 'tab-settings').click();
     await findTestId(page, rowTestId).click();
-    await expect(findTestId(page, expectedTestId)).toBeVisible();
-    await captureScreen(page, `${name}-${suffix}`);
+    await captureWhenVisible(page, expectedTestId, `${name}-${suffix}`);
   }
 }
