@@ -6,6 +6,9 @@ import { createTestPlatform } from './testPlatform';
 /** The date of the test platform's clock. */
 export const TODAY = '2027-01-08';
 
+/** The options of a change that the owner has allowed to outdate bills. */
+export const CONFIRMED = { isBillChangeConfirmed: true };
+
 const DEFAULT_MILK_PRICES = {
   sellRatePaise: 6000,
   buyRatePaise: 4000,
@@ -14,7 +17,8 @@ const DEFAULT_MILK_PRICES = {
 };
 
 /** An onboarded business that sells at ₹60 and buys at ₹40, with fatRate 7 and snfRate 3. */
-export async function createTestLedger(milkPrices = {}, platform = createTestPlatform()) {
+export async function createTestLedger(milkPrices = {}) {
+  const platform = createTestPlatform();
   const context = createServiceContext(platform);
   const services = createServices(context);
   await services.business.openLedger();
@@ -88,6 +92,13 @@ export function buildAdjustment(customer, overrides = {}) {
     label: 'Ghee',
     ...overrides,
   };
+}
+
+export async function createLedgerWithSale(saleOverrides = {}) {
+  const ledger = await createLedgerWithBuyer();
+  const sale = buildSale(ledger.buyer, saleOverrides);
+  await ledger.services.milkEntries.saveEntry(sale);
+  return { ...ledger, sale };
 }
 
 export async function getReceivablePaise(services, customer) {

@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { addDays } from '../../../src/domain/dates';
 import { createId } from '../../../src/domain/ids';
 import { exportBackupText, restoreFile } from '../testBackups';
+import { CONFIRMED } from '../testLedger';
 import {
   calculateAmountPaise,
   calculateRatePaise,
@@ -11,8 +12,6 @@ import {
   listOpenBills,
   outdateBills,
 } from './modelLedger';
-
-const CONFIRMED = { isBillChangeConfirmed: true };
 
 function selectItem(items, index) {
   return items[index % items.length];

@@ -5,25 +5,16 @@ import { createErrorResponse, STAND_IN_LOGIN } from '../../../../dev/standIns/ap
 import { FakeAdSlot } from '../../../../dev/standIns/FakeAdSlot';
 import { createFakeBilling } from '../../../../dev/standIns/fakeBilling';
 import { enterText, launchApp, pressTestId } from '../../../../dev/testing/appDriver';
+import { openSetting, setOnline } from '../../../../dev/testing/appSteps';
 import { createLedgerWithApi, createSignedInLedger } from '../../../../dev/testing/testAccount';
 import { OperatorAdSlot } from '../../../components/ads/OperatorAdSlot';
 
 const { phone, otpCode, password } = STAND_IN_LOGIN;
 
-async function openSetting(platform, name) {
-  await launchApp(platform);
-  await pressTestId('tab-settings');
-  await pressTestId(`open-${name}`);
-}
-
-function setOnline(platform, isOnline) {
-  return act(async () => platform.network.setOnline(isOnline));
-}
-
 describe('signing in', () => {
   async function openSignIn() {
     const ledger = await createLedgerWithApi();
-    await openSetting(ledger.platform, 'account');
+    await openSetting(ledger, 'account');
     await pressTestId('sign-in');
     await enterText('phone', '+91 90000 00001');
     return ledger;
@@ -99,7 +90,7 @@ describe('the Account screen', () => {
     const { platform, api } = await createSignedInLedger();
     api.setFault(status);
 
-    await openSetting(platform, 'account');
+    await openSetting({ platform }, 'account');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });
@@ -120,7 +111,7 @@ describe('the Account screen', () => {
     const { platform } = await createLedgerWithApi();
     platform.network.setOnline(false);
 
-    await openSetting(platform, 'account');
+    await openSetting({ platform }, 'account');
 
     expect(await screen.findByText('Needs internet')).toBeOnTheScreen();
     expect(screen.queryByTestId('sign-in')).toBeNull();
@@ -129,7 +120,7 @@ describe('the Account screen', () => {
   it('loads on reconnection after an unreachable server', async () => {
     const { platform, api } = await createSignedInLedger();
     api.setRoute('GET /account', () => Promise.reject(new TypeError('Network request failed')));
-    await openSetting(platform, 'account');
+    await openSetting({ platform }, 'account');
     await screen.findByText('Needs internet');
     api.setRoute('GET /account', () => Response.json(api.account));
 
@@ -142,7 +133,7 @@ describe('the Account screen', () => {
   it('saves a new password once a password session has passed the phone check', async () => {
     const { platform, services, api } = await createLedgerWithApi();
     await services.session.signInWithPassword({ phone, password });
-    await openSetting(platform, 'account');
+    await openSetting({ platform }, 'account');
     await pressTestId('open-account-password');
     await enterText('password', 'another-password');
     await pressTestId('save');
@@ -159,7 +150,7 @@ describe('the Premium screen', () => {
   it('shows the expiry date after a purchase', async () => {
     const { platform } = await createSignedInLedger();
     platform.billing = createFakeBilling();
-    await openSetting(platform, 'premium');
+    await openSetting({ platform }, 'premium');
 
     await pressTestId('buy-premium');
 
@@ -169,7 +160,7 @@ describe('the Premium screen', () => {
   it('refers to the operator in a build without billing', async () => {
     const { platform } = await createSignedInLedger();
 
-    await openSetting(platform, 'premium');
+    await openSetting({ platform }, 'premium');
 
     expect(await screen.findByText(/provider your number, 90000 00001/)).toBeOnTheScreen();
     expect(screen.queryByTestId('buy-premium')).toBeNull();
@@ -190,9 +181,14 @@ describe('the ad banner', () => {
     return screen.queryAllByTestId('ad-banner', { includeHiddenElements: true }).length;
   }
 
-  it('is on Home and History', async () => {
+  it('is on Today', async () => {
     await launchWithAds();
+
     expect(screen.getByTestId('ad-banner')).toBeOnTheScreen();
+  });
+
+  it('is on History', async () => {
+    await launchWithAds();
 
     await pressTestId('open-history');
 

@@ -1,11 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  enterText,
-  launchApp,
-  pressTestId,
-  waitUntilRemoved,
-} from '../../../../dev/testing/appDriver';
+import { enterText, launchApp, pressTestId } from '../../../../dev/testing/appDriver';
+import { openSetting, setOnline, submitForm } from '../../../../dev/testing/appSteps';
 import { createCompleteLedger } from '../../../../dev/testing/completeLedger';
 import {
   createLedgerWithHistory,
@@ -19,17 +15,10 @@ import {
 } from '../../../../dev/testing/testBackups';
 import { createTestLedger } from '../../../../dev/testing/testLedger';
 
-async function openSetting({ platform }, testId) {
-  await launchApp(platform);
-  await pressTestId('tab-settings');
-  await pressTestId(testId);
-}
-
-async function saveForm(openButtonId, fieldId, text) {
+async function addRecord(openButtonId, fieldId, text) {
   await pressTestId(openButtonId);
   await enterText(fieldId, text);
-  await pressTestId('save');
-  await waitUntilRemoved('save');
+  await submitForm();
 }
 
 async function confirmDeletion() {
@@ -49,11 +38,11 @@ it('acceptance check 9: records save offline, and cloud backup needs internet', 
   ledger.platform.network.setOnline(false);
   await launchApp(ledger.platform);
 
-  await saveForm('add-first-customer', 'name', 'Ramesh');
+  await addRecord('add-first-customer', 'name', 'Ramesh');
   await pressTestId('tab-customers');
   await pressTestId('customer-1');
-  await saveForm('add-milk', 'quantity', '2.5');
-  await saveForm('add-payment', 'amount', '100');
+  await addRecord('add-milk', 'quantity', '2.5');
+  await addRecord('add-payment', 'amount', '100');
   await pressTestId('back');
   await pressTestId('tab-settings');
   await pressTestId('open-backup');
@@ -65,7 +54,7 @@ it('acceptance check 9: records save offline, and cloud backup needs internet', 
 it('acceptance check 10: export, delete and restore give the same counts and balances', async () => {
   const ledger = await createCompleteLedger();
   const expectedRows = await dumpLedger(ledger);
-  await openSetting(ledger, 'open-backup');
+  await openSetting(ledger, 'backup');
 
   await pressTestId('export-save');
   await screen.findByText('Backup file saved');
@@ -145,7 +134,7 @@ describe('cloud backup', () => {
   it('shows both counts instead of replacing another ledger’s backup', async () => {
     const { services, cloudStorage } = await signInToCloud(await createLedgerWithHistory(3));
     await services.cloudBackup.uploadBackup();
-    await openSetting(await signInToCloud(await createTestLedger(), cloudStorage), 'open-backup');
+    await openSetting(await signInToCloud(await createTestLedger(), cloudStorage), 'backup');
 
     await pressTestId('cloud-back-up');
 
@@ -157,8 +146,7 @@ describe('cloud backup', () => {
 
   it('resumes an interrupted upload on reconnection', async () => {
     const ledger = await signInToCloud(await createTestLedger());
-    const { network } = ledger.platform;
-    await openSetting(ledger, 'open-backup');
+    await openSetting(ledger, 'backup');
     await screen.findByTestId('cloud-back-up');
     jest
       .spyOn(ledger.platform, 'fetch')
@@ -166,8 +154,8 @@ describe('cloud backup', () => {
     await pressTestId('cloud-back-up');
     await screen.findByText('Needs internet');
 
-    await act(async () => network.setOnline(false));
-    await act(async () => network.setOnline(true));
+    await setOnline(ledger.platform, false);
+    await setOnline(ledger.platform, true);
 
     expect(await screen.findByText('Backed up to the cloud')).toBeOnTheScreen();
   });
@@ -184,11 +172,11 @@ describe('cloud backup', () => {
 it('finishes an offline account deletion on reconnection', async () => {
   const ledger = await signInToCloud(await createTestLedger());
   ledger.platform.network.setOnline(false);
-  await openSetting(ledger, 'open-delete-data');
+  await openSetting(ledger, 'delete-data');
   await confirmDeletion();
   await screen.findByText('Your account is not deleted yet');
 
-  await act(async () => ledger.platform.network.setOnline(true));
+  await setOnline(ledger.platform, true);
 
   expect(await screen.findByText('Your account and cloud backups are deleted')).toBeOnTheScreen();
 });

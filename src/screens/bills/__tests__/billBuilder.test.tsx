@@ -1,11 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  enterText,
-  launchApp,
-  pressTestId,
-  selectPickerOption,
-} from '../../../../dev/testing/appDriver';
+import { enterText, pressTestId, selectPickerOption } from '../../../../dev/testing/appDriver';
+import { openFirstCustomer } from '../../../../dev/testing/appSteps';
 import {
   createLedgerWithBill,
   createLedgerWithDecemberSales,
@@ -20,9 +16,7 @@ import {
 } from '../../../../dev/testing/testLedger';
 
 async function openCustomerAction(platform, actionTestId) {
-  await launchApp(platform);
-  await pressTestId('tab-customers');
-  await pressTestId('customer-1');
+  await openFirstCustomer({ platform });
   await pressTestId(actionTestId);
 }
 

@@ -7,6 +7,7 @@ import {
   typeOnKeypad,
   waitUntilRemoved,
 } from '../../../../dev/testing/appDriver';
+import { submitForm } from '../../../../dev/testing/appSteps';
 import {
   buildPurchase,
   buildSale,
@@ -35,11 +36,6 @@ async function openBulkEntry({ platform }) {
   return app;
 }
 
-async function saveAllRows() {
-  await pressTestId('save-all');
-  await waitUntilRemoved('save-all');
-}
-
 function listHostElements(element) {
   return element.findAll(descendant => typeof descendant.type === 'string');
 }
@@ -60,7 +56,7 @@ describe('Save all', () => {
 
     await typeOnKeypad('quantity-1-mixed', '2.5');
     await typeOnKeypad('quantity-3-mixed', '1');
-    await saveAllRows();
+    await submitForm('save-all');
 
     expect(screen.getByText('2 entries saved')).toBeOnTheScreen();
     expect(screen.getByTestId('today-sold')).toHaveTextContent('3.5 L');
@@ -104,7 +100,7 @@ describe('Save all', () => {
     await ledger.services.milkEntries.saveEntry(buildSale(ledger.buyer));
     await openBulkEntry(ledger);
     await enterText('quantity-1-mixed', '0');
-    await saveAllRows();
+    await submitForm('save-all');
 
     await pressTestId('undo');
 
@@ -117,7 +113,7 @@ describe('Save all', () => {
 
     await enterText('quantity-1-cow', '1');
     await pressTestId('quantity-1-buffalo-increase');
-    await saveAllRows();
+    await submitForm('save-all');
 
     expect(await listRoundEntries(ledger.services)).toMatchObject([
       { milkType: 'cow', quantityCentilitres: 100 },
@@ -173,7 +169,7 @@ describe('keypad', () => {
     await openBulkEntry(ledger);
 
     await typeOnKeypad('quantity-1-mixed', ['5', 'next', '6', 'next', '9', 'next', '2']);
-    await saveAllRows();
+    await submitForm('save-all');
 
     expect(await listRoundEntries(ledger.services)).toMatchObject([
       { quantityCentilitres: 500, fatTenths: 60, snfTenths: 90 },

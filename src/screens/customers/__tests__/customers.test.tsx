@@ -8,6 +8,7 @@ import {
   typeOnKeypad,
   waitUntilRemoved,
 } from '../../../../dev/testing/appDriver';
+import { openFirstCustomer, openTab, submitForm } from '../../../../dev/testing/appSteps';
 import {
   buildPayment,
   buildSale,
@@ -16,29 +17,14 @@ import {
 } from '../../../../dev/testing/testLedger';
 import { createTestPlatform } from '../../../../dev/testing/testPlatform';
 
-async function openCustomerList({ platform }) {
-  await launchApp(platform);
-  await pressTestId('tab-customers');
-}
-
 async function openNewCustomerForm(ledger) {
-  await openCustomerList(ledger);
+  await openTab(ledger, 'customers');
   await pressTestId('add-customer');
-}
-
-async function openFirstCustomer(ledger) {
-  await openCustomerList(ledger);
-  await pressTestId('customer-1');
 }
 
 async function openEditForm(ledger) {
   await openFirstCustomer(ledger);
   await pressTestId('edit-customer');
-}
-
-async function saveForm() {
-  await pressTestId('save');
-  await waitUntilRemoved('save');
 }
 
 it('acceptance check 1: the first buyer is on the Morning route with a balance of ₹0', async () => {
@@ -51,7 +37,7 @@ it('acceptance check 1: the first buyer is on the Morning route with a balance o
 
   await pressTestId('add-first-customer');
   await enterText('name', 'Ramesh');
-  await saveForm();
+  await submitForm();
 
   expect(await screen.findByTestId('today-route')).toHaveTextContent(/Morning/);
   expect(screen.getByTestId('round-progress')).toHaveTextContent(/1 customer/);
@@ -60,7 +46,7 @@ it('acceptance check 1: the first buyer is on the Morning route with a balance o
 
 describe('customer list', () => {
   it('says so when a search matches nobody', async () => {
-    await openCustomerList(await createLedgerWithBuyer());
+    await openTab(await createLedgerWithBuyer(), 'customers');
 
     await enterText('search', 'Sunita');
 
@@ -81,7 +67,7 @@ describe('customer form', () => {
     await pressTestId('save-and-add-another');
     await waitFor(() => expect(screen.getByTestId('name')).toHaveDisplayValue(''));
     await enterText('name', 'Dattu');
-    await saveForm();
+    await submitForm();
 
     expect(await ledger.services.customers.listCustomers()).toMatchObject([
       { name: 'Baban' },
@@ -97,7 +83,7 @@ describe('customer form', () => {
     await pressTestId('type-seller');
     await pressTestId('more-details');
     await enterText('openingBalance', '1,500');
-    await saveForm();
+    await submitForm();
 
     expect(await screen.findByTestId('customer-1')).toHaveTextContent(/₹1,500You will pay/);
   });
@@ -108,7 +94,7 @@ describe('customer form', () => {
     await openEditForm(ledger);
 
     await pressTestId('type-seller');
-    await saveForm();
+    await submitForm();
 
     expect(await ledger.services.customers.listCustomers()).toMatchObject([
       { type: 'seller', receivablePaise: 50_000 },
@@ -143,7 +129,7 @@ describe('customer form', () => {
     await pressTestId('milkTypes-buffalo');
     await pressTestId('more-details');
     await enterText('buffaloRate', '72.50');
-    await saveForm();
+    await submitForm();
 
     const [customer] = await ledger.services.customers.listCustomers();
     expect(customer.milks).toEqual([
@@ -159,7 +145,7 @@ describe('customer form', () => {
     await openEditForm(ledger);
 
     await enterText('name', 'Anil Deshmukh');
-    await saveForm();
+    await submitForm();
 
     expect(await ledger.services.customers.listCustomers()).toMatchObject([{ milks }]);
   });
@@ -170,7 +156,7 @@ describe('customer form', () => {
     await enterText('mixedRate', '0');
 
     await selectPickerOption('pricingMode', 'By fat');
-    await saveForm();
+    await submitForm();
 
     expect(await ledger.services.customers.listCustomers()).toMatchObject([{ pricingMode: 'fat' }]);
   });
@@ -233,7 +219,7 @@ describe('customer detail', () => {
   it('makes an archived customer active again', async () => {
     const ledger = await createLedgerWithBuyer();
     await ledger.services.customers.setCustomerStatus(ledger.buyer.id, 'archived');
-    await openCustomerList(ledger);
+    await openTab(ledger, 'customers');
     await pressTestId('filter-archived');
     await pressTestId('customer-1');
 
@@ -245,7 +231,7 @@ describe('customer detail', () => {
 
 describe('customer import', () => {
   async function openImport(ledger) {
-    await openCustomerList(ledger);
+    await openTab(ledger, 'customers');
     await pressTestId('import-customers');
   }
 

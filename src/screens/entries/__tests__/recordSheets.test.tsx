@@ -8,30 +8,19 @@ import {
   typeOnKeypad,
   waitUntilRemoved,
 } from '../../../../dev/testing/appDriver';
+import { openFirstCustomer } from '../../../../dev/testing/appSteps';
 import {
   buildAdjustment,
-  buildSale,
   createLedgerWithBuyer,
+  createLedgerWithSale,
   createLedgerWithSeller,
   TODAY,
 } from '../../../../dev/testing/testLedger';
 
 const SALE_ROW_TEXT = '2.5 L × ₹60';
 
-async function createLedgerWithSale(overrides = {}) {
-  const ledger = await createLedgerWithBuyer();
-  await ledger.services.milkEntries.saveEntry(buildSale(ledger.buyer, overrides));
-  return ledger;
-}
-
-async function openCustomer({ platform }) {
-  await launchApp(platform);
-  await pressTestId('tab-customers');
-  await pressTestId('customer-1');
-}
-
 async function openSheet(ledger, buttonTestId, textByFieldId = {}) {
-  await openCustomer(ledger);
+  await openFirstCustomer(ledger);
   await pressTestId(buttonTestId);
   for (const [fieldId, text] of Object.entries(textByFieldId)) {
     await typeOnKeypad(fieldId, text);
@@ -146,7 +135,7 @@ describe('second entry in a shift', () => {
 
 describe('saved milk entry', () => {
   async function openSale(ledger) {
-    await openCustomer(ledger);
+    await openFirstCustomer(ledger);
     await pressText(SALE_ROW_TEXT);
   }
 
@@ -213,7 +202,7 @@ describe('payment', () => {
   });
 
   it('takes the date of the day sheet that it was opened from', async () => {
-    await openCustomer(await createLedgerWithSale({ date: '2027-01-05' }));
+    await openFirstCustomer(await createLedgerWithSale({ date: '2027-01-05' }));
     await pressTestId('view-calendar');
     await pressTestId('calendar-day-2027-01-05');
 

@@ -2,25 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import {
   enterText,
-  launchApp,
   pressTestId,
   selectPickerOption,
   waitUntilRemoved,
 } from '../../../../dev/testing/appDriver';
+import { openSetting, submitForm } from '../../../../dev/testing/appSteps';
 import { createLedgerWithSeller, createTestLedger } from '../../../../dev/testing/testLedger';
 import { buildRateChart } from '../../../../dev/testing/testRateCharts';
 
 async function openPrices(ledger) {
-  await launchApp(ledger.platform);
-  await pressTestId('tab-settings');
-  await pressTestId('open-prices');
+  await openSetting(ledger, 'prices');
   await screen.findByTestId('sellRate');
   return ledger;
-}
-
-async function savePrices() {
-  await pressTestId('save');
-  await waitUntilRemoved('save');
 }
 
 describe('default prices', () => {
@@ -60,7 +53,7 @@ describe('default prices', () => {
 
     await pressTestId('hasMilkTypes');
     await enterText('cow.sellRate', '55');
-    await savePrices();
+    await submitForm();
 
     expect(await services.prices.getDefaults()).toMatchObject({
       hasMilkTypes: true,
@@ -74,7 +67,7 @@ describe('default prices', () => {
     await pressTestId('isSnfFromClr');
     await enterText('fatCoefficient', '0.21');
     await enterText('snfOffset', '0.36');
-    await savePrices();
+    await submitForm();
 
     expect(await services.prices.getDefaults()).toMatchObject({
       isSnfFromClr: true,
@@ -88,7 +81,7 @@ describe('default prices', () => {
 
     await enterText('buyRate', '0');
     await selectPickerOption('buyPricingMode', 'By fat');
-    await savePrices();
+    await submitForm();
 
     expect(await services.prices.getDefaults()).toMatchObject({
       buyPricingMode: 'fat',

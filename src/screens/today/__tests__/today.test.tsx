@@ -8,6 +8,7 @@ import {
   setAppState,
   waitUntilRemoved,
 } from '../../../../dev/testing/appDriver';
+import { openFirstCustomer, submitForm } from '../../../../dev/testing/appSteps';
 import { buildSale, createLedgerWithBuyer } from '../../../../dev/testing/testLedger';
 import { loadRowStates } from '../../../../dev/testing/testRounds';
 
@@ -19,9 +20,7 @@ async function returnToForeground(platform, time) {
 
 async function openSchedule() {
   const ledger = await createLedgerWithBuyer();
-  await launchApp(ledger.platform);
-  await pressTestId('tab-customers');
-  await pressTestId('customer-1');
+  await openFirstCustomer(ledger);
   await pressTestId('open-schedule');
   return ledger;
 }
@@ -85,8 +84,7 @@ describe('delivery schedule', () => {
     await openSchedule();
 
     await enterText('slots.0.quantity', '1.5');
-    await pressTestId('save-schedule');
-    await waitUntilRemoved('save-schedule');
+    await submitForm('save-schedule');
     await pressTestId('back');
     await pressTestId('tab-today');
 
@@ -99,8 +97,7 @@ describe('delivery schedule', () => {
     await pressTestId('add-away');
     await pressTestId('toDate');
     await pressTestId('date-2027-01-12');
-    await pressTestId('save-away');
-    await waitUntilRemoved('save-away');
+    await submitForm('save-away');
 
     expect(await loadRowStates(services, { date: '2027-01-09' })).toMatchObject([
       { row: { status: 'away', awayToDate: '2027-01-12' } },

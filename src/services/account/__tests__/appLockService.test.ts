@@ -17,7 +17,7 @@ function submitPassword(context, password) {
 }
 
 async function submitWrongPasswords(context, attemptCount) {
-  for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex++) {
+  for (let attemptIndex = 0; attemptIndex < attemptCount; attemptIndex += 1) {
     await submitPassword(context, '0000');
   }
 }

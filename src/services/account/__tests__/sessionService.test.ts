@@ -85,14 +85,22 @@ describe('signing out', () => {
 });
 
 describe('a failed call', () => {
-  it('ends the session on a 401 and keeps the ledger', async () => {
+  it('ends the session on a 401', async () => {
+    const { services, api } = await createSignedInLedger();
+    api.setFault(401);
+
+    await expect(services.account.fetchAccount()).rejects.toMatchObject({ code: 'unauthorized' });
+
+    expect(await services.session.findSession()).toBeNull();
+  });
+
+  it('keeps the ledger on a 401', async () => {
     const { services, api } = await createSignedInLedger();
     await services.customers.addCustomer({ name: 'Ramesh' });
     api.setFault(401);
 
     await expect(services.account.fetchAccount()).rejects.toMatchObject({ code: 'unauthorized' });
 
-    expect(await services.session.findSession()).toBeNull();
     expect(await services.customers.listCustomers()).toMatchObject([{ name: 'Ramesh' }]);
   });
 

@@ -90,7 +90,7 @@ describe('upload in parts', () => {
   });
 
   it.each([...UPLOAD_ROUTES.entries()])(
-    'keeps the previous backup and resumes after call %i (%s) is cut',
+    'keeps the previous backup and resumes after call %i (%s) is interrupted',
     async callIndex => {
       const { cloudBackup } = ledger.services;
       const previousRevisions = [...ledger.cloudStorage.revisions];

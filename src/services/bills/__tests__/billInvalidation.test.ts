@@ -8,11 +8,10 @@ import {
   buildAdjustment,
   buildPayment,
   buildSale,
+  CONFIRMED,
   getReceivablePaise,
   TODAY,
 } from '../../../../dev/testing/testLedger';
-
-const CONFIRMED = { isBillChangeConfirmed: true };
 
 const CHANGES = {
   'editing an entry': ({ services, sales }, options) =>

@@ -246,7 +246,7 @@ describe('numbers', () => {
 });
 
 describe('cancelling', () => {
-  it('frees the entries', async () => {
+  it('unlinks the entries', async () => {
     const { services, bill, sales } = await createLedgerWithBill();
 
     await services.bills.cancelBill(bill.id);

@@ -4,6 +4,7 @@ import {
   buildPurchase,
   buildSale,
   createLedgerWithBuyer,
+  createLedgerWithSale,
   createLedgerWithSeller,
   createTestLedger,
   getReceivablePaise,
@@ -11,18 +12,14 @@ import {
 } from '../../../../dev/testing/testLedger';
 import { BillChangeError } from '../../../domain/errors';
 
-async function createLedgerWithBill() {
-  const ledger = await createLedgerWithBuyer();
-  const { services, buyer } = ledger;
-  const sale = buildSale(buyer);
-  await services.milkEntries.saveEntry(sale);
-  await services.bills.issueBill(buyer.id, { fromDate: TODAY, toDate: TODAY });
-  return { ...ledger, sale };
+async function createLedgerWithBilledSale() {
+  const ledger = await createLedgerWithSale();
+  await ledger.services.bills.issueBill(ledger.buyer.id, { fromDate: TODAY, toDate: TODAY });
+  return ledger;
 }
 
 async function createLedgerWithArchivedDebtor() {
-  const ledger = await createLedgerWithBuyer();
-  await ledger.services.milkEntries.saveEntry(buildSale(ledger.buyer));
+  const ledger = await createLedgerWithSale();
   await ledger.services.customers.setCustomerStatus(ledger.buyer.id, 'archived');
   return ledger;
 }
@@ -88,7 +85,7 @@ describe('updateCustomer', () => {
   });
 
   it('asks before a new opening balance outdates a bill', async () => {
-    const { services, buyer } = await createLedgerWithBill();
+    const { services, buyer } = await createLedgerWithBilledSale();
 
     await expect(
       services.customers.updateCustomer(buyer.id, { openingReceivablePaise: 50_000 }),
@@ -96,7 +93,7 @@ describe('updateCustomer', () => {
   });
 
   it('renames a billed customer without asking', async () => {
-    const { services, buyer } = await createLedgerWithBill();
+    const { services, buyer } = await createLedgerWithBilledSale();
 
     await services.customers.updateCustomer(buyer.id, { name: 'Ramesh Patil' });
 
@@ -169,7 +166,7 @@ describe('deleteCustomer', () => {
   });
 
   it('is blocked by a bill whose entries are deleted', async () => {
-    const { services, buyer, sale } = await createLedgerWithBill();
+    const { services, buyer, sale } = await createLedgerWithBilledSale();
 
     await services.records.deleteRecord('milkEntry', sale.id, { isBillChangeConfirmed: true });
 

@@ -2,6 +2,7 @@ import {
   buildPurchase,
   buildSale,
   createLedgerWithBuyer,
+  createLedgerWithSale,
   createLedgerWithSeller,
   createTestLedger,
   getReceivablePaise,
@@ -25,13 +26,6 @@ async function createLedgerWithUsualQuantity() {
   const ledger = await createLedgerWithBuyer();
   await ledger.services.schedules.saveUsualQuantities(ledger.buyer.id, [buildUsualQuantity()]);
   return ledger;
-}
-
-async function createLedgerWithSavedRow(saleOverrides = {}) {
-  const ledger = await createLedgerWithBuyer();
-  const sale = buildSale(ledger.buyer, saleOverrides);
-  await ledger.services.milkEntries.saveEntry(sale);
-  return { ...ledger, sale };
 }
 
 describe('new rows', () => {
@@ -165,7 +159,7 @@ describe('skipped rows', () => {
 
 describe('saved rows', () => {
   it('updates the entry of a changed row', async () => {
-    const { services, sale } = await createLedgerWithSavedRow();
+    const { services, sale } = await createLedgerWithSale();
 
     await saveFirstRow(services, { quantity: '3' });
 
@@ -173,13 +167,13 @@ describe('saved rows', () => {
   });
 
   it('writes nothing for a row typed back to its saved value', async () => {
-    const { services } = await createLedgerWithSavedRow();
+    const { services } = await createLedgerWithSale();
 
     expect(await saveFirstRow(services, { quantity: '2.50' })).toMatchObject({ savedCount: 0 });
   });
 
   it('deletes the entry of a row set to zero', async () => {
-    const { services } = await createLedgerWithSavedRow();
+    const { services } = await createLedgerWithSale();
 
     await saveFirstRow(services, { quantity: '0' });
 
@@ -189,7 +183,7 @@ describe('saved rows', () => {
   });
 
   it('restores a deleted entry on undo', async () => {
-    const { services, sale } = await createLedgerWithSavedRow();
+    const { services, sale } = await createLedgerWithSale();
     const { undoToken } = await saveFirstRow(services, { quantity: '0' });
 
     await services.records.undoChange(undoToken);
@@ -198,7 +192,7 @@ describe('saved rows', () => {
   });
 
   it('corrects litres at the stored price after a price change', async () => {
-    const { services } = await createLedgerWithSavedRow();
+    const { services } = await createLedgerWithSale();
     await services.prices.saveDefaults({ milkPrices: { mixed: { sellRatePaise: 6500 } } });
 
     await saveFirstRow(services, { quantity: '3' });
@@ -207,7 +201,7 @@ describe('saved rows', () => {
   });
 
   it('corrects litres at the typed rate', async () => {
-    const { services } = await createLedgerWithSavedRow({ typedRatePaise: 5000 });
+    const { services } = await createLedgerWithSale({ typedRatePaise: 5000 });
 
     await saveFirstRow(services, { quantity: '3' });
 
@@ -217,7 +211,7 @@ describe('saved rows', () => {
   });
 
   it('asks before it changes a billed entry', async () => {
-    const { services, buyer } = await createLedgerWithSavedRow();
+    const { services, buyer } = await createLedgerWithSale();
     await services.bills.issueBill(buyer.id, { fromDate: TODAY, toDate: TODAY });
 
     const saving = saveFirstRow(services, { quantity: '3' });
@@ -226,7 +220,7 @@ describe('saved rows', () => {
   });
 
   it('never changes a row with several entries', async () => {
-    const { services, buyer } = await createLedgerWithSavedRow();
+    const { services, buyer } = await createLedgerWithSale();
     await services.milkEntries.saveEntry(buildSale(buyer), { duplicateResolution: 'add' });
 
     await saveFirstRow(services, { quantity: '0' });

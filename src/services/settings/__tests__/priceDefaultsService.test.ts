@@ -67,7 +67,7 @@ it('moves no custom rate when the price fails to save', async () => {
 
   await expect(
     services.prices.saveDefaults(SELLING_PRICE_RISE, { shouldMoveCustomRates: true }),
-  ).rejects.toThrow();
+  ).rejects.toMatchObject({ code: 'diskFull' });
 
   expect(await getCustomRatesPaise(services, customer)).toEqual({ mixed: 5800 });
 });

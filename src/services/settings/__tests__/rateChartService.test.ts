@@ -90,7 +90,9 @@ it('keeps the chart when an edit fails on a full disk', async () => {
   const { services, platform } = await createLedgerWithChart();
   platform.database.failStatement(/^INSERT INTO rate_charts/);
 
-  await expect(services.rateCharts.saveCellRate(CHART_KEY, LAST_CELL, 3825)).rejects.toThrow();
+  await expect(services.rateCharts.saveCellRate(CHART_KEY, LAST_CELL, 3825)).rejects.toMatchObject({
+    code: 'diskFull',
+  });
 
   expect((await services.rateCharts.findChart(CHART_KEY)).ratesPaise[1][1]).toBe(3700);
 });

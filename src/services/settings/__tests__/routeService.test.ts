@@ -102,7 +102,9 @@ it('keeps the old order when saving fails midway', async () => {
   const { services, platform, reversedIds } = await createLedgerWithRounds();
   platform.database.failStatement(/^UPDATE customers/, { skipCount: 2 });
 
-  await expect(services.routes.saveCustomerOrder('morning', reversedIds)).rejects.toThrow();
+  await expect(services.routes.saveCustomerOrder('morning', reversedIds)).rejects.toMatchObject({
+    code: 'diskFull',
+  });
 
   expect(await listRoundNames(services, 'morning')).toEqual(['Asha', 'Bala', 'Chetan']);
 });
