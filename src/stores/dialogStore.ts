@@ -8,7 +8,7 @@ export type DialogChoice<Value extends string> = {
   isDestructive?: boolean;
 };
 
-type DialogRequest = DialogText & {
+export type DialogRequest = DialogText & {
   choices: DialogChoice<string>[];
   submitAnswer(value: string | null): void;
 };

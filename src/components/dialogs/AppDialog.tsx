@@ -6,10 +6,22 @@ import { useLockStore } from '../../stores/lockStore';
 import { GAP, SCREEN_MARGIN, SHEET_RADIUS } from '../../styles/metrics';
 import { AppText } from '../AppText';
 
-type Props = PropsWithChildren<{ title: string; onClose: () => void }>;
+type Props = PropsWithChildren<{
+  title: string;
+  onClose: () => void;
+  isVisible?: boolean;
+  /** Called by iOS once it has removed the dialog after `isVisible` became false. */
+  onDismiss?: () => void;
+}>;
 
-/** Visible while mounted. It hides toasts and has no keypad, so forms use `Sheet` instead. */
-export function AppDialog({ title, onClose, children }: Props): ReactNode {
+/** A modal dialog. It hides toasts and has no keypad, so forms use `Sheet` instead. */
+export function AppDialog({
+  title,
+  onClose,
+  isVisible = true,
+  onDismiss,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   const isLocked = useLockStore(lock => lock.isLocked);
   // A dialog is a window of its own, and would be drawn above the lock screen.
@@ -18,10 +30,11 @@ export function AppDialog({ title, onClose, children }: Props): ReactNode {
   }
   return (
     <Overlay
-      isVisible
+      isVisible={isVisible}
       aria-label={title}
       backdropStyle={styles.backdrop}
       onBackdropPress={onClose}
+      onDismiss={onDismiss}
       overlayStyle={styles.dialog}
       pressableProps={{ accessible: false, tabIndex: -1 }}
       statusBarTranslucent

@@ -1,11 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, useContext } from 'react';
+import { type ReactNode, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
-import { type DialogChoice, dismissDialog, useDialogStore } from '../../stores/dialogStore';
+import { type DialogChoice, type DialogRequest, useDialogStore } from '../../stores/dialogStore';
 import { AppText } from '../AppText';
 import { AppButton } from '../buttons/AppButton';
 import { AppDialog } from './AppDialog';
+
+type PendingAnswer = { request: DialogRequest; value: string | null };
 
 function getChoiceVariant(
   choice: DialogChoice<string>,
@@ -17,35 +20,59 @@ function getChoiceVariant(
   return choiceIndex === 0 ? 'primary' : 'secondary';
 }
 
-/**
- * Shows the question of `requestChoice`. Every screen has a host and only the focused one draws,
- * because iOS can present a modal only from the topmost view controller.
- */
-export function DialogHost(): ReactNode {
+function QuestionDialog({ request }: { request: DialogRequest }): ReactNode {
   const { t } = useTranslation();
-  const request = useDialogStore(state => state.request);
-  const navigation = useContext(NavigationContext);
-  if (!request || navigation?.isFocused() === false) {
-    return null;
+  const [pendingAnswer, setPendingAnswer] = useState<PendingAnswer | null>(null);
+  const isAnswered = pendingAnswer?.request === request;
+
+  function selectAnswer(value: string | null): void {
+    // iOS can freeze if the caller navigates or presents a sheet while the dialog is closing.
+    if (Platform.OS === 'ios') {
+      setPendingAnswer({ request, value });
+    } else {
+      request.submitAnswer(value);
+    }
   }
+
+  function submitPendingAnswer(): void {
+    if (isAnswered) {
+      request.submitAnswer(pendingAnswer.value);
+    }
+  }
+
   return (
-    <AppDialog title={request.title} onClose={dismissDialog}>
+    <AppDialog
+      title={request.title}
+      isVisible={!isAnswered}
+      onClose={() => selectAnswer(null)}
+      onDismiss={submitPendingAnswer}
+    >
       {request.message ? <AppText color="muted">{request.message}</AppText> : null}
       {request.choices.map((choice, choiceIndex) => (
         <AppButton
           key={choice.value}
           label={choice.label}
-          onPress={() => request.submitAnswer(choice.value)}
+          onPress={() => selectAnswer(choice.value)}
           testID={`dialog-${choice.value}`}
           variant={getChoiceVariant(choice, choiceIndex)}
         />
       ))}
       <AppButton
         label={request.cancelLabel ?? t('common.cancel')}
-        onPress={dismissDialog}
+        onPress={() => selectAnswer(null)}
         testID="dialog-cancel"
         variant="text"
       />
     </AppDialog>
   );
+}
+
+/**
+ * Shows the question of `requestChoice`. Every screen has a host and only the focused one draws,
+ * because iOS can present a modal only from the topmost view controller.
+ */
+export function DialogHost(): ReactNode {
+  const request = useDialogStore(state => state.request);
+  const navigation = useContext(NavigationContext);
+  return request && navigation?.isFocused() !== false ? <QuestionDialog request={request} /> : null;
 }
