@@ -31,7 +31,8 @@ export async function enterText(testId, text) {
 
 /** Focuses a number field and presses the app's keypad once for each character. */
 export async function typeOnKeypad(fieldId, characters) {
-  await fireEventAsync(await screen.findByTestId(fieldId), 'focus');
+  await fireEventAsync(await screen.findByTestId(fieldId), 'pressIn');
+  await fireEventAsync(screen.getByTestId(fieldId), 'focus');
   for (const character of characters) {
     await pressTestId(`key-${character}`);
   }

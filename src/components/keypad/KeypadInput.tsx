@@ -1,11 +1,12 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import { Keyboard, type StyleProp, TextInput, type TextStyle } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Platform, type StyleProp, StyleSheet, TextInput, type TextStyle } from 'react-native';
 
 import { useColors } from '../../styles/theme';
 import { type FigureSize, getFigureStyle, MAX_FIGURE_FONT_SCALE } from '../../styles/typography';
 import { useInputStyles } from '../forms/useInputStyles';
 import { useKeypad } from './KeypadProvider';
 import { applyKeypadKey, type KeypadKey } from './keypadText';
+import { useInputFocus } from './useInputFocus';
 
 export type KeypadInputProps = {
   /** Unique on the screen. It is also the `testID`, and the argument of `focusField`. */
@@ -44,13 +45,19 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
   const isActive = useKeypad(keypad => keypad.activeFieldId === fieldId);
   const focusField = useKeypad(keypad => keypad.focusField);
   const setTarget = useKeypad(keypad => keypad.setTarget);
-  const inputRef = useRef<TextInput>(null);
+  const { inputRef, onFocus, onPressIn } = useInputFocus(fieldId, isActive);
+  const [keypadText, setKeypadText] = useState<string | null>(null);
   // A value that differs from the last typed text was prefilled, and the next key replaces it.
   const typedTextRef = useRef<string | null>(null);
   // The keypad calls the latest props through this ref, so that typing does not re-render it.
   const propsRef = useRef(props);
   propsRef.current = props;
   const hasNext = onNext !== undefined;
+  // The keypad appends, but text set from JavaScript would keep the selection of the previous text.
+  const selection = value === keypadText ? { start: value.length, end: value.length } : undefined;
+  // Android does not scroll a list from a single-line input that is centred or right-aligned.
+  const isMultiline =
+    Platform.OS === 'android' && StyleSheet.flatten(style)?.textAlign !== undefined;
 
   useEffect(() => {
     if (autoFocus) {
@@ -59,14 +66,8 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
   }, [autoFocus, fieldId, focusField]);
 
   useEffect(() => {
-    if (isActive) {
-      typedTextRef.current = null;
-      // Android leaves the system keyboard open when focus moves here from a text field.
-      if (Keyboard.isVisible()) {
-        Keyboard.dismiss();
-      }
-      inputRef.current?.focus();
-    }
+    typedTextRef.current = null;
+    setKeypadText(null);
   }, [isActive]);
 
   useEffect(() => {
@@ -76,11 +77,12 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
     function pressKey(key: KeypadKey): void {
       const { value: text, onChangeText } = propsRef.current;
       typedTextRef.current = applyKeypadKey(text, key, text !== typedTextRef.current);
+      setKeypadText(typedTextRef.current);
       onChangeText(typedTextRef.current);
     }
     setTarget({ inputRef, hasNext, pressKey, pressNext: () => propsRef.current.onNext?.() });
     return () => setTarget(null);
-  }, [isActive, hasNext, setTarget]);
+  }, [isActive, hasNext, inputRef, setTarget]);
 
   function handleChangeText(text: string): void {
     typedTextRef.current = text;
@@ -93,11 +95,14 @@ export function KeypadInput(props: KeypadInputProps): ReactNode {
       aria-label={label}
       autoCorrect={false}
       maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
+      multiline={isMultiline}
       onChangeText={handleChangeText}
-      onFocus={() => focusField(fieldId)}
+      onFocus={onFocus}
+      onPressIn={onPressIn}
       onSubmitEditing={() => (onNext ?? onSubmit)?.()}
       placeholder={placeholder}
       placeholderTextColor={colors.muted}
+      selection={selection}
       selectTextOnFocus
       showSoftInputOnFocus={false}
       style={[

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, launchApp, pressTestId, setAppState } from '../../../../dev/testing/appDriver';
 import { buildPurchase, createTestLedger, TODAY } from '../../../../dev/testing/testLedger';
@@ -57,6 +57,26 @@ async function saveEntry() {
   await pressTestId('save');
   await screen.findByTestId('last-save');
 }
+
+describe('keypad', () => {
+  it("stays on the next field when the previous field's focus event arrives late", async () => {
+    await openQueue(await createCentre());
+    await pressKeys('27 10 6');
+
+    await fireEventAsync(screen.getByTestId('quantity'), 'focus');
+    await pressKeys('.5');
+
+    expect(screen.getByTestId('fat')).toHaveDisplayValue('6.5');
+  });
+
+  it('puts the caret after the typed digits', async () => {
+    await openQueue(await createCentre());
+
+    await pressKeys('27');
+
+    expect(screen.getByTestId('number')).toHaveProp('selection', { start: 2, end: 2 });
+  });
+});
 
 describe('save', () => {
   it('takes 14 key presses for farmer 27 with 10 L, fat 6.5 and SNF 8.5', async () => {
