@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, SHEET_RADIUS } from '../../styles/metrics';
 import { ActionLayout, type ActionLayoutProps, useIsShortWindow } from './ActionLayout';
+import { KeyboardAvoidingFrame } from './KeyboardAvoidingFrame';
 
 const MIN_BACKDROP_HEIGHT = 24;
 
@@ -20,7 +21,7 @@ export function Sheet(props: ActionLayoutProps): ReactNode {
   const backdropStyle = { minHeight: insets.top + MIN_BACKDROP_HEIGHT };
   const sideInsetStyle = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, sideInsetStyle]}>
+    <KeyboardAvoidingFrame bottomInset={insets.bottom} style={[styles.scrim, sideInsetStyle]}>
       <Pressable
         role="button"
         aria-label={t('common.close')}
@@ -32,7 +33,7 @@ export function Sheet(props: ActionLayoutProps): ReactNode {
         <View style={styles.handle} />
         <ActionLayout {...props} bottomInset={insets.bottom} />
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingFrame>
   );
 }
 
