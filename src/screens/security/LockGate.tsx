@@ -28,10 +28,10 @@ function LockedState({ query }: { query: UseQueryResult<AppLock | null> }): Reac
   return <LaunchScreen />;
 }
 
-/** Covers the ledger in the background, so that no frame of it precedes the lock screen. */
+/** Covers the ledger in the app switcher, and so that no frame of it precedes the lock screen. */
 function BackgroundLock(): ReactNode {
-  const { isInBackground } = useBackgroundLock();
-  if (!isInBackground) {
+  const { isInactive } = useBackgroundLock();
+  if (!isInactive) {
     return null;
   }
   return (

@@ -11,9 +11,9 @@ function readClock(clock: Clock): ClockReading {
 }
 
 /** Locks the app when it returns from too long in the background. */
-export function useBackgroundLock(): { isInBackground: boolean } {
+export function useBackgroundLock(): { isInactive: boolean } {
   const { clock } = usePlatform();
-  const [isInBackground, setIsInBackground] = useState(false);
+  const [isInactive, setIsInactive] = useState(false);
 
   useEffect(() => {
     let backgroundStart: ClockReading | null = null;
@@ -28,12 +28,13 @@ export function useBackgroundLock(): { isInBackground: boolean } {
         }
         backgroundStart = null;
       }
-      setIsInBackground(appState === 'background');
+      // iOS is 'inactive' while its app switcher shows the live screen.
+      setIsInactive(appState !== 'active');
     }
 
     const subscription = AppState.addEventListener('change', handleAppStateChange);
     return () => subscription.remove();
   }, [clock]);
 
-  return { isInBackground };
+  return { isInactive };
 }

@@ -124,6 +124,14 @@ describe('the background', () => {
     return ledger;
   }
 
+  it('covers the ledger in the iOS app switcher', async () => {
+    await launchUnlockedApp();
+
+    await setAppState('inactive');
+
+    expect(screen.getByTestId('launch-screen')).toBeOnTheScreen();
+  });
+
   it('does not lock the app after four minutes', async () => {
     const { platform } = await launchUnlockedApp();
 
