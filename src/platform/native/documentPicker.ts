@@ -48,6 +48,11 @@ async function copyPickedFile(uri: string): Promise<void> {
   }
 }
 
+function throwSaveError(error: unknown): never {
+  assertDiskNotFull(String(error));
+  throw new DeviceError('fileNotSaved', `saveDocuments failed: ${String(error)}`);
+}
+
 export const nativeDocumentPicker: DocumentPicker = {
   async pickFile() {
     // Android 8 and 9 and some apps label JSON and CSV as binary, so every type is offered.
@@ -66,10 +71,9 @@ export const nativeDocumentPicker: DocumentPicker = {
     // Without `copy`, iOS moves the source.
     const savedFile = await awaitDialog(
       saveDocuments({ sourceUris, fileName, mimeType, copy: true }),
-    );
+    ).catch(throwSaveError);
     if (savedFile?.error) {
-      assertDiskNotFull(savedFile.error);
-      throw new DeviceError('fileNotSaved', `saveDocuments failed: ${savedFile.error}`);
+      throwSaveError(savedFile.error);
     }
     return savedFile ? 'saved' : 'cancelled';
   },

@@ -48,6 +48,15 @@ describe('saveFile', () => {
     expect(await nativeDocumentPicker.saveFile(BILL_FILE)).toBe('cancelled');
   });
 
+  it.each([
+    ['diskFull', 'write failed: ENOSPC (No space left on device)'],
+    ['fileNotSaved', 'open failed: EACCES (Permission denied)'],
+  ])('rejects with %s when the library rejects with "%s"', async (code, message) => {
+    pickerModule.writeDocuments.mockRejectedValue(createNativeError('EUNSPECIFIED', message));
+
+    await expect(nativeDocumentPicker.saveFile(BILL_FILE)).rejects.toMatchObject({ code });
+  });
+
   it('rejects when the library resolves with an error', async () => {
     pickerModule.writeDocuments.mockResolvedValue([
       { uri: CONTENT_URI, name: null, error: 'EACCES' },
