@@ -6,7 +6,7 @@ import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { DependenciesContext } from './hooks/useServices';
+import { DependenciesContext, usePlatform } from './hooks/useServices';
 import { i18n } from './i18n';
 import type { AppPlatform } from './platform/platform';
 import { createServices } from './services/createServices';
@@ -15,9 +15,13 @@ import { usePreferencesStore } from './stores/preferencesStore';
 import { DARK_THEME, LIGHT_THEME } from './styles/theme';
 
 function PreferredThemeProvider({ children }: PropsWithChildren): ReactNode {
+  const { appearance } = usePlatform();
   const preference = usePreferencesStore(preferences => preferences.theme);
   const systemScheme = useColorScheme();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+
+  useEffect(() => appearance.setTheme(preference), [appearance, preference]);
+
   return (
     <ThemeProvider theme={isDark ? DARK_THEME : LIGHT_THEME}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />

@@ -95,6 +95,7 @@ export function createMemoryPlatform(database: DatabaseDriver): MemoryPlatform {
     network: createSwitchableNetwork(),
     fetch: () => Promise.reject(new TypeError('Network request failed')),
     locale: { getLanguageCodes: () => ['en'] },
+    appearance: { setTheme: () => undefined },
     clock: createManualClock(DEFAULT_TEST_TIME),
     billing: null,
     AdSlot: () => null,

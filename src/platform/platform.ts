@@ -26,6 +26,11 @@ export interface DeviceLocale {
   getLanguageCodes(): string[];
 }
 
+export interface NativeAppearance {
+  /** Sets the theme of native controls, such as the keyboard, the caret and the picker. */
+  setTheme(theme: 'light' | 'dark' | 'system'): void;
+}
+
 export interface Clock {
   getCurrentTime(): Date;
   /** Milliseconds from an arbitrary origin, unaffected by changes to the phone's clock. */
@@ -62,6 +67,7 @@ export interface AppPlatform {
   /** As on a phone, a string body with `Content-Encoding: gzip` is compressed by this function. */
   fetch: (url: string, init?: RequestInit) => Promise<Response>;
   locale: DeviceLocale;
+  appearance: NativeAppearance;
   clock: Clock;
   /** Null in a build without store billing. */
   billing: Billing | null;

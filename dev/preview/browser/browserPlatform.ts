@@ -45,6 +45,11 @@ export const browserPlatform: AppPlatform = {
   network: browserNetwork,
   fetch: createPhoneFetch(browserNetwork),
   locale: { getLanguageCodes: () => navigator.languages.map(tag => tag.split('-')[0]) },
+  appearance: {
+    setTheme(theme) {
+      document.documentElement.style.colorScheme = theme === 'system' ? '' : theme;
+    },
+  },
   clock: offsetClock,
   ...createStoreOptions(),
   apiUrl: `${window.location.origin}/api`,

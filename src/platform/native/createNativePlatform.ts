@@ -1,6 +1,6 @@
 import './polyfills';
 
-import { Linking } from 'react-native';
+import { Appearance, Linking } from 'react-native';
 import { getLocales } from 'react-native-localize';
 
 import { DeviceError } from '../../domain/errors';
@@ -40,6 +40,9 @@ export function createNativePlatform(
     network: createNativeNetworkStatus(),
     fetch: (url, init) => fetch(url, init),
     locale: { getLanguageCodes: () => getLocales().map(locale => locale.languageCode) },
+    appearance: {
+      setTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
+    },
     clock: { getCurrentTime: () => new Date(), getMonotonicMs: () => performance.now() },
   };
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform } from 'react-native';
 
 import {
@@ -202,6 +202,17 @@ describe('preferences', () => {
     expect(await services.customers.listCustomers()).toMatchObject([
       { name: 'Ramesh', receivablePaise: 15_000 },
     ]);
+  });
+
+  it('applies the chosen theme to native controls', async () => {
+    const { platform } = await createTestLedger();
+    const setTheme = jest.spyOn(platform.appearance, 'setTheme');
+    await launchApp(platform);
+    await pressTestId('tab-settings');
+
+    await pressTestId('theme-dark');
+
+    await waitFor(() => expect(setTheme).toHaveBeenLastCalledWith('dark'));
   });
 
   it('stores the chosen theme', async () => {
