@@ -5,6 +5,7 @@ import type { Customer } from '../domain/customer';
 import type { PriceDefaults } from '../domain/prices';
 import type { RouteSummary } from '../domain/route';
 import { useLedgerQuery } from './useLedgerQuery';
+import { useTabQuery } from './useTabQuery';
 
 // Queries that several features read. A query with one screen sits beside that screen.
 
@@ -14,6 +15,10 @@ export function useBusiness(): UseQueryResult<Business | null> {
 
 export function useCustomers(): UseQueryResult<Customer[]> {
   return useLedgerQuery(['customers'], services => services.customers.listCustomers());
+}
+
+export function useTabCustomers(): UseQueryResult<Customer[]> {
+  return useTabQuery(['customers'], services => services.customers.listCustomers());
 }
 
 export function useCustomer(customerId: string): UseQueryResult<Customer> {

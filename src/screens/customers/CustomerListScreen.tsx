@@ -13,7 +13,7 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { StatusPage } from '../../components/states/StatusMessage';
 import { type Customer, CUSTOMER_TYPES } from '../../domain/customer';
 import { countCustomers } from '../../domain/customerList';
-import { useCustomers, useRoutes } from '../../hooks/ledgerQueries';
+import { useRoutes, useTabCustomers } from '../../hooks/ledgerQueries';
 import { joinDetails } from '../../i18n/formatters';
 import { FilteredCustomerList } from './list/FilteredCustomerList';
 
@@ -74,7 +74,7 @@ function CustomerListContent({ customers }: { customers: Customer[] }): ReactNod
 export function CustomerListScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const customersQuery = useCustomers();
+  const customersQuery = useTabCustomers();
   return (
     <Screen>
       <TabHeader

@@ -4,25 +4,20 @@ import type { LedgerMonth } from '../../domain/dates';
 import type { DueLists } from '../../domain/dues';
 import type { MonthlyMilk, MonthReport } from '../../domain/monthReport';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
+import { useTabQuery } from '../../hooks/useTabQuery';
 
 export function useReport(
   month: LedgerMonth,
 ): UseQueryResult<{ report: MonthReport; dueLists: DueLists }> {
-  return useLedgerQuery(
-    ['report', month],
-    async ({ reports }) => ({
-      report: await reports.getMonthReport(month),
-      dueLists: await reports.getDueLists(),
-    }),
-    { keepsPreviousData: true },
-  );
+  return useTabQuery(['report', month], async ({ reports }) => ({
+    report: await reports.getMonthReport(month),
+    dueLists: await reports.getDueLists(),
+  }));
 }
 
 export function useMonthlyMilk(lastMonth: LedgerMonth): UseQueryResult<MonthlyMilk[]> {
-  return useLedgerQuery(
-    ['monthlyMilk', lastMonth],
-    services => services.reports.listMonthlyMilk(lastMonth),
-    { keepsPreviousData: true },
+  return useTabQuery(['monthlyMilk', lastMonth], services =>
+    services.reports.listMonthlyMilk(lastMonth),
   );
 }
 

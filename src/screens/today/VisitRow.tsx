@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconBadge } from '../../components/Badges';
@@ -37,7 +37,9 @@ function describeVisit(t: TFunction, visit: RoundVisit): string {
   return visit.status === 'pending' ? describePendingMilk(t, visit) : describeNoMilk(t, visit);
 }
 
-export function VisitRow({ visit, round }: { visit: RoundVisit; round: DatedShift }): ReactNode {
+type Props = { visit: RoundVisit; round: DatedShift };
+
+export const VisitRow = memo(function VisitRowContent({ visit, round }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { customer, status, entries, nextRow } = visit;
@@ -65,4 +67,4 @@ export function VisitRow({ visit, round }: { visit: RoundVisit; round: DatedShif
       testID={`visit-${customer.number}`}
     />
   );
-}
+});

@@ -5,7 +5,7 @@ import type { LedgerDate } from '../../domain/dates';
 import type { Shift } from '../../domain/milk';
 import type { RoundKey } from '../../domain/round';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
-import { useLedgerQuery } from '../../hooks/useLedgerQuery';
+import { useTabQuery } from '../../hooks/useTabQuery';
 import type { TodayOverview, TodaySelection } from '../../services/rounds/todayService';
 
 export type TodayActions = {
@@ -18,10 +18,8 @@ type TodayState = { date: LedgerDate; query: UseQueryResult<TodayOverview>; acti
 
 export function useTodayOverview(initialSelection: TodaySelection): TodayState {
   const [selection, setSelection] = useState(initialSelection);
-  const query = useLedgerQuery(
-    ['today', selection],
-    services => services.today.getOverview(selection),
-    { keepsPreviousData: true },
+  const query = useTabQuery(['today', selection], services =>
+    services.today.getOverview(selection),
   );
   const lastRouteMutation = useLedgerMutation((services, { shift, routeFilter }: RoundKey) =>
     services.today.saveLastRoute(shift, routeFilter),

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CustomerAvatar } from '../../../components/Badges';
@@ -12,7 +12,10 @@ import { joinDetails } from '../../../i18n/formatters';
 
 type Props = { customer: Customer; routes: Route[] };
 
-export function CustomerListRow({ customer, routes }: Props): ReactNode {
+export const CustomerListRow = memo(function CustomerListRowContent({
+  customer,
+  routes,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, name, number, status } = customer;
@@ -30,4 +33,4 @@ export function CustomerListRow({ customer, routes }: Props): ReactNode {
       testID={`customer-${number}`}
     />
   );
-}
+});
