@@ -1,4 +1,4 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { GenericSchema } from 'valibot';
 
@@ -8,7 +8,8 @@ export function useSchemaForm<Values extends FieldValues, Output>(
   defaultValues: NoInfer<DefaultValues<Values>>,
 ): UseFormReturn<Values, unknown, Output> {
   return useForm<Values, unknown, Output>({
-    resolver: valibotResolver(schema),
+    // Metro resolves valibotResolver as CommonJS, which bundles a second copy of valibot.
+    resolver: standardSchemaResolver(schema),
     defaultValues,
     mode: 'onChange',
   });
