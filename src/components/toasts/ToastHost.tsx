@@ -1,14 +1,7 @@
 import { makeStyles } from '@rneui/themed';
-import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import Animated, {
-  Easing,
-  ReduceMotion,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated, Easing, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -47,21 +40,18 @@ function ToastBar({
 function UndoToastBar({ message, onUndo }: { message?: string; onUndo: () => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const remainingFraction = useSharedValue(1);
-  const countdownStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleX: remainingFraction.get() }],
-  }));
+  const [remainingFraction] = useState(() => new Animated.Value(1));
+  const countdownStyle = { transform: [{ scaleX: remainingFraction }] };
 
   // A new `onUndo` is a new toast. The bar is a timer, so it also runs with reduced motion.
   useEffect(() => {
-    remainingFraction.set(1);
-    remainingFraction.set(
-      withTiming(0, {
-        duration: UNDO_DURATION_MS,
-        easing: Easing.linear,
-        reduceMotion: ReduceMotion.Never,
-      }),
-    );
+    remainingFraction.setValue(1);
+    Animated.timing(remainingFraction, {
+      toValue: 0,
+      duration: UNDO_DURATION_MS,
+      easing: Easing.linear,
+      useNativeDriver: true,
+    }).start();
   }, [onUndo, remainingFraction]);
 
   function handleUndo(): void {

@@ -28,7 +28,7 @@ export function GroupedBars({ groups, axisMaximum, width }: Props): ReactNode {
     })),
   );
   return (
-    <View style={{ marginLeft: groupSpacing / 2 }}>
+    <View style={{ marginLeft: groupSpacing / 2 }} testID="chart-bars">
       <BarChart
         barBorderTopLeftRadius={Math.min(barWidth / 2, 4)}
         barBorderTopRightRadius={Math.min(barWidth / 2, 4)}

@@ -2,6 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
@@ -112,30 +113,33 @@ export function SortableCustomerList({ customers, onReorder }: Props): ReactNode
   }
 
   return (
-    <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
-      <InlineNotice icon="gesture-swipe-vertical" message={t('routes.order.hint')} />
-      <Sortable.Grid
-        activeItemScale={1.03}
-        customHandle
-        data={customers}
-        dragActivationDelay={0}
-        inactiveItemOpacity={1}
-        onDragEnd={({ data }) => onReorder(data)}
-        overDrag="vertical"
-        renderItem={({ item: customer, index }) => (
-          <SortableCustomerRow
-            customer={customer}
-            index={index}
-            customerCount={customers.length}
-            isSelected={customer.id === selectedId}
-            onSelect={() => setSelectedId(customer.id === selectedId ? null : customer.id)}
-            onMove={toIndex => moveCustomer(customer, toIndex)}
-          />
-        )}
-        rowGap={8}
-        scrollableRef={scrollViewRef}
-      />
-    </Animated.ScrollView>
+    // Only this list has gestures. At the app's root, this view would load Reanimated at start-up.
+    <GestureHandlerRootView>
+      <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+        <InlineNotice icon="gesture-swipe-vertical" message={t('routes.order.hint')} />
+        <Sortable.Grid
+          activeItemScale={1.03}
+          customHandle
+          data={customers}
+          dragActivationDelay={0}
+          inactiveItemOpacity={1}
+          onDragEnd={({ data }) => onReorder(data)}
+          overDrag="vertical"
+          renderItem={({ item: customer, index }) => (
+            <SortableCustomerRow
+              customer={customer}
+              index={index}
+              customerCount={customers.length}
+              isSelected={customer.id === selectedId}
+              onSelect={() => setSelectedId(customer.id === selectedId ? null : customer.id)}
+              onMove={toIndex => moveCustomer(customer, toIndex)}
+            />
+          )}
+          rowGap={8}
+          scrollableRef={scrollViewRef}
+        />
+      </Animated.ScrollView>
+    </GestureHandlerRootView>
   );
 }
 
