@@ -9,21 +9,25 @@ import { browserNetwork, browserPlatform } from './browserPlatform';
 import { setClockTime } from './offsetClock';
 import { setStorageFault } from './storageFault';
 import { setStoreMode } from './storeMode';
-import { saveDatabaseFile } from './wasmDatabaseDriver';
+import { disablePersistence, saveDatabaseFile } from './wasmDatabaseDriver';
 
 async function resetStorage(): Promise<void> {
   await clearIndexedDb();
   await browserPlatform.secureStorage.clearItems();
 }
 
-async function loadSample(sampleName: SampleName): Promise<void> {
-  const today = toLedgerDate(browserPlatform.clock.getCurrentTime());
-  const response = await fetch(`/samples/${sampleName}/${today}`);
+async function loadDatabaseFile(url: string): Promise<void> {
+  const response = await fetch(url);
   if (!response.ok) {
-    throw new Error(`sample ${sampleName} failed to build: ${await response.text()}`);
+    throw new Error(`GET ${url} returned ${response.status}: ${await response.text()}`);
   }
   await resetStorage();
   await saveDatabaseFile(DATABASE_FILE_NAME, await response.blob());
+}
+
+function loadSample(sampleName: SampleName): Promise<void> {
+  const today = toLedgerDate(browserPlatform.clock.getCurrentTime());
+  return loadDatabaseFile(`/samples/${sampleName}/${today}`);
 }
 
 async function openServices(): Promise<Services> {
@@ -34,11 +38,13 @@ async function openServices(): Promise<Services> {
 
 /**
  * For the workbench and for browser tests, as `window.preview`. The app sees the effect of
- * `resetStorage`, `loadSample`, `openServices` and `setStoreMode` after a reload.
+ * `resetStorage`, the two loaders, `openServices` and `setStoreMode` after a reload.
  */
 export const previewControls = {
   resetStorage,
+  loadDatabaseFile,
   loadSample,
+  disablePersistence,
   openServices,
   setClockTime,
   setStorageFault,

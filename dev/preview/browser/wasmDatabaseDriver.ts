@@ -11,6 +11,13 @@ import { applyStorageFault } from './storageFault';
 
 const PATH_PREFIX = 'databases/';
 
+let isPersistent = true;
+
+/** Until the page reloads, commits stay in memory. Storing a large file would distort timings. */
+export function disablePersistence(): void {
+  isPersistent = false;
+}
+
 export function saveDatabaseFile(fileName: string, file: Blob): Promise<void> {
   return indexedDbStorage.setBlob(PATH_PREFIX + fileName, file);
 }
@@ -40,7 +47,7 @@ async function openDatabase(fileName: string): Promise<SqlConnection> {
     async execute(sql, parameters = []) {
       await applyStorageFault(sql);
       const rows = executeStatement(database, sql, parameters);
-      if (sql === 'COMMIT') {
+      if (sql === 'COMMIT' && isPersistent) {
         await saveDatabaseFile(fileName, new Blob([new Uint8Array(database.export())]));
         // export() reopens the connection, which resets its PRAGMAs.
         database.run('PRAGMA foreign_keys = ON');
