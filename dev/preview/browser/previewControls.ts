@@ -4,6 +4,7 @@ import { DATABASE_FILE_NAME } from '../../../src/database/ledgerDatabase';
 import { toLedgerDate } from '../../../src/domain/dates';
 import { createServices, type Services } from '../../../src/services/createServices';
 import { createServiceContext } from '../../../src/services/serviceContext';
+import { applyPreferences } from '../../../src/stores/preferencesStore';
 import type { SampleName } from '../../samples/sampleContext';
 import { browserNetwork, browserPlatform } from './browserPlatform';
 import { setClockTime } from './offsetClock';
@@ -46,6 +47,7 @@ export const previewControls = {
   loadSample,
   disablePersistence,
   openServices,
+  applyPreferences,
   setClockTime,
   setStorageFault,
   setStoreMode,
