@@ -86,12 +86,17 @@ export function getBillStatus(
   return currentDuePaise > 0 ? 'unpaid' : 'paid';
 }
 
-/** What a list shows for a bill: its open due, or else what the period itself came to. */
+/** What a list shows for a bill: its open due, the balance settled, or a prepaid period's total. */
 export function getListedAmountPaise(bill: BillSummary): number {
   if (bill.currentDuePaise > 0) {
     return bill.currentDuePaise;
   }
-  return bill.payoutPaidPaise ?? bill.milkTotalPaise + bill.adjustmentsTotalPaise;
+  if (bill.payoutPaidPaise !== null) {
+    return bill.payoutPaidPaise;
+  }
+  return bill.closingBalancePaise > 0
+    ? bill.closingBalancePaise
+    : bill.milkTotalPaise + bill.adjustmentsTotalPaise;
 }
 
 export type SendProgress = { billCount: number; sentCount: number; lastSentAt: Timestamp | null };

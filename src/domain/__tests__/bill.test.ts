@@ -1,4 +1,4 @@
-import { findNextUnsentBill, isSendingInProgress } from '../bill';
+import { findNextUnsentBill, getListedAmountPaise, isSendingInProgress } from '../bill';
 
 const EARLIER = '2027-01-08T01:00:00.000Z';
 const LATER = '2027-01-08T01:05:00.000Z';
@@ -26,3 +26,18 @@ it.each([
     );
   },
 );
+
+it.each([
+  ['with a previous balance lists all that was paid', 43_450, 43_450],
+  ['in advance lists the period’s total', -5000, 18_450],
+])('a bill paid %s', (_description, closingBalancePaise, expectedPaise) => {
+  const bill = {
+    closingBalancePaise,
+    milkTotalPaise: 18_000,
+    adjustmentsTotalPaise: 450,
+    currentDuePaise: 0,
+    payoutPaidPaise: null,
+  };
+
+  expect(getListedAmountPaise(bill)).toBe(expectedPaise);
+});
