@@ -3,8 +3,6 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
-import decodeQrCode from 'jsqr';
-import { PNG } from 'pngjs';
 
 import { createMemoryPlatform } from '../../dev/standIns/memoryPlatform';
 import { createNodeDatabaseDriver } from '../../dev/standIns/nodeDatabaseDriver';
@@ -15,6 +13,7 @@ import { SHIFTS } from '../../src/domain/milk';
 import { createServices, type Services } from '../../src/services/createServices';
 import { createServiceContext } from '../../src/services/serviceContext';
 import { findTestId, openApp, test } from '../support/app';
+import { readQrCode } from '../support/qrCode';
 
 const DECEMBER = { fromDate: '2026-12-01', toDate: '2026-12-31' };
 const HALF_YEAR = { fromDate: '2026-07-01', toDate: '2026-12-31' };
@@ -119,9 +118,7 @@ test('markup in a name stays text', async ({ page }) => {
 test('a decoder reads the UPI request from the QR code', async ({ page }) => {
   await openBill(page, BUYER);
 
-  const { data, width, height } = PNG.sync.read(await page.locator('.upi').screenshot());
-
-  expect(decodeQrCode(new Uint8ClampedArray(data), width, height)?.data).toBe(
+  expect(await readQrCode(page.locator('.upi'))).toBe(
     'upi://pay?pa=ganesh@example&pn=Ganesh%20%26%20Sons&am=3620.00&cu=INR&tn=B-2027-0001',
   );
 });
