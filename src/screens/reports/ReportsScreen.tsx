@@ -15,7 +15,7 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { hasFarmers } from '../../domain/businessProfile';
 import { getMonth, type LedgerMonth } from '../../domain/dates';
 import type { MonthlyMilk } from '../../domain/monthReport';
-import { useCustomers } from '../../hooks/ledgerQueries';
+import { useTabCustomers } from '../../hooks/ledgerQueries';
 import { useToday } from '../../hooks/useToday';
 import { ChartCard } from './ChartCard';
 import { buildMonthlyMilkChart } from './chartData';
@@ -47,7 +47,7 @@ function TwelveMonthChart({ lastMonth }: { lastMonth: LedgerMonth }): ReactNode 
 function MonthEndActions(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: customers = [] } = useCustomers();
+  const { data: customers = [] } = useTabCustomers();
   if (customers.length === 0) {
     return null;
   }
