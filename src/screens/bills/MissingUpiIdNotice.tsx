@@ -18,7 +18,7 @@ export function MissingUpiIdNotice(): ReactNode {
     <RowCard>
       <LinkRow
         icon="qrcode-plus"
-        title={t('settings.business.upiId')}
+        title={t('settings.business.addUpiId')}
         subtitle={t('settings.business.upiIdHint')}
         onPress={() => navigation.navigate('BusinessDetails', { focusesUpiId: true })}
         testID="add-upi-id"

@@ -11,6 +11,7 @@ export const settings: Translation['settings'] = {
     address: 'ঠিকানা',
     phone: 'ফোন',
     upiId: 'UPI ID',
+    addUpiId: 'আপনার UPI ID যোগ করুন',
     upiIdHint: 'বিলে এর QR কোড থাকবে, যা স্ক্যান করে গ্রাহকরা টাকা দেবেন।',
     saved: 'ব্যবসার তথ্য সেভ হয়েছে',
   },

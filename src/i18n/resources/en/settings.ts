@@ -9,6 +9,7 @@ export const settings = {
     address: 'Address',
     phone: 'Phone',
     upiId: 'UPI ID',
+    addUpiId: 'Add your UPI ID',
     upiIdHint: 'Bills carry it as a QR code that customers scan to pay.',
     saved: 'Business details saved',
   },

@@ -11,6 +11,7 @@ export const settings: Translation['settings'] = {
     address: 'સરનામું',
     phone: 'ફોન',
     upiId: 'UPI ID',
+    addUpiId: 'તમારું UPI ID ઉમેરો',
     upiIdHint: 'બિલ પર આનો QR કોડ આવે છે. ગ્રાહકો તે સ્કેન કરીને પૈસા ચૂકવી શકે છે.',
     saved: 'ધંધાની વિગત સેવ થઈ',
   },

@@ -11,6 +11,7 @@ export const settings: Translation['settings'] = {
     address: 'पता',
     phone: 'फ़ोन',
     upiId: 'UPI ID',
+    addUpiId: 'अपनी UPI ID जोड़ें',
     upiIdHint: 'बिल पर इसका QR कोड छपेगा, जिसे स्कैन करके ग्राहक पैसे दे सकते हैं।',
     saved: 'डेयरी की जानकारी सेव हो गई',
   },

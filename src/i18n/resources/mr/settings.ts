@@ -11,6 +11,7 @@ export const settings: Translation['settings'] = {
     address: 'पत्ता',
     phone: 'फोन',
     upiId: 'UPI ID',
+    addUpiId: 'तुमचा UPI ID जोडा',
     upiIdHint: 'बिलावर याचा QR कोड येतो. ग्राहक तो स्कॅन करून पैसे देऊ शकतात.',
     saved: 'व्यवसायाची माहिती सेव्ह झाली',
   },

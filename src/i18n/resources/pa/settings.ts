@@ -11,6 +11,7 @@ export const settings: Translation['settings'] = {
     address: 'ਪਤਾ',
     phone: 'ਫੋਨ',
     upiId: 'UPI ID',
+    addUpiId: 'ਆਪਣੀ UPI ID ਜੋੜੋ',
     upiIdHint: 'ਬਿੱਲ ’ਤੇ ਇਸ ਦਾ QR ਕੋਡ ਛਪੇਗਾ, ਜਿਸ ਨੂੰ ਸਕੈਨ ਕਰਕੇ ਗਾਹਕ ਪੇਮੈਂਟ ਕਰਨਗੇ।',
     saved: 'ਕਾਰੋਬਾਰ ਦਾ ਵੇਰਵਾ ਸੇਵ ਹੋ ਗਿਆ',
   },

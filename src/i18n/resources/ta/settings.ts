@@ -11,6 +11,7 @@ export const settings: Translation['settings'] = {
     address: 'முகவரி',
     phone: 'போன்',
     upiId: 'UPI ID',
+    addUpiId: 'உங்கள் UPI ID சேருங்கள்',
     upiIdHint: 'இது பில்லில் QR கோடாக வரும். வாடிக்கையாளர்கள் ஸ்கேன் செய்து பணம் செலுத்தலாம்.',
     saved: 'தொழில் விவரம் சேமிக்கப்பட்டது',
   },

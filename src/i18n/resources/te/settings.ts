@@ -11,6 +11,7 @@ export const settings: Translation['settings'] = {
     address: 'చిరునామా',
     phone: 'ఫోన్',
     upiId: 'UPI ID',
+    addUpiId: 'మీ UPI ID చేర్చండి',
     upiIdHint: 'ఇది బిల్లులపై QR కోడ్‌గా వస్తుంది. కస్టమర్లు స్కాన్ చేసి చెల్లించవచ్చు.',
     saved: 'వ్యాపార వివరాలు సేవ్ అయ్యాయి',
   },
