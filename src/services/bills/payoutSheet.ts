@@ -11,11 +11,11 @@ import { addDays, type DateRange } from '../../domain/dates';
 import {
   calculatePayoutBasis,
   findPayoutAmounts,
-  getMaxRecoveryPaise,
   type PayoutSheet,
   type PendingPayout,
   type RecordedPayout,
 } from '../../domain/payout';
+import { suggestRecoveryPaise } from '../../domain/payoutRecovery';
 import { loadBillDrafts } from './billDrafts';
 import { loadBillSummaries } from './billStatuses';
 
@@ -51,12 +51,6 @@ async function loadRecordedPayouts(
   });
 }
 
-/** Repeats the last instalment of an advance that is still being recovered. */
-function getLastInstalmentPaise(bills: Bill[]): number {
-  const amounts = bills.map(findPayoutAmounts).filter(Boolean).at(-1);
-  return amounts && amounts.remainingAdvancePaise > 0 ? amounts.recoveredPaise : 0;
-}
-
 async function loadPendingPayouts(
   sql: SqlExecutor,
   drafts: SegmentDraft[],
@@ -70,8 +64,8 @@ async function loadPendingPayouts(
     for (const draft of dateDrafts) {
       const customerId = draft.customer.id;
       const basis = calculatePayoutBasis(draft.figures, paymentsByCustomer.get(customerId) ?? []);
-      const instalmentPaise = getLastInstalmentPaise(billsByCustomer.get(customerId) ?? []);
-      const suggestedRecoveryPaise = Math.min(instalmentPaise, getMaxRecoveryPaise(basis));
+      const bills = billsByCustomer.get(customerId) ?? [];
+      const suggestedRecoveryPaise = suggestRecoveryPaise(draft.figures, basis, bills);
       payouts.push({ ...draft, basis, suggestedRecoveryPaise });
     }
   }
