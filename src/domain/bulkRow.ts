@@ -12,8 +12,11 @@ import { parseMeasurement } from './inputParsers';
 import { toQuantityText, toReadingText } from './numberFormat';
 import { getExpectedCentilitres, type RoundRow } from './round';
 
-/** A saved row has the rules of its stored prices, and any other row those of the round's date. */
-export type BulkRow = RoundRow & { rules: EntryRules };
+export type BulkRow = RoundRow & {
+  /** A saved row has the rules of its stored prices, and any other row those of the round's date. */
+  rules: EntryRules;
+  isInRecordedRound: boolean;
+};
 
 /** What Save all does with a row. */
 export type BulkRowChange = 'none' | 'add' | 'update' | 'delete' | 'skip' | 'invalid';
@@ -28,7 +31,7 @@ export type BulkRowState = {
   hasMilk: boolean;
   /** Whether the row asks for a rate, because its prices give none. */
   hasRateField: boolean;
-  /** The fields that still hold a reading or quantity measured for an earlier entry. */
+  /** The prefilled fields that are saved only after the owner's confirmation. */
   carriedFields: EntryField[];
   change: BulkRowChange;
 };
@@ -74,11 +77,13 @@ function hasMilkText(row: BulkRow, text: EntryText, typedFields: Partial<EntryTe
 }
 
 function listCarriedFields(row: BulkRow, typedFields: Partial<EntryText>): EntryField[] {
-  const readingFields = listReadingFields(row.rules);
-  if (row.status !== 'pending' || readingFields.length === 0) {
+  if (row.status !== 'pending') {
     return [];
   }
-  const fields = row.usualCentilitres === null ? listMeasuredFields(row) : readingFields;
+  const readingFields = listReadingFields(row.rules);
+  const isMeasuredDaily = readingFields.length > 0 && row.usualCentilitres === null;
+  // In a recorded round, a row is also pending when its entry was deleted or its customer is new.
+  const fields = isMeasuredDaily || row.isInRecordedRound ? listMeasuredFields(row) : readingFields;
   return fields.filter(field => typedFields[field] === undefined);
 }
 

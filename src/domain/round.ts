@@ -86,10 +86,10 @@ function preferShift(lastEntries: LastEntry[], shift: Shift): LastEntry[] {
 
 function getUnsavedStatus(
   records: ShiftRecords,
-  milkType: MilkType,
+  isSkipped: boolean,
   usualQuantity: UsualQuantity | null,
 ): RoundRowStatus {
-  if (records.skippedRows.some(row => row.milkType === milkType)) {
+  if (isSkipped) {
     return 'skipped';
   }
   if (records.awayPeriods.length > 0) {
@@ -113,8 +113,9 @@ function buildCustomerRows(
   return milkTypes.map(milkType => {
     const entries = customerEntries.filter(entry => entry.milkType === milkType);
     const usualQuantity = findByMilkType(records.usualQuantities, milkType, milkTypes);
+    const isSkipped = findByMilkType(records.skippedRows, milkType, milkTypes) !== null;
     const status =
-      entries.length > 0 ? 'saved' : getUnsavedStatus(records, milkType, usualQuantity);
+      entries.length > 0 ? 'saved' : getUnsavedStatus(records, isSkipped, usualQuantity);
     const version = [status, ...entries.flatMap(entry => [entry.id, entry.updatedAt])].join();
     const draft = records.drafts.find(candidate => candidate.milkType === milkType);
     return {
@@ -169,4 +170,12 @@ export function getExpectedCentilitres(row: RoundRow): number | null {
 
 export function isRowDone({ status }: Pick<RoundRow, 'status'>): boolean {
   return status === 'saved' || status === 'skipped';
+}
+
+/** Whether more rows are done than still expect milk, as in a round reopened for a correction. */
+export function isRoundRecorded(rows: RoundRow[]): boolean {
+  const pendingRows = rows.filter(
+    row => row.status === 'pending' && getExpectedCentilitres(row) !== null,
+  );
+  return rows.filter(isRowDone).length > pendingRows.length;
 }

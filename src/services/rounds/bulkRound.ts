@@ -8,7 +8,7 @@ import { getDefaultEntryKind } from '../../domain/customer';
 import { type PriceBasis, resolvePriceBasis } from '../../domain/entryPricing';
 import type { PriceBook } from '../../domain/prices';
 import type { MilkEntry } from '../../domain/records';
-import { buildRoundRows, type RoundKey, type RoundRow } from '../../domain/round';
+import { buildRoundRows, isRoundRecorded, type RoundKey, type RoundRow } from '../../domain/round';
 import { listRoundCustomers } from '../../domain/roundSelection';
 import type { Route } from '../../domain/route';
 import { loadStoredPriceBasis } from '../records/priceBasis';
@@ -32,6 +32,7 @@ async function attachRules(
     return basis;
   }
 
+  const isInRecordedRound = isRoundRecorded(rows);
   const bulkRows: BulkRow[] = [];
   for (const row of rows) {
     const { customer, milkType } = row;
@@ -40,7 +41,8 @@ async function attachRules(
     const basis = savedEntry
       ? await loadSavedBasis(savedEntry)
       : resolvePriceBasis(priceBook, customer, { kind, milkType });
-    bulkRows.push({ ...row, rules: { basis, settings: priceBook, savedReading: savedEntry } });
+    const rules = { basis, settings: priceBook, savedReading: savedEntry };
+    bulkRows.push({ ...row, rules, isInRecordedRound });
   }
   return bulkRows;
 }
