@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '../../components/buttons/AppButton';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
+import { getDefaultPaymentDirection } from '../../domain/balanceProjection';
 import { type BillSummary, formatBillNumber } from '../../domain/bill';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { requestConfirmation } from '../../stores/dialogStore';
@@ -13,6 +14,8 @@ export function IssuedBillActions({ bill }: { bill: BillSummary }): ReactNode {
   const navigation = useNavigation();
   const cancelMutation = useLedgerMutation(services => services.bills.cancelBill(bill.id));
   const { customerId, currentDuePaise } = bill;
+  // The customer's type can have changed since the bill was issued.
+  const direction = getDefaultPaymentDirection(bill.customerType);
 
   async function confirmCancellation(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -34,7 +37,7 @@ export function IssuedBillActions({ bill }: { bill: BillSummary }): ReactNode {
           icon="currency-inr"
           label={t('bills.detail.addPayment')}
           onPress={() =>
-            navigation.navigate('Payment', { customerId, amountPaise: currentDuePaise })
+            navigation.navigate('Payment', { customerId, amountPaise: currentDuePaise, direction })
           }
           testID="pay-bill"
           variant="secondary"

@@ -78,7 +78,7 @@ function PaymentForm({ customer, saved, defaults }: FormProps): ReactNode {
 
 export function PaymentSheet({ route: { params } }: ScreenProps<'Payment'>): ReactNode {
   const today = useToday();
-  const { customerId, paymentId, date = today, amountPaise = null } = params;
+  const { customerId, paymentId, date = today, amountPaise = null, direction } = params;
   const query = useFormData(params, async services => ({
     customer: await services.customers.getCustomer(customerId),
     saved: paymentId ? await services.payments.getPayment(paymentId) : null,
@@ -86,5 +86,5 @@ export function PaymentSheet({ route: { params } }: ScreenProps<'Payment'>): Rea
   if (!query.data) {
     return <SheetFallback query={query} />;
   }
-  return <PaymentForm {...query.data} defaults={{ date, amountPaise }} />;
+  return <PaymentForm {...query.data} defaults={{ date, amountPaise, direction }} />;
 }

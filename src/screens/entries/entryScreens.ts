@@ -1,5 +1,6 @@
 import type { LedgerDate } from '../../domain/dates';
 import type { MilkType, Shift } from '../../domain/milk';
+import type { PaymentDirection } from '../../domain/records';
 import type { RouteFilter } from '../../domain/route';
 import { SHEET_OPTIONS } from '../../navigation/sheetOptions';
 import { QueueScreen } from '../queue/QueueScreen';
@@ -16,8 +17,14 @@ export type EntryScreenParams = {
     shift?: Shift;
     milkType?: MilkType;
   };
-  /** `date` and `amountPaise` prefill a new payment. */
-  Payment: { customerId: string; paymentId?: string; date?: LedgerDate; amountPaise?: number };
+  /** `date`, `amountPaise` and `direction` prefill a new payment. */
+  Payment: {
+    customerId: string;
+    paymentId?: string;
+    date?: LedgerDate;
+    amountPaise?: number;
+    direction?: PaymentDirection;
+  };
   Adjustment: { customerId: string; adjustmentId?: string; date?: LedgerDate };
   CustomerDay: { customerId: string; date: LedgerDate };
   Queue: { date: LedgerDate; shift: Shift; routeFilter: RouteFilter };

@@ -7,7 +7,12 @@ import type { Customer } from '../../domain/customer';
 import type { LedgerDate } from '../../domain/dates';
 import { allowEmpty, parseAmountPaise, parseNote } from '../../domain/inputParsers';
 import { toAmountText } from '../../domain/numberFormat';
-import { type Payment, PAYMENT_DIRECTIONS, PAYMENT_MODES } from '../../domain/records';
+import {
+  type Payment,
+  PAYMENT_DIRECTIONS,
+  PAYMENT_MODES,
+  type PaymentDirection,
+} from '../../domain/records';
 import { createFieldSchema, ledgerDateSchema } from '../../domain/schemas';
 
 const paymentFormSchema = v.object({
@@ -25,7 +30,11 @@ export type PaymentFormState = UseFormReturn<
   PaymentFormOutput
 >;
 
-export type PaymentDefaults = { date: LedgerDate; amountPaise: number | null };
+export type PaymentDefaults = {
+  date: LedgerDate;
+  amountPaise: number | null;
+  direction?: PaymentDirection;
+};
 
 export function usePaymentForm(
   customer: Customer,
@@ -34,7 +43,7 @@ export function usePaymentForm(
 ): PaymentFormState {
   return useSchemaForm(paymentFormSchema, {
     amount: toAmountText(saved?.amountPaise ?? defaults.amountPaise),
-    direction: saved?.direction ?? getDefaultPaymentDirection(customer.type),
+    direction: saved?.direction ?? defaults.direction ?? getDefaultPaymentDirection(customer.type),
     mode: saved?.mode ?? 'cash',
     date: saved?.date ?? defaults.date,
     note: saved?.note ?? '',

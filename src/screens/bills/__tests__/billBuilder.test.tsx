@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { enterText, pressTestId, selectPickerOption } from '../../../../dev/testing/appDriver';
-import { openFirstCustomer } from '../../../../dev/testing/appSteps';
+import { openFirstCustomer, submitForm } from '../../../../dev/testing/appSteps';
 import {
   createLedgerWithBill,
   createLedgerWithDecemberSales,
@@ -12,6 +12,7 @@ import {
   buildPayment,
   buildSale,
   createLedgerWithBuyer,
+  getReceivablePaise,
   TODAY,
 } from '../../../../dev/testing/testLedger';
 
@@ -130,6 +131,17 @@ it('opens the payment sheet with the bill’s due, not the balance', async () =>
   await pressTestId('pay-bill');
 
   expect(await screen.findByTestId('amount')).toHaveDisplayValue('900');
+});
+
+it('settles a buyer’s bill after the buyer has become a seller', async () => {
+  const { platform, services, buyer } = await createLedgerWithBill();
+  await services.customers.updateCustomer(buyer.id, { type: 'seller' });
+  await openCustomerAction(platform, 'make-bill');
+
+  await pressTestId('pay-bill');
+  await submitForm();
+
+  expect(await getReceivablePaise(services, buyer)).toBe(0);
 });
 
 it('shares a bill in Hindi while the app stays in English', async () => {
