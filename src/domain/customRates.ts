@@ -1,5 +1,5 @@
 import { type Customer, getDefaultEntryKind, listCustomerMilkTypes } from './customer';
-import { FLAT_RATE_KEYS, PRICING_MODE_KEYS } from './entryPricing';
+import { findPricedMilk, FLAT_RATE_KEYS, PRICING_MODE_KEYS } from './entryPricing';
 import { isInRange, RATE_PAISE_RANGE } from './limits';
 import type { MilkType } from './milk';
 import type { PriceDefaults, PriceDefaultsChange } from './prices';
@@ -45,18 +45,19 @@ export function listCustomRateChanges(
     if (customer.status !== 'active' || pricingMode !== 'flat') {
       return [];
     }
-    const milkTypes = listCustomerMilkTypes(customer, defaults.hasMilkTypes);
-    return customer.milks.flatMap(({ milkType, customRatePaise: oldRatePaise }) => {
-      if (oldRatePaise === null || !milkTypes.includes(milkType)) {
+    return listCustomerMilkTypes(customer, defaults.hasMilkTypes).flatMap(milkType => {
+      const milk = findPricedMilk(customer.milks, milkType, defaults.hasMilkTypes);
+      if (!milk || milk.customRatePaise === null) {
         return [];
       }
+      const oldRatePaise = milk.customRatePaise;
       const newRatePaise =
         oldRatePaise + calculatePriceDifferencePaise(defaults, changes, milkType, rateKey);
       if (newRatePaise === oldRatePaise || !isInRange(newRatePaise, RATE_PAISE_RANGE)) {
         return [];
       }
       const { id: customerId, name: customerName } = customer;
-      return [{ customerId, customerName, milkType, oldRatePaise, newRatePaise }];
+      return [{ customerId, customerName, milkType: milk.milkType, oldRatePaise, newRatePaise }];
     });
   });
 }

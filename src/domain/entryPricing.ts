@@ -1,4 +1,4 @@
-import { type Customer, getDefaultEntryKind } from './customer';
+import { type Customer, type CustomerMilk, getDefaultEntryKind } from './customer';
 import { LedgerError } from './errors';
 import type { EntryKind, MilkType } from './milk';
 import type { PriceBook } from './prices';
@@ -47,6 +47,18 @@ export function isFlatPriceMissing(basis: PriceBasis): boolean {
   return basis.pricingMode === 'flat' && basis.flatRatePaise === null;
 }
 
+/** While milk types are off, a customer's only milk supplies the custom rate, whatever its type. */
+export function findPricedMilk(
+  milks: CustomerMilk[],
+  milkType: MilkType,
+  hasMilkTypes: boolean,
+): CustomerMilk | undefined {
+  if (!hasMilkTypes && milks.length === 1) {
+    return milks[0];
+  }
+  return milks.find(milk => milk.milkType === milkType);
+}
+
 /**
  * Returns the prices for a new entry. The customer's own mode and rate apply to their usual
  * direction only: milk sold to a farmer has the default selling price. A cow or buffalo price that
@@ -63,8 +75,8 @@ export function resolvePriceBasis(
   const prices = priceBook.milkPrices[milkType];
   const mixedPrices = priceBook.milkPrices.mixed;
   const rateKey = FLAT_RATE_KEYS[kind];
-  const customRatePaise = terms?.milks.find(milk => milk.milkType === milkType)?.customRatePaise;
-  const flatRatePaise = customRatePaise ?? prices[rateKey] ?? mixedPrices[rateKey];
+  const milk = findPricedMilk(terms?.milks ?? [], milkType, priceBook.hasMilkTypes);
+  const flatRatePaise = milk?.customRatePaise ?? prices[rateKey] ?? mixedPrices[rateKey];
   const fatRate = prices.fatRateTenThousandths ?? mixedPrices.fatRateTenThousandths;
   const snfRate = prices.snfRateTenThousandths ?? mixedPrices.snfRateTenThousandths;
   const rateChart = priceBook.rateCharts[milkType] ?? priceBook.rateCharts.mixed ?? null;

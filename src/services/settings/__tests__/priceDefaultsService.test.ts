@@ -71,3 +71,25 @@ it('moves no custom rate when the price fails to save', async () => {
 
   expect(await getCustomRatesPaise(services, customer)).toEqual({ mixed: 5800 });
 });
+
+describe("the custom rate of a customer's only milk, while milk types are off", () => {
+  const milks = [{ milkType: 'cow', customRatePaise: 5500 }];
+
+  it('prices a new entry', async () => {
+    const { services, customer } = await createLedgerWithCustomRate({ milks });
+    const sale = buildSale(customer);
+
+    await services.milkEntries.saveEntry(sale);
+
+    expect(await services.milkEntries.getEntry(sale.id)).toMatchObject({ ratePaise: 5500 });
+  });
+
+  it('moves with the common price', async () => {
+    const { services, customer } = await createLedgerWithCustomRate({ milks });
+    await services.prices.saveDefaults({ milkPrices: { cow: { sellRatePaise: 5600 } } });
+
+    await services.prices.saveDefaults(SELLING_PRICE_RISE, { shouldMoveCustomRates: true });
+
+    expect(await getCustomRatesPaise(services, customer)).toEqual({ cow: 6000 });
+  });
+});
