@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasApiErrorCode } from '../api/apiError';
-import { formatCountdown } from '../hooks/useCountdown';
+import { formatCountdown } from '../domain/numberFormat';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { describeError } from '../i18n/errorMessages';
 import { AppText } from './AppText';

@@ -5,9 +5,9 @@ import { type Shift, SHIFTS } from '../domain/milk';
 import { SHIFT_ICONS } from './ledgerIcons';
 import { SegmentedControl } from './SegmentedControl';
 
-type Props = { value: Shift; onChange: (shift: Shift) => void; testID?: string };
+type Props = { value: Shift; onChange: (shift: Shift) => void; testID: string };
 
-export function ShiftToggle({ value, onChange, testID = 'shift' }: Props): ReactNode {
+export function ShiftToggle({ value, onChange, testID }: Props): ReactNode {
   const { t } = useTranslation();
   const options = SHIFTS.map(shift => ({
     value: shift,

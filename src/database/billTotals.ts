@@ -1,4 +1,4 @@
-import type { MovementKind } from '../domain/balance';
+import type { MovementKind, MovementTotals } from '../domain/balance';
 import type { PeriodTotals } from '../domain/billDraft';
 import type { DateRange, LedgerDate } from '../domain/dates';
 import type { LaterPayment } from '../domain/payout';
@@ -54,6 +54,15 @@ export async function selectTotalsByCustomer(
     totals.billableRecordCount += row.billableRecordCount;
   }
   return totalsByCustomer;
+}
+
+export async function selectMovementTotals(
+  sql: SqlExecutor,
+  customerId: string,
+  range: DateRange,
+): Promise<MovementTotals> {
+  const totalsByCustomer = await selectTotalsByCustomer(sql, [customerId], range);
+  return totalsByCustomer[customerId];
 }
 
 /** The current values outside a bill's own row that its status depends on. */

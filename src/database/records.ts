@@ -1,4 +1,3 @@
-import type { MovementKind, MovementTotals } from '../domain/balance';
 import type { DateRange } from '../domain/dates';
 import { LedgerError } from '../domain/errors';
 import type {
@@ -22,8 +21,6 @@ export const RECORD_TABLES: Record<RecordType, RecordTable> = {
   payment: { tableName: 'payments', kindColumn: 'direction', chronologicalOrder: 'date, id' },
   adjustment: { tableName: 'adjustments', kindColumn: 'kind', chronologicalOrder: 'date, id' },
 };
-
-const CUSTOMER_RANGE_CONDITION = 'customer_id = ? AND date BETWEEN ? AND ? AND is_deleted = 0';
 
 /** Also finds a soft-deleted record. */
 export function findRecord<Type extends RecordType>(
@@ -71,7 +68,9 @@ export async function selectCustomerRecords(
   function selectRange<Type extends RecordType>(recordType: Type): Promise<RecordsByType[Type][]> {
     const { tableName, chronologicalOrder } = RECORD_TABLES[recordType];
     return sql.selectRows(
-      `SELECT * FROM ${tableName} WHERE ${CUSTOMER_RANGE_CONDITION} ORDER BY ${chronologicalOrder}`,
+      `SELECT * FROM ${tableName}
+       WHERE customer_id = ? AND date BETWEEN ? AND ? AND is_deleted = 0
+       ORDER BY ${chronologicalOrder}`,
       [customerId, fromDate, toDate],
     );
   }
@@ -81,27 +80,6 @@ export async function selectCustomerRecords(
     payments: await selectRange('payment'),
     adjustments: await selectRange('adjustment'),
   };
-}
-
-export async function selectMovementTotals(
-  sql: SqlExecutor,
-  customerId: string,
-  { fromDate, toDate }: DateRange,
-): Promise<MovementTotals> {
-  const statements = Object.values(RECORD_TABLES).map(
-    ({ tableName, kindColumn }) =>
-      `SELECT ${kindColumn} AS kind, SUM(amount_paise) AS total_paise FROM ${tableName}
-      WHERE ${CUSTOMER_RANGE_CONDITION} GROUP BY ${kindColumn}`,
-  );
-  const rows = await sql.selectRows<{ kind: MovementKind; totalPaise: number }>(
-    statements.join(' UNION ALL '),
-    statements.flatMap(() => [customerId, fromDate, toDate]),
-  );
-  const totals = { sale: 0, purchase: 0, received: 0, paid: 0, charge: 0, credit: 0 };
-  for (const { kind, totalPaise } of rows) {
-    totals[kind] = totalPaise;
-  }
-  return totals;
 }
 
 export async function hasCustomerRecords(sql: SqlExecutor, customerId: string): Promise<boolean> {

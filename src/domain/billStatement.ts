@@ -1,24 +1,12 @@
 import { sumBy } from './arithmetic';
-import { getReceivableChangePaise, type MovementKind, toBalancePaise } from './balance';
 import { type BillFigures, type BillSummary, formatBillNumber } from './bill';
 import type { Business, LanguageCode } from './business';
-import { groupBy } from './collections';
 import type { Customer } from './customer';
 import type { DateRange } from './dates';
 import { type EntryKind, MILK_TYPES, type MilkType } from './milk';
-import { findPayoutAmounts, getCarryOverPaise, type PayoutAmounts } from './payout';
-import {
-  type CustomerRecords,
-  getMovementKind,
-  mergeRecords,
-  type MilkEntry,
-  type TypedRecord,
-} from './records';
+import { type CustomerRecords, mergeRecords, type MilkEntry, type TypedRecord } from './records';
 import { calculateEntryAverageTenths, sumCentilitres } from './totals';
 import type { UpiRequest } from './upi';
-
-/** With more payments and adjustments than this, the summary has one line for each kind. */
-const MAX_ITEMIZED_RECORD_COUNT = 6;
 
 /** The one source of a bill's screen, PDF and message. Its figures are calculated on loading. */
 export type BillStatement = {
@@ -44,33 +32,6 @@ export type MilkGroup = {
   averageSnfTenths: number | null;
 };
 
-type BalanceLabel =
-  | 'previousBalance'
-  | 'previousAdvance'
-  | 'paidSince'
-  | 'paidSeparately'
-  | 'carriedForward'
-  | 'advanceRecovered'
-  | 'paid';
-
-/** `paise` is signed in the customer's direction. */
-export type SummaryLine = { paise: number } & (
-  | { type: 'balance'; label: BalanceLabel }
-  | { type: 'milk'; group: MilkGroup }
-  | { type: 'record'; record: TypedRecord }
-  | { type: 'subtotal'; kind: MovementKind; recordCount: number }
-);
-
-export type StatementTotal = { label: 'due' | 'payable' | 'advance' | 'paid'; paise: number };
-
-/** The lines add up to the total. */
-export type StatementSummary = {
-  lines: SummaryLine[];
-  total: StatementTotal;
-  /** Null unless a payout recovered or left an advance. */
-  remainingAdvancePaise: number | null;
-};
-
 /** Groups by kind and milk type, with the customer's usual kind first. */
 export function listMilkGroups({ customer, records }: BillStatement): MilkGroup[] {
   const kinds: EntryKind[] =
@@ -94,114 +55,9 @@ export function listMilkGroups({ customer, records }: BillStatement): MilkGroup[
   return groups.filter(group => group.entries.length > 0);
 }
 
-function toSignedPaise({ customer }: BillStatement, kind: MovementKind, paise: number): number {
-  return toBalancePaise(customer.type, getReceivableChangePaise(kind, paise));
-}
-
-function listMilkLines(statement: BillStatement): SummaryLine[] {
-  return listMilkGroups(statement).map(group => ({
-    type: 'milk',
-    group,
-    paise: toSignedPaise(statement, group.kind, group.amountPaise),
-  }));
-}
-
-function listRecordLines(statement: BillStatement, records: TypedRecord[]): SummaryLine[] {
-  if (records.length <= MAX_ITEMIZED_RECORD_COUNT) {
-    return records.map(record => ({
-      type: 'record',
-      record,
-      paise: toSignedPaise(statement, getMovementKind(record), record.amountPaise),
-    }));
-  }
-  return Array.from(groupBy(records, getMovementKind), ([kind, kindRecords]) => ({
-    type: 'subtotal',
-    kind,
-    recordCount: kindRecords.length,
-    paise: toSignedPaise(
-      statement,
-      kind,
-      sumBy(kindRecords, record => record.amountPaise),
-    ),
-  }));
-}
-
 /** The period's payments and adjustments, by date. */
 export function listMoneyRecords({ records }: BillStatement): TypedRecord[] {
   return mergeRecords({ ...records, entries: [] });
-}
-
-function listNonZeroLine(label: BalanceLabel, paise: number): SummaryLine[] {
-  return paise === 0 ? [] : [{ type: 'balance', label, paise }];
-}
-
-export function getDueTotal({
-  customer,
-  figures: { duePaise },
-}: Pick<BillStatement, 'customer' | 'figures'>): StatementTotal {
-  const dueLabel = customer.type === 'buyer' ? 'due' : 'payable';
-  return { label: duePaise < 0 ? 'advance' : dueLabel, paise: duePaise };
-}
-
-function summarizeBill(statement: BillStatement): StatementSummary {
-  const { previousBalancePaise, postPeriodCreditPaise } = statement.figures;
-  const previousLabel = previousBalancePaise < 0 ? 'previousAdvance' : 'previousBalance';
-  return {
-    lines: [
-      { type: 'balance', label: previousLabel, paise: previousBalancePaise },
-      ...listMilkLines(statement),
-      ...listRecordLines(statement, listMoneyRecords(statement)),
-      ...listNonZeroLine('paidSince', -postPeriodCreditPaise),
-    ],
-    total: getDueTotal(statement),
-    remainingAdvancePaise: null,
-  };
-}
-
-function getCarryOverLabel(carryOverPaise: number, settledPaise: number): BalanceLabel {
-  if (carryOverPaise < 0) {
-    return 'paidSeparately';
-  }
-  return settledPaise === 0 ? 'carriedForward' : 'previousBalance';
-}
-
-/** A payout keeps the advance out of the sum, and shows only the part that it recovered. */
-function summarizePayout(statement: BillStatement, amounts: PayoutAmounts): StatementSummary {
-  const { recoveredPaise, paidPaise, remainingAdvancePaise } = amounts;
-  // Above 0 only when milk was added to the period after the payout.
-  const unpaidPaise = Math.max(statement.figures.duePaise, 0);
-  const carryOverPaise = getCarryOverPaise(statement.figures, amounts) + unpaidPaise;
-  const carryOverLabel = getCarryOverLabel(
-    carryOverPaise,
-    paidPaise + recoveredPaise + unpaidPaise,
-  );
-  const adjustments = mergeRecords({ ...statement.records, entries: [], payments: [] });
-  return {
-    lines: [
-      ...listMilkLines(statement),
-      ...listRecordLines(statement, adjustments),
-      ...listNonZeroLine(carryOverLabel, carryOverPaise),
-      ...listNonZeroLine('advanceRecovered', -recoveredPaise),
-      ...(unpaidPaise > 0 ? listNonZeroLine('paid', -paidPaise) : []),
-    ],
-    total: unpaidPaise > 0 ? getDueTotal(statement) : { label: 'paid', paise: paidPaise },
-    remainingAdvancePaise:
-      recoveredPaise + remainingAdvancePaise > 0 ? remainingAdvancePaise : null,
-  };
-}
-
-export function summarizeStatement(statement: BillStatement): StatementSummary {
-  const { bill } = statement;
-  // An outdated statement's stored payout no longer matches its records.
-  const amounts = bill && bill.status !== 'outdated' ? findPayoutAmounts(bill) : null;
-  return amounts ? summarizePayout(statement, amounts) : summarizeBill(statement);
-}
-
-/** The payments and adjustments that have no line of their own in the summary. */
-export function listUnitemizedRecords(statement: BillStatement): TypedRecord[] {
-  const { lines } = summarizeStatement(statement);
-  const itemizedIds = lines.flatMap(line => (line.type === 'record' ? [line.record.id] : []));
-  return listMoneyRecords(statement).filter(record => !itemizedIds.includes(record.id));
 }
 
 /** Null unless a buyer has something to pay and the business has a UPI ID. */

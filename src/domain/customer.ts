@@ -2,12 +2,19 @@ import * as v from 'valibot';
 
 import { LANGUAGE_CODES } from './business';
 import type { Timestamp } from './dates';
-import { parsePhoneNumber } from './inputParsers';
-import { AMOUNT_PAISE_RANGE, CUSTOMER_NUMBER_RANGE } from './limits';
+import { parseCustomerNumber, parsePhoneNumber } from './inputParsers';
+import { CUSTOMER_NUMBER_RANGE } from './limits';
 import { type EntryKind, MILK_TYPES, type MilkType, type Shift, SHIFTS } from './milk';
 import { PRICING_MODES } from './pricing';
 import { ALL_ROUTES, NO_ROUTE, type Route, type RouteFilter } from './route';
-import { createIntegerSchema, idSchema, nameSchema, phoneSchema, rateSchema } from './schemas';
+import {
+  createIntegerSchema,
+  idSchema,
+  nameSchema,
+  phoneSchema,
+  rateSchema,
+  signedAmountSchema,
+} from './schemas';
 import { toSearchKey } from './text';
 
 export const CUSTOMER_TYPES = ['buyer', 'seller'] as const;
@@ -43,13 +50,7 @@ export const customerDraftSchema = v.object({
   ]),
   /** The language of this customer's bills and messages. Null follows the app's language. */
   language: v.nullish(v.picklist(LANGUAGE_CODES), null),
-  openingReceivablePaise: v.optional(
-    createIntegerSchema({
-      minimum: -AMOUNT_PAISE_RANGE.maximum,
-      maximum: AMOUNT_PAISE_RANGE.maximum,
-    }),
-    0,
-  ),
+  openingReceivablePaise: v.optional(signedAmountSchema, 0),
 });
 export type CustomerDraft = v.InferInput<typeof customerDraftSchema>;
 export type CustomerValues = v.InferOutput<typeof customerDraftSchema>;
@@ -114,4 +115,12 @@ export function matchesCustomerSearch(
     return true;
   }
   return toSearchKey(customer.name).includes(searchKey);
+}
+
+export function findCustomerByNumber(
+  customers: Customer[],
+  numberText: string,
+): Customer | undefined {
+  const result = parseCustomerNumber(numberText);
+  return result.success ? customers.find(customer => customer.number === result.value) : undefined;
 }

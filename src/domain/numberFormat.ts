@@ -52,6 +52,16 @@ export function formatReading(tenths: number): string {
   return formatFixedDecimal(tenths, 1);
 }
 
+/** Splits a ten-digit number as people read it: "90000 00001". */
+export function formatPhoneNumber(phone: string): string {
+  return `${phone.slice(0, 5)} ${phone.slice(5)}`;
+}
+
+/** "14:05" */
+export function formatCountdown(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
+
 // The functions below prefill a text field. Each is the inverse of a parser; null is an empty field.
 
 export function toQuantityText(centilitres: number | null): string {
@@ -68,9 +78,4 @@ export function toReadingText(tenths: number | null): string {
 
 export function toPointRateText(tenThousandths: number | null): string {
   return tenThousandths === null ? '' : formatTrimmedDecimal(tenThousandths, 4);
-}
-
-/** Splits a ten-digit number as people read it: "90000 00001". */
-export function formatPhoneNumber(phone: string): string {
-  return `${phone.slice(0, 5)} ${phone.slice(5)}`;
 }

@@ -1,7 +1,6 @@
 import { sumBy } from './arithmetic';
 import { type Customer, isOnRoute, listCustomerMilkTypes } from './customer';
 import type { LedgerDate } from './dates';
-import { parseCustomerNumber } from './inputParsers';
 import type { MilkType, Shift } from './milk';
 import type { PriceBook } from './prices';
 import type { MilkEntry } from './records';
@@ -54,11 +53,6 @@ export function buildFarmerQueue(
   );
   const totals = calculateQueueTotals(entries);
   return { ...key, priceBook, farmers, pendingFarmers, entries, totals };
-}
-
-export function findFarmerByNumber({ farmers }: FarmerQueue, numberText: string): Customer | null {
-  const number = parseCustomerNumber(numberText);
-  return number.success ? (farmers.find(farmer => farmer.number === number.value) ?? null) : null;
 }
 
 /** Sums what `farmer` has brought this shift: of `milkType`, or else of every type. */

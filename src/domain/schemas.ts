@@ -60,3 +60,7 @@ export const clrSchema = createIntegerSchema(CLR_TENTHS_RANGE);
 export const rateSchema = createIntegerSchema(RATE_PAISE_RANGE);
 export const pointRateSchema = createIntegerSchema(POINT_RATE_TEN_THOUSANDTHS_RANGE);
 export const amountSchema = createIntegerSchema(AMOUNT_PAISE_RANGE);
+export const signedAmountSchema = createIntegerSchema({
+  minimum: -AMOUNT_PAISE_RANGE.maximum,
+  maximum: AMOUNT_PAISE_RANGE.maximum,
+});

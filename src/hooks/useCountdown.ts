@@ -26,8 +26,3 @@ export function useCountdown(deadlineMs: number | null): number {
 
   return useSyncExternalStore(subscribeToTicks, getRemainingSeconds);
 }
-
-/** "14:05" */
-export function formatCountdown(totalSeconds: number): string {
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
-}

@@ -6,13 +6,12 @@ import {
   findUpiRequest,
   type IssuedStatement,
   type MilkGroup,
-  summarizeStatement,
-  type SummaryLine,
 } from '../domain/billStatement';
 import { getDefaultEntryKind } from '../domain/customer';
 import type { LedgerDate } from '../domain/dates';
 import { formatExactRupees, formatReading } from '../domain/numberFormat';
 import type { TypedRecord } from '../domain/records';
+import { summarizeStatement, type SummaryLine } from '../domain/statementSummary';
 import {
   formatDateRange,
   formatFullDate,

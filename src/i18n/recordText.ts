@@ -6,6 +6,9 @@ import { formatReading, formatRupees } from '../domain/numberFormat';
 import type { TypedRecord } from '../domain/records';
 import { formatLitres, joinDetails } from './formatters';
 
+/** The label of a total of each kind of entry. */
+export const MILK_LABEL_KEYS = { sale: 'ledger.milkSold', purchase: 'ledger.milkBought' } as const;
+
 /** "Cow" or "Buffalo". Mixed milk is the default, and has no label. */
 export function describeMilkType(t: TFunction, milkType: MilkType): string | null {
   return milkType === 'mixed' ? null : t(`ledger.milkTypes.${milkType}`);

@@ -41,3 +41,8 @@ export async function requestConfirmation({
   const choices = [{ value: 'confirm', label: confirmLabel, isDestructive }];
   return (await requestChoice({ ...text, choices })) !== null;
 }
+
+/** A dialog whose only button closes it. */
+export async function showMessageDialog(text: Required<DialogText>): Promise<void> {
+  await requestChoice({ ...text, choices: [] });
+}

@@ -12,8 +12,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { LinkRow } from '../../components/ListRow';
 import { Logo } from '../../components/Logo';
+import { TitledCard } from '../../components/TitledCard';
 import { GAP } from '../../styles/metrics';
-import { TitledCard } from '../settings/TitledCard';
 
 function AppIdentity(): ReactNode {
   const { t } = useTranslation();

@@ -21,9 +21,9 @@ import {
   sumDraftDues,
 } from '../../domain/billDraft';
 import { isSamePeriod } from '../../domain/billPeriods';
-import { getDueTotal } from '../../domain/billStatement';
 import type { DateRange } from '../../domain/dates';
 import { formatRupees } from '../../domain/numberFormat';
+import { getDueTotal } from '../../domain/statementSummary';
 import { formatDateRange, joinDetails } from '../../i18n/formatters';
 import { GAP } from '../../styles/metrics';
 import { DueTotalsRow } from './DueTotalsRow';

@@ -8,27 +8,26 @@ import {
 } from '../../domain/entryPricing';
 import { formatRupees, toPointRateText, toReadingText } from '../../domain/numberFormat';
 import { findChartCell, type RateChart } from '../../domain/rateChart';
-import { describeReadings } from '../../i18n/recordText';
+import { describeChartCell } from '../rateCharts/chartText';
 import type { EntryForm } from './useEntryForm';
 
 /** "Fat 6.5 · SNF 8.4": the steps of the cell, which can be lower than the reading. */
-function describeChartCell(t: TFunction, chart: RateChart, reading: NullableReading): string {
+function describeMatchedCell(t: TFunction, chart: RateChart, reading: NullableReading): string {
   const cell = findChartCell(chart, toMilkReading(reading));
-  const columnTenths = cell && chart.columnStepsTenths[cell.columnIndex];
-  return describeReadings(t, {
-    fatTenths: cell && chart.fatStepsTenths[cell.rowIndex],
-    snfTenths: chart.axes === 'fatSnf' ? columnTenths : null,
-    clrTenths: chart.axes === 'fatClr' ? columnTenths : null,
-  });
+  return cell ? describeChartCell(t, chart, cell) : '';
+}
+
+function formatTerm(readingTenths: number | null, rateTenThousandths: number | null): string {
+  return `${toReadingText(readingTenths)} × ₹${toPointRateText(rateTenThousandths)}`;
 }
 
 /** "6.5 × ₹7 + 8.5 × ₹3". An SNF calculated from CLR is labelled, because no field shows it. */
 function describeFormula(t: TFunction, basis: PriceBasis, reading: NullableReading): string {
-  const fatTerm = `${toReadingText(reading.fatTenths)} × ₹${toPointRateText(basis.fatRateTenThousandths)}`;
+  const fatTerm = formatTerm(reading.fatTenths, basis.fatRateTenThousandths);
   if (basis.pricingMode === 'fat') {
     return fatTerm;
   }
-  const snfTerm = `${toReadingText(reading.snfTenths)} × ₹${toPointRateText(basis.snfRateTenThousandths)}`;
+  const snfTerm = formatTerm(reading.snfTenths, basis.snfRateTenThousandths);
   const snfLabel = reading.clrTenths === null ? '' : `${t('ledger.readings.snfTenths')} `;
   return `${fatTerm} + ${snfLabel}${snfTerm}`;
 }
@@ -43,7 +42,7 @@ export function describeRateSource(t: TFunction, { rules, text, input }: EntryFo
     return t(`ledger.pricingModes.${basis.pricingMode}`);
   }
   return basis.rateChart
-    ? t('entries.rate.chartCell', { cell: describeChartCell(t, basis.rateChart, input.reading) })
+    ? t('entries.rate.chartCell', { cell: describeMatchedCell(t, basis.rateChart, input.reading) })
     : describeFormula(t, basis, input.reading);
 }
 

@@ -1,3 +1,4 @@
+import { getCustomerLanguage } from '../../domain/billStatement';
 import type { Business } from '../../domain/business';
 import type { Customer } from '../../domain/customer';
 import { formatExactRupees } from '../../domain/numberFormat';
@@ -13,7 +14,7 @@ import { describeMilkType, describeReadings } from '../../i18n/recordText';
 
 /** The receipt for one entry as a message, in the customer's language. */
 export function buildSlipText(business: Business, customer: Customer, entry: MilkEntry): string {
-  const t = getTranslator(customer.language ?? business.language);
+  const t = getTranslator(getCustomerLanguage({ business, customer }));
   const milk = joinDetails(
     formatLitres(t, entry.quantityCentilitres),
     describeMilkType(t, entry.milkType),

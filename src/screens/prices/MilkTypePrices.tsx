@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { RowCard } from '../../components/Card';
 import { SwitchRow } from '../../components/SwitchRow';
-import { TitledCard } from '../settings/TitledCard';
+import { TitledCard } from '../../components/TitledCard';
 import { PointRateFields } from './PointRateFields';
 import { PriceField } from './PriceField';
 import type { PriceForm, PriceVisibility } from './priceForm';

@@ -15,7 +15,7 @@ import { requestChoice } from '../../stores/dialogStore';
 export function useSavePrices(onSaved: () => void): LedgerMutation<PriceDefaultsChange> {
   const { t } = useTranslation();
 
-  async function askToMoveCustomRates(rateChanges: CustomRateChange[]): Promise<boolean> {
+  async function confirmCustomRateChanges(rateChanges: CustomRateChange[]): Promise<boolean> {
     const [example] = rateChanges;
     const choice = await requestChoice({
       title: t('prices.customRates.title'),
@@ -40,7 +40,7 @@ export function useSavePrices(onSaved: () => void): LedgerMutation<PriceDefaults
     async (services, changes: PriceDefaultsChange) => {
       const rateChanges = await services.prices.previewCustomRateChanges(changes);
       const shouldMoveCustomRates =
-        rateChanges.length > 0 && (await askToMoveCustomRates(rateChanges));
+        rateChanges.length > 0 && (await confirmCustomRateChanges(rateChanges));
       await services.prices.saveDefaults(changes, { shouldMoveCustomRates });
     },
     {

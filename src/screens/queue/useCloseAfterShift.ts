@@ -1,8 +1,8 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
+import { useClockShift } from '../../hooks/useClockShift';
 import { useToday } from '../../hooks/useToday';
-import { useClockShift } from '../today/useClockShift';
 
 /** A queue left open since an earlier shift would record the current shift's milk under that one. */
 export function useCloseAfterShift(): void {

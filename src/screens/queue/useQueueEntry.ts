@@ -1,12 +1,12 @@
 import { useCallback, useState } from 'react';
 
 import { useKeypad } from '../../components/keypad/KeypadProvider';
-import type { Customer } from '../../domain/customer';
+import { type Customer, findCustomerByNumber } from '../../domain/customer';
 import { EMPTY_ENTRY_TEXT, toEntryText } from '../../domain/entryInput';
 import { resolvePriceBasis } from '../../domain/entryPricing';
 import { createId } from '../../domain/ids';
 import type { MilkType } from '../../domain/milk';
-import { type FarmerQueue, findFarmerByNumber, getNextMilkType } from '../../domain/queue';
+import { type FarmerQueue, getNextMilkType } from '../../domain/queue';
 import type { MilkEntry } from '../../domain/records';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import type { UndoToken } from '../../services/records/recordWrites';
@@ -47,7 +47,7 @@ export function useQueueEntry(queue: FarmerQueue): QueueEntry {
   const [chosenMilkType, setChosenMilkType] = useState<MilkType | null>(null);
   const [lastUndoToken, setLastUndoToken] = useState<UndoToken | null>(null);
 
-  const farmer = findFarmerByNumber(queue, numberText);
+  const farmer = findCustomerByNumber(queue.farmers, numberText) ?? null;
   // Until a number matches, the first farmer decides the fields, so that they stay in place.
   const pricedFarmer = farmer ?? queue.farmers[0];
   const milkType = chosenMilkType ?? getNextMilkType(queue, pricedFarmer);

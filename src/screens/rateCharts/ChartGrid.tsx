@@ -85,6 +85,7 @@ export function ChartGrid({ chart, onPressCell, children }: Props): ReactNode {
   const [requestedPageIndex, setRequestedPageIndex] = useState(0);
   const pageIndex = Math.min(requestedPageIndex, pages.length - 1);
   const columnIndexes = pages[pageIndex];
+  const visibleStepsTenths = columnIndexes.map(index => chart.columnStepsTenths[index]);
 
   function revealNextIrregularCell(): void {
     const { rowIndex, columnIndex } =
@@ -135,7 +136,7 @@ export function ChartGrid({ chart, onPressCell, children }: Props): ReactNode {
       />
       {pages.length > 1 && (
         <ColumnPager
-          label={`${getColumnReadingLabel(t, chart)} ${formatStepRange(columnIndexes.map(index => chart.columnStepsTenths[index]))}`}
+          label={`${getColumnReadingLabel(t, chart)} ${formatStepRange(visibleStepsTenths)}`}
           pageIndex={pageIndex}
           pageCount={pages.length}
           onChange={setRequestedPageIndex}

@@ -11,12 +11,12 @@ import { useKeypad } from '../../components/keypad/KeypadProvider';
 import { StackHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { TitledCard } from '../../components/TitledCard';
 import { CHART_AXES } from '../../domain/rateChart';
 import type { ReadingName } from '../../domain/rateChartCells';
 import { type ChartFormula, generateRateChart } from '../../domain/rateChartEdits';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { GAP } from '../../styles/metrics';
-import { TitledCard } from '../settings/TitledCard';
 import {
   COLUMN_READINGS,
   DEFAULT_GENERATOR_VALUES,

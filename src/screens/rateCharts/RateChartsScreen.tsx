@@ -24,7 +24,7 @@ import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useToday } from '../../hooks/useToday';
 import { formatFullDate } from '../../i18n/formatters';
 import type { Tone } from '../../styles/colors';
-import { askToBuyByChart } from './chartQuestions';
+import { confirmChartPricing } from './chartQuestions';
 import { describeChartAxes } from './chartText';
 import { usePickChartFile } from './usePickChartFile';
 
@@ -67,7 +67,7 @@ function BuyingModeNotice(): ReactNode {
   );
 
   async function confirmBuyingMode(): Promise<void> {
-    if (await askToBuyByChart(t)) {
+    if (await confirmChartPricing(t)) {
       await saveMutation.mutate();
     }
   }

@@ -17,7 +17,7 @@ export async function confirmReplacement(t: TFunction, startDate: LedgerDate): P
   }
 }
 
-export function askToBuyByChart(t: TFunction): Promise<boolean> {
+export function confirmChartPricing(t: TFunction): Promise<boolean> {
   return requestConfirmation({
     title: t('rateCharts.buyingMode.title'),
     message: t('rateCharts.buyingMode.message'),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type LedgerMutation, useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { describeError } from '../../i18n/errorMessages';
-import { requestChoice } from '../../stores/dialogStore';
+import { showMessageDialog } from '../../stores/dialogStore';
 
 /** Asks for a file and opens its preview. */
 export function usePickChartFile(): LedgerMutation<void> {
@@ -17,10 +17,9 @@ export function usePickChartFile(): LedgerMutation<void> {
     },
     // A dialog, because a toast would hide before the owner has found the cell that it names.
     onError: error =>
-      requestChoice({
+      showMessageDialog({
         title: t('rateCharts.import.failed'),
         message: describeError(t, error),
-        choices: [],
         cancelLabel: t('common.close'),
       }),
   });

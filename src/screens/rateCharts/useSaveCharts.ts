@@ -7,7 +7,7 @@ import type { PriceDefaults } from '../../domain/prices';
 import type { RateChart } from '../../domain/rateChart';
 import { type LedgerMutation, useLedgerMutation } from '../../hooks/useLedgerMutation';
 import type { Services } from '../../services/createServices';
-import { askToBuyByChart, confirmReplacement } from './chartQuestions';
+import { confirmChartPricing, confirmReplacement } from './chartQuestions';
 
 type NewCharts = { charts: RateChart[]; startDate: LedgerDate };
 
@@ -22,15 +22,14 @@ export function useSaveCharts(defaults: PriceDefaults): LedgerMutation<NewCharts
   ): Promise<void> {
     const storedCharts = await rateCharts.listCharts();
     const milkTypes = charts.map(chart => chart.milkType);
-    if (
-      storedCharts.some(
-        chart => chart.startDate === startDate && milkTypes.includes(chart.milkType),
-      )
-    ) {
+    const isReplacing = storedCharts.some(
+      chart => chart.startDate === startDate && milkTypes.includes(chart.milkType),
+    );
+    if (isReplacing) {
       await confirmReplacement(t, startDate);
     }
     const isModeOffered = storedCharts.length === 0 && defaults.buyPricingMode !== 'chart';
-    const isModeAccepted = isModeOffered && (await askToBuyByChart(t));
+    const isModeAccepted = isModeOffered && (await confirmChartPricing(t));
     await rateCharts.saveCharts(charts, startDate, {
       buyPricingMode: isModeAccepted ? 'chart' : defaults.buyPricingMode,
       hasMilkTypes: defaults.hasMilkTypes || charts.length > 1,

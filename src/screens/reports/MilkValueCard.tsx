@@ -12,7 +12,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { ENTRY_KINDS, type EntryKind, type MilkType } from '../../domain/milk';
 import type { MilkSummary, MonthReport } from '../../domain/monthReport';
 import { formatLitres, joinDetails } from '../../i18n/formatters';
-import { describeReadings } from '../../i18n/recordText';
+import { describeReadings, MILK_LABEL_KEYS } from '../../i18n/recordText';
 
 type ValueLine = { kind: EntryKind; summary: MilkSummary & { milkType?: MilkType } };
 
@@ -27,7 +27,7 @@ function ValueRow({ kind, summary }: ValueLine): ReactNode {
   return (
     <ListRow
       title={joinDetails(
-        t(kind === 'sale' ? 'ledger.milkSold' : 'ledger.milkBought'),
+        t(MILK_LABEL_KEYS[kind]),
         summary.milkType && t(`ledger.milkTypes.${summary.milkType}`),
       )}
       subtitle={joinDetails(

@@ -83,9 +83,11 @@ export function RouteFormSheet({ route: { params } }: ScreenProps<'RouteForm'>):
 
   const saveMutation = useLedgerMutation(
     async ({ routes }, values: v.InferOutput<typeof routeFormSchema>) => {
-      await (editedRoute
-        ? routes.renameRoute(editedRoute.id, values.name)
-        : routes.addRoute(values));
+      if (editedRoute) {
+        await routes.renameRoute(editedRoute.id, values.name);
+      } else {
+        await routes.addRoute(values);
+      }
     },
     {
       onSuccess: () => {

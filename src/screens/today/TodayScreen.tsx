@@ -5,11 +5,11 @@ import { LoadingSkeleton } from '../../components/states/LoadingSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
 import type { LedgerDate } from '../../domain/dates';
 import type { Shift } from '../../domain/milk';
+import { useClockShift } from '../../hooks/useClockShift';
 import { useToday } from '../../hooks/useToday';
 import { FirstCustomerPage } from './EmptyStates';
 import { RoundList } from './RoundList';
 import { TodayHeader } from './TodayHeader';
-import { useClockShift } from './useClockShift';
 import { useTodayOverview } from './useTodayOverview';
 
 const SKELETON_CARD_HEIGHTS = [48, 200, 124];

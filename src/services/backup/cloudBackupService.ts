@@ -7,6 +7,7 @@ import {
 import { selectLedgerSummary } from '../../database/ledgerTables';
 import { toLedgerDate } from '../../domain/dates';
 import { type LedgerTransaction, runLedgerTransaction } from '../serviceContext';
+import { PART_DIRECTORY } from './appDirectories';
 import type { BackupContext } from './backupContext';
 import {
   type BackupState,
@@ -15,12 +16,7 @@ import {
   updateBackupState,
 } from './backupState';
 import { advanceTask, type BackupTask } from './backupTask';
-import {
-  type CloudSnapshot,
-  getPartPath,
-  PART_DIRECTORY,
-  stageCloudSnapshot,
-} from './cloudSnapshot';
+import { type CloudSnapshot, getPartPath, stageCloudSnapshot } from './cloudSnapshot';
 
 /** `replacedRevisionId` is a conflicting revision that the owner has chosen to replace. */
 type UploadOptions = BackupTask & { replacedRevisionId?: string };

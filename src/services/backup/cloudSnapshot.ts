@@ -26,11 +26,10 @@ import {
   runLedgerTransaction,
   type ServiceContext,
 } from '../serviceContext';
+import { PART_DIRECTORY } from './appDirectories';
 import type { TableRows } from './backupFileReader';
 import { advanceTask, type BackupTask } from './backupTask';
 import { loadBackupHeader } from './backupWriter';
-
-export const PART_DIRECTORY: FilePath = 'cache/backup-parts';
 
 /** `backupFile` has the tables without dates and the newest page; its parts have the rest. */
 export type CloudSnapshot = { backupFile: Required<BackupFile>; changeCount: number };

@@ -2,33 +2,20 @@ import { hasApiErrorCode } from '../../api/apiError';
 import { revokeToken, verifyOtpCode } from '../../api/authApi';
 import { requestAccountDeletion } from '../../api/backupApi';
 import type { OtpVerifyRequest } from '../../api/contract';
-import { TRANSFER_DIRECTORY } from '../../platform/files';
-import { BILL_PDF_DIRECTORY } from './appDirectories';
+import { APP_DIRECTORIES } from './appDirectories';
 import type { BackupContext } from './backupContext';
-import { PART_DIRECTORY } from './cloudSnapshot';
-import { EXPORT_DIRECTORY } from './exportService';
-import { SAFETY_COPY_DIRECTORY } from './ledgerReplacement';
 import {
   createPendingDeletionItem,
   type PendingDeletion,
   suspendPendingDeletion,
 } from './pendingDeletion';
-import { STAGING_DIRECTORY } from './stagedBackup';
 
 export function createDeletionService({ database, lock, platform, sessions }: BackupContext) {
   const { secureStorage } = platform;
   const storedDeletion = createPendingDeletionItem(secureStorage);
 
   async function deleteLocalData(): Promise<void> {
-    const directories = [
-      BILL_PDF_DIRECTORY,
-      EXPORT_DIRECTORY,
-      PART_DIRECTORY,
-      SAFETY_COPY_DIRECTORY,
-      STAGING_DIRECTORY,
-      TRANSFER_DIRECTORY,
-    ];
-    for (const directory of directories) {
+    for (const directory of APP_DIRECTORIES) {
       await platform.files.deletePath(directory);
     }
     await database.replaceFile(async () => {

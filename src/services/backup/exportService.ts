@@ -2,11 +2,11 @@ import { selectChangeCount } from '../../database/backupChanges';
 import { buildFileName } from '../../domain/fileNames';
 import { type FilePath, type OutgoingFile, TRANSFER_DIRECTORY } from '../../platform/files';
 import { runLedgerTransaction, type ServiceContext } from '../serviceContext';
+import { EXPORT_DIRECTORY } from './appDirectories';
 import { type Checkpoint, updateBackupState } from './backupState';
 import { advanceTask, type BackupTask } from './backupTask';
 import { writeBackupFile } from './backupWriter';
 
-export const EXPORT_DIRECTORY: FilePath = 'cache/backup-export';
 const EXPORT_PATH: FilePath = `${EXPORT_DIRECTORY}/backup.json`;
 
 export type ExportDestination = 'saveDialog' | 'shareSheet';

@@ -8,6 +8,7 @@ import {
   runLedgerTransaction,
   type ServiceContext,
 } from '../serviceContext';
+import { SAFETY_COPY_DIRECTORY } from './appDirectories';
 import {
   type BackupState,
   type Checkpoint,
@@ -19,7 +20,6 @@ import { advanceTask, type BackupTask } from './backupTask';
 import { writeBackupFile } from './backupWriter';
 import { insertStagedRows, type StagedBackup } from './stagedBackup';
 
-export const SAFETY_COPY_DIRECTORY: FilePath = 'documents/safety-copies';
 /** More than one, so that a second wrong restore does not discard the original ledger. */
 const MAX_SAFETY_COPY_COUNT = 3;
 const REPLACEMENT_FILE_NAME = 'ledger-replacement.db';

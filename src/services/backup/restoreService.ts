@@ -1,7 +1,7 @@
 import type { BackupHeader } from '../../api/contract';
 import { type LedgerSummary, selectLedgerSummary } from '../../database/ledgerTables';
 import { StorageError } from '../../domain/errors';
-import { BILL_PDF_DIRECTORY } from './appDirectories';
+import { BILL_PDF_DIRECTORY, STAGING_DIRECTORY } from './appDirectories';
 import type { BackupContext } from './backupContext';
 import { readBackupFile, type RowHandler } from './backupFileReader';
 import { advanceTask, type BackupTask } from './backupTask';
@@ -14,7 +14,7 @@ import {
   type RestoreSource,
 } from './ledgerReplacement';
 import { suspendPendingDeletion } from './pendingDeletion';
-import { stageBackup, STAGING_DIRECTORY } from './stagedBackup';
+import { stageBackup } from './stagedBackup';
 
 /** `phoneSummary` is null when this phone's database is damaged. */
 export type RestorePreview = PreparedRestore & { phoneSummary: LedgerSummary | null };

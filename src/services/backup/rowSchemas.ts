@@ -4,7 +4,7 @@ import type { TableName } from '../../database/ledgerTables';
 import { businessSettingsSchema, LANGUAGE_CODES } from '../../domain/business';
 import { CUSTOMER_SHIFTS, CUSTOMER_TYPES } from '../../domain/customer';
 import { ALL_DATES } from '../../domain/dates';
-import { AMOUNT_PAISE_RANGE, CUSTOMER_NUMBER_RANGE } from '../../domain/limits';
+import { CUSTOMER_NUMBER_RANGE } from '../../domain/limits';
 import { ENTRY_KINDS, MILK_TYPES, SHIFTS } from '../../domain/milk';
 import { milkPricesSchema, priceSettingsSchema } from '../../domain/prices';
 import { calculateAmountPaise, PRICING_MODES } from '../../domain/pricing';
@@ -24,6 +24,7 @@ import {
   pointRateSchema,
   quantitySchema,
   rateSchema,
+  signedAmountSchema,
   snfSchema,
 } from '../../domain/schemas';
 import { isValidChartGrid } from './chartGrid';
@@ -65,10 +66,7 @@ const customerSchema = v.object({
   eveningPosition: integerSchema,
   pricingMode: v.nullable(v.picklist(PRICING_MODES)),
   language: v.nullable(v.picklist(LANGUAGE_CODES)),
-  openingReceivablePaise: createIntegerSchema({
-    minimum: -AMOUNT_PAISE_RANGE.maximum,
-    maximum: AMOUNT_PAISE_RANGE.maximum,
-  }),
+  openingReceivablePaise: signedAmountSchema,
   status: v.picklist(['active', 'archived']),
   ...timestampEntries,
 });

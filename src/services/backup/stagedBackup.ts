@@ -4,11 +4,10 @@ import type { Row, SqlExecutor } from '../../database/sqlExecutor';
 import { BackupError } from '../../domain/backup';
 import { createId } from '../../domain/ids';
 import type { FilePath, FileStore } from '../../platform/files';
+import { STAGING_DIRECTORY } from './appDirectories';
 import type { RowHandler, TableRows } from './backupFileReader';
 import { advanceTask, type BackupTask } from './backupTask';
 import { createRowValidator } from './backupValidator';
-
-export const STAGING_DIRECTORY: FilePath = 'cache/restore';
 
 /**
  * A validated backup, as pages of rows on disk. Staging lets a restore parse its source once,

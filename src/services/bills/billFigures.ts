@@ -1,5 +1,5 @@
+import { selectMovementTotals } from '../../database/billTotals';
 import { selectCustomer } from '../../database/customers';
-import { selectMovementTotals } from '../../database/records';
 import type { SqlExecutor } from '../../database/sqlExecutor';
 import { type Bill, type BillFigures, calculateBillFigures } from '../../domain/bill';
 import type { Customer } from '../../domain/customer';

@@ -1,4 +1,5 @@
 import { hasCustomerBills } from '../../database/bills';
+import { selectMovementTotals } from '../../database/billTotals';
 import {
   deleteCustomerRow,
   selectCustomer,
@@ -9,7 +10,6 @@ import {
   hasCustomerRecords,
   purgeDeletedRecords,
   selectCustomerRecords,
-  selectMovementTotals,
 } from '../../database/records';
 import type { SqlExecutor } from '../../database/sqlExecutor';
 import { sumReceivableChangePaise } from '../../domain/balance';

@@ -16,7 +16,7 @@ import { formatPhoneNumber } from '../../../domain/numberFormat';
 import type { PriceBook } from '../../../domain/prices';
 import { usePlatform } from '../../../hooks/useServices';
 import { formatRatePerLitre, joinDetails } from '../../../i18n/formatters';
-import { requestChoice, requestConfirmation } from '../../../stores/dialogStore';
+import { requestConfirmation, showMessageDialog } from '../../../stores/dialogStore';
 import type { CustomerDetail } from './useCustomerDetail';
 
 /** The flat rate of each of the customer's milks, or the name of their pricing mode. */
@@ -56,10 +56,9 @@ export function CustomerHeader({ customer, routes, priceBook }: CustomerDetail):
     try {
       await links.openUrl(`tel:+91${phoneNumber}`);
     } catch {
-      await requestChoice({
+      await showMessageDialog({
         title: formatPhoneNumber(phoneNumber),
         message: t('customers.detail.callUnavailable'),
-        choices: [],
         cancelLabel: t('common.close'),
       });
     }

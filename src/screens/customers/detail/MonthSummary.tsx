@@ -10,12 +10,11 @@ import { Stat, StatStrip } from '../../../components/StatStrip';
 import type { CustomerMonth } from '../../../domain/customerMonth';
 import { getMonth, type LedgerMonth } from '../../../domain/dates';
 import { useToday } from '../../../hooks/useToday';
+import { MILK_LABEL_KEYS } from '../../../i18n/recordText';
 import { TONES } from '../../../styles/colors';
 import { GAP } from '../../../styles/metrics';
 
 export type MonthView = 'ledger' | 'calendar';
-
-const MILK_LABEL_KEYS = { sale: 'ledger.milkSold', purchase: 'ledger.milkBought' } as const;
 
 type Props = {
   customerMonth: CustomerMonth;

@@ -11,8 +11,7 @@ import { StackHeader } from '../../../components/layout/Headers';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollContent } from '../../../components/layout/ScrollContent';
 import { showSuccessToast } from '../../../components/toasts/showToast';
-import type { Customer } from '../../../domain/customer';
-import { parseCustomerNumber } from '../../../domain/inputParsers';
+import { findCustomerByNumber } from '../../../domain/customer';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useLedgerMutation } from '../../../hooks/useLedgerMutation';
 import {
@@ -31,11 +30,6 @@ import type { CustomerFormData } from './useCustomerFormData';
 type Props = CustomerFormData & { title: string; initialValues: CustomerFormValues };
 
 type SaveRequest = { output: CustomerFormOutput; onSaved: (output: CustomerFormOutput) => void };
-
-function findNumberOwner(customers: Customer[], numberText: string): Customer | undefined {
-  const result = parseCustomerNumber(numberText);
-  return result.success ? customers.find(customer => customer.number === result.value) : undefined;
-}
 
 export function CustomerForm({ title, initialValues, ...data }: Props): ReactNode {
   const { t } = useTranslation();
@@ -71,7 +65,7 @@ export function CustomerForm({ title, initialValues, ...data }: Props): ReactNod
   // A save reloads the list before the form closes, and the new customer would match themselves.
   const comparedCustomers = saveMutation.isPending ? [] : otherCustomers;
   const numberText = useWatch({ control: form.control, name: 'number' });
-  const numberOwner = findNumberOwner(comparedCustomers, numberText);
+  const numberOwner = findCustomerByNumber(comparedCustomers, numberText);
   const saveAction = {
     label: t('common.save'),
     onPress: form.handleSubmit(output => saveMutation.mutate({ output, onSaved: closeScreen })),

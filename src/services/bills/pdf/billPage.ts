@@ -6,7 +6,6 @@ import {
   findUpiRequest,
   type IssuedStatement,
   listMilkGroups,
-  listUnitemizedRecords,
 } from '../../../domain/billStatement';
 import type { LanguageCode } from '../../../domain/business';
 import { listDates } from '../../../domain/dates';
@@ -14,6 +13,7 @@ import { buildHtml, type Html, renderHeadingRow, renderRow } from '../../../doma
 import { formatExactRupees } from '../../../domain/numberFormat';
 import { drawQrCode } from '../../../domain/qrCode';
 import type { TypedRecord } from '../../../domain/records';
+import { listUnitemizedRecords } from '../../../domain/statementSummary';
 import { buildUpiUri, type UpiRequest } from '../../../domain/upi';
 import { getTranslator } from '../../../i18n';
 import {

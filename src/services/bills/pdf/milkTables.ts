@@ -4,14 +4,16 @@ import { sumBy } from '../../../domain/arithmetic';
 import type { MilkGroup } from '../../../domain/billStatement';
 import { groupBy } from '../../../domain/collections';
 import { getMonth, type LedgerDate } from '../../../domain/dates';
+import { READING_KEYS, type ReadingKey } from '../../../domain/entryPricing';
 import { buildHtml, type Html, renderHeadingRow, renderRow } from '../../../domain/html';
 import { type Shift, SHIFTS } from '../../../domain/milk';
 import { formatExactAmount, formatFixedDecimal, toReadingText } from '../../../domain/numberFormat';
 import type { MilkEntry } from '../../../domain/records';
+import { sumCentilitres } from '../../../domain/totals';
 import { formatShortDate } from '../../../i18n/formatters';
 
 const NO_VALUE = '–';
-const READING_KEYS = ['fatTenths', 'snfTenths', 'clrTenths'] as const;
+
 /** A longer period is split by month, so that no pair of columns crosses a page break. */
 const MAX_BLOCK_DAY_COUNT = 40;
 
@@ -23,10 +25,7 @@ type Column = {
 };
 
 function formatLitreTotal(entries: MilkEntry[]): string {
-  return formatFixedDecimal(
-    sumBy(entries, entry => entry.quantityCentilitres),
-    2,
-  );
+  return formatFixedDecimal(sumCentilitres(entries), 2);
 }
 
 function formatAmountTotal(entries: MilkEntry[]): string {
@@ -41,7 +40,7 @@ function listUsedShifts({ entries }: MilkGroup): Shift[] {
   return SHIFTS.filter(shift => entries.some(entry => entry.shift === shift));
 }
 
-function listUsedReadings({ entries }: MilkGroup): (typeof READING_KEYS)[number][] {
+function listUsedReadings({ entries }: MilkGroup): ReadingKey[] {
   return READING_KEYS.filter(key => entries.some(entry => entry[key] !== null));
 }
 

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-import { getShiftAt, type Shift } from '../../domain/milk';
-import { usePlatform } from '../../hooks/useServices';
+import { getShiftAt, type Shift } from '../domain/milk';
+import { usePlatform } from './useServices';
 
 function subscribeToAppState(onChange: () => void): () => void {
   const subscription = AppState.addEventListener('change', onChange);

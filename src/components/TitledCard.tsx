@@ -1,12 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
-import { IconBadge } from '../../components/Badges';
-import { Card } from '../../components/Card';
-import type { IconName } from '../../components/Icon';
-import type { Tone } from '../../styles/colors';
-import { GAP } from '../../styles/metrics';
+import type { Tone } from '../styles/colors';
+import { GAP } from '../styles/metrics';
+import { AppText } from './AppText';
+import { IconBadge } from './Badges';
+import { Card } from './Card';
+import type { IconName } from './Icon';
 
 type Props = PropsWithChildren<{ title: string; icon: IconName; tone?: Tone }>;
 
