@@ -1,4 +1,4 @@
-export type TestLogin = { label: string; phone: string; password: string; isPremium: boolean };
+type TestLogin = { label: string; phone: string; password: string; isPremium: boolean };
 
 /** The dev API resets the password and premium of these accounts each time it starts. */
 export const TEST_LOGINS: TestLogin[] = [

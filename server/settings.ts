@@ -14,7 +14,7 @@ const MAX_PORT = 65_535;
 
 type Environment = Record<string, string | undefined>;
 
-export type ServerSettings = {
+type ServerSettings = {
   databaseUrl: string;
   jwtSecret: string;
   address: { host: string; port: number };

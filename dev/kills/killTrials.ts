@@ -16,7 +16,7 @@ import type { WorkerOptions } from './worker';
 const RANDOM_SEED = 2027;
 
 /** How much of the action the reopened ledger holds. */
-export type TrialOutcome = 'absent' | 'complete' | 'partial';
+type TrialOutcome = 'absent' | 'complete' | 'partial';
 
 /** Opens the ledger as the app does, and describes it without its random ids. */
 function readFingerprint(directory: string): Promise<string> {

@@ -6,7 +6,7 @@ import { PROJECT_ROOT } from '../../scripts/projectRoot';
 
 const SERVER_URL_PATTERN = /http:\/\/127\.0\.0\.1:\d+/;
 
-export type EntryOptions = {
+type EntryOptions = {
   /** The process inherits no other variable. */
   environment: Record<string, string>;
   commandArguments?: string[];
@@ -14,7 +14,7 @@ export type EntryOptions = {
   workingDirectory?: string;
 };
 
-export type EntryProcess = {
+type EntryProcess = {
   processId: number | undefined;
   /** Standard output and standard error, so far. */
   getOutput(): string;

@@ -1,9 +1,9 @@
 import type { SmsGateway, SmsMessage } from '../../server/sms/smsGateway';
 import { OTP_CODE_LENGTH } from '../../src/api/contract';
 
-export type OutboxMessage = SmsMessage & { otpCode: string };
+type OutboxMessage = SmsMessage & { otpCode: string };
 
-export type SmsOutbox = SmsGateway & {
+type SmsOutbox = SmsGateway & {
   /** Without `phone`, returns the latest message to any phone. */
   findLatestMessage(phone?: string): OutboxMessage | undefined;
 };

@@ -17,7 +17,7 @@ import {
 type StoredRevision = { revisionId: string; lastCloudBackupAt: string; backup: BackupFile };
 
 /** One account's backups, which several phones can share. `revisions` is newest first. */
-export type CloudStorage = { revisions: StoredRevision[]; parts: Map<string, unknown> };
+type CloudStorage = { revisions: StoredRevision[]; parts: Map<string, unknown> };
 
 export function createCloudStorage(): CloudStorage {
   return { revisions: [], parts: new Map() };

@@ -2,7 +2,7 @@ import { createId } from '../../src/domain/ids';
 import type { Billing, BillingResult } from '../../src/platform/platform';
 import { FAKE_RECEIPT_PREFIX } from '../testLogins';
 
-export type FakeBilling = Billing & {
+type FakeBilling = Billing & {
   /** Sets how purchases end from now on. */
   setPurchaseStatus(status: BillingResult['status']): void;
 };

@@ -49,7 +49,7 @@ export async function createLedgerWithHistory(entryCount, dailyEntryCount = 1) {
 }
 
 /** Connects the phone to a stand-in server, on which the account has premium. */
-export function connectToCloud(phone, cloudStorage = createCloudStorage()) {
+function connectToCloud(phone, cloudStorage = createCloudStorage()) {
   const api = createApiStandIn(phone.platform);
   api.account.isPremium = true;
   addBackupRoutes(api, cloudStorage);

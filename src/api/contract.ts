@@ -7,11 +7,11 @@ const BYTES_PER_MEBIBYTE = 1024 * 1024;
 
 export const OTP_CODE_LENGTH = 6;
 export const OTP_LIFETIME_MINUTES = 5;
-export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_PASSWORD_LENGTH = 128;
+const MIN_PASSWORD_LENGTH = 8;
+const MAX_PASSWORD_LENGTH = 128;
 /** Of one BackupFile or one part, after decompression. */
 export const MAX_BACKUP_BODY_BYTE_COUNT = 8 * BYTES_PER_MEBIBYTE;
-export const MAX_BACKUP_PART_COUNT = 10_000;
+const MAX_BACKUP_PART_COUNT = 10_000;
 /** Of all revisions and parts of one account, gzipped. */
 export const MAX_ACCOUNT_STORAGE_BYTE_COUNT = 1024 * BYTES_PER_MEBIBYTE;
 
@@ -53,7 +53,7 @@ const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 // Sign-in
 
-export const otpCodeSchema = v.pipe(v.string(), v.digits(), v.length(OTP_CODE_LENGTH));
+const otpCodeSchema = v.pipe(v.string(), v.digits(), v.length(OTP_CODE_LENGTH));
 
 /** POST /auth/otp/request, answered with 204. */
 export const otpRequestSchema = v.object({ phone: phoneSchema });
@@ -126,7 +126,7 @@ export type AdsConfigResponse = v.InferOutput<typeof adsConfigResponseSchema>;
 
 export const BACKUP_APP_ID = 'doodh-bahi';
 
-export const backupSummarySchema = v.object({
+const backupSummarySchema = v.object({
   businessName: v.nullable(v.pipe(v.string(), v.maxLength(200))),
   customerCount: countSchema,
   entryCount: countSchema,

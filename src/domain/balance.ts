@@ -8,7 +8,7 @@ export type MovementKind = EntryKind | PaymentDirection | AdjustmentKind;
 export type MovementTotals = Record<MovementKind, number>;
 
 /** What a screen says in place of a sign. */
-export type BalanceStatus = 'toGet' | 'toPay' | 'advance' | 'settled';
+type BalanceStatus = 'toGet' | 'toPay' | 'advance' | 'settled';
 
 /** The kinds of record that raise what a customer owes. The others lower it. */
 export const DEBIT_KINDS: readonly MovementKind[] = ['sale', 'charge', 'paid'];

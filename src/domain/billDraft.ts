@@ -24,7 +24,7 @@ export type BatchFilter = {
   routeFilter: RouteFilter;
 };
 
-export type ExclusionReason = 'alreadyBilled' | 'noRecords' | 'archived';
+type ExclusionReason = 'alreadyBilled' | 'noRecords' | 'archived';
 export type BatchExclusion = { customer: Customer; reason: ExclusionReason };
 
 export type BatchPreview = {

@@ -17,7 +17,7 @@ import { sumCentilitres } from './totals';
 export type LedgerLine = { record: TypedRecord; receivablePaise: number };
 
 /** The totals of one direction of trade: milk bought and milk sold are never added together. */
-export type CustomerMonthTotals = {
+type CustomerMonthTotals = {
   entryKind: EntryKind;
   hasBothEntryKinds: boolean;
   quantityCentilitres: number;

@@ -15,7 +15,7 @@ export type MilkCalendarDay = {
   hasOtherRecords: boolean;
 };
 
-export type MilkCalendar = {
+type MilkCalendar = {
   /** Has no key for a future date. */
   daysByDate: Map<LedgerDate, MilkCalendarDay>;
   milkDayCount: number;

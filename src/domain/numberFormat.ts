@@ -8,7 +8,7 @@ export function formatFixedDecimal(scaledValue: number, decimalCount: number): s
 }
 
 /** Formats a scaled integer without trailing zeros or grouping: (150, 2) is "1.5". */
-export function formatTrimmedDecimal(scaledValue: number, decimalCount: number): string {
+function formatTrimmedDecimal(scaledValue: number, decimalCount: number): string {
   return formatFixedDecimal(scaledValue, decimalCount).replace(/\.?0+$/, '');
 }
 

@@ -10,7 +10,7 @@ export type LaterPayment = Pick<Payment, 'id' | 'customerId' | 'direction' | 'am
   isEarlierPayout: boolean;
 };
 
-export type PayoutBasis = {
+type PayoutBasis = {
   advancePaise: number;
   arrearsPaise: number;
   paidSincePaise: number;
@@ -44,7 +44,7 @@ export type PayoutSheet = {
 export type Recoveries = Record<string, number>;
 
 /** The period's milk less its deductions. */
-export function getNetEarningsPaise(figures: BillFigures): number {
+function getNetEarningsPaise(figures: BillFigures): number {
   return figures.milkTotalPaise + figures.adjustmentsTotalPaise;
 }
 
@@ -137,7 +137,7 @@ export function applyRecoveries(payouts: PendingPayout[], recoveries: Recoveries
   }));
 }
 
-export type PayoutTotals = PayoutAmounts & {
+type PayoutTotals = PayoutAmounts & {
   farmerCount: number;
   centilitres: number;
   milkPaise: number;

@@ -6,7 +6,7 @@ const QUIET_ZONE_MODULE_COUNT = 3;
 export const QR_CODE_COLORS = { foreground: '#000000', background: '#FFFFFF' };
 
 /** The dark modules as one SVG path, in a view box of one unit for each module. */
-export type QrCodeDrawing = { viewBox: string; path: string };
+type QrCodeDrawing = { viewBox: string; path: string };
 
 function buildRowPath(modules: boolean[], rowIndex: number): string {
   const darkRuns = modules.map(Number).join('').matchAll(/1+/g);

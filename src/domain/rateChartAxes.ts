@@ -10,7 +10,7 @@ import {
 type GridEdge = 'side' | 'top';
 
 /** The readings down the side and across the top of a grid, and the cell where they meet. */
-export type GridHeadings = Record<GridEdge, SheetCell[]> & { corner: SheetCell };
+type GridHeadings = Record<GridEdge, SheetCell[]> & { corner: SheetCell };
 
 const OPPOSITE_EDGES = { side: 'top', top: 'side' } as const;
 /** Below the valid SNF range, so that a stray SNF of 5.5 is reported and not taken for fat. */

@@ -42,7 +42,7 @@ function detectDelimiter(csvText: string): string {
   return alternativeDelimiter ?? ',';
 }
 
-export function isBlankRow(cells: readonly string[]): boolean {
+function isBlankRow(cells: readonly string[]): boolean {
   return cells.every(cell => cell === '');
 }
 

@@ -30,10 +30,10 @@ export type SummaryLine = { paise: number } & (
   | { type: 'subtotal'; kind: MovementKind; recordCount: number }
 );
 
-export type StatementTotal = { label: 'due' | 'payable' | 'advance' | 'paid'; paise: number };
+type StatementTotal = { label: 'due' | 'payable' | 'advance' | 'paid'; paise: number };
 
 /** The lines add up to the total. */
-export type StatementSummary = {
+type StatementSummary = {
   lines: SummaryLine[];
   total: StatementTotal;
   /** Null unless a payout recovered or left an advance. */

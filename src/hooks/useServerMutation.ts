@@ -7,7 +7,7 @@ import { useCountdown } from './useCountdown';
 import { useInvalidateServerQueries } from './useServerQuery';
 import { useServices } from './useServices';
 
-export type ServerCallState = {
+type ServerCallState = {
   isPending: boolean;
   /** The last failure, or null. A 429 stops being one when its `Retry-After` has passed. */
   error: unknown;

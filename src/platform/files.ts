@@ -28,7 +28,7 @@ export const TRANSFER_DIRECTORY: FilePath = 'cache/transfer';
 /** `fileName` is the name that the receiver sees. */
 export type OutgoingFile = { path: FilePath; fileName: string; mimeType: string };
 
-export type PickedFile = { path: FilePath; fileName: string; byteCount: number };
+type PickedFile = { path: FilePath; fileName: string; byteCount: number };
 
 export interface PdfRenderer {
   /** Prints a self-contained HTML document to A4. Resolves once the file exists. */

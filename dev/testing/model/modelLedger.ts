@@ -12,7 +12,7 @@ export function createModelLedger(today, customers) {
   };
 }
 
-export function sumField(items, key) {
+function sumField(items, key) {
   return items.reduce((total, item) => total + item[key], 0);
 }
 

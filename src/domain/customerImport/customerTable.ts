@@ -6,7 +6,7 @@ import { listHeadingFields, listHeadingTerms } from './headings';
 
 export type CustomerImportErrorCode = 'noNameColumn' | 'repeatedColumn' | 'noRows' | 'tooManyRows';
 
-export class CustomerImportError extends CodedError<CustomerImportErrorCode> {
+class CustomerImportError extends CodedError<CustomerImportErrorCode> {
   readonly scope = 'customerImport';
 }
 
@@ -19,7 +19,7 @@ const CONFLICTING_FIELDS: Partial<Record<ImportField, ImportField[]>> = {
   quantity: ['morningQuantity', 'eveningQuantity'],
 };
 
-export type TableColumn = { index: number; heading: string; field: ImportField };
+type TableColumn = { index: number; heading: string; field: ImportField };
 
 export type TableRow = {
   /** The number that a spreadsheet program shows. */

@@ -4,7 +4,7 @@ import { toSearchKey } from '../text';
 type Identity = Pick<Customer, 'name' | 'phone'> & { number: number | null };
 
 /** A saved customer, or with `rowNumber` an earlier row of the file. */
-export type KnownCustomer = Identity & { rowNumber: number | null };
+type KnownCustomer = Identity & { rowNumber: number | null };
 
 export type Duplicate = { matchedField: 'name' | 'phone'; original: KnownCustomer };
 

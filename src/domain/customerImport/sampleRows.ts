@@ -1,7 +1,7 @@
 import type { LanguageCode } from '../business';
 import { getTermWords } from './terms';
 
-export type SampleNames = Record<'firstBuyer' | 'secondBuyer' | 'seller' | 'route', string>;
+type SampleNames = Record<'firstBuyer' | 'secondBuyer' | 'seller' | 'route', string>;
 
 /** Takes its headings and values from the glossary, so that it imports in every language. */
 export function buildSampleRows(language: LanguageCode, names: SampleNames): string[][] {

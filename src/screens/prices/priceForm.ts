@@ -24,7 +24,7 @@ export type PriceName = (typeof PRICE_NAMES)[number];
 type PriceTexts = Record<PriceName, string>;
 
 /** The prices at the top level are the common ones, which are stored as those of mixed milk. */
-export type DefaultPriceInputs = PriceTexts & {
+type DefaultPriceInputs = PriceTexts & {
   sellPricingMode: PricingMode;
   buyPricingMode: PricingMode;
   hasMilkTypes: boolean;

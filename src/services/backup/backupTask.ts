@@ -1,4 +1,4 @@
-export type BackupPhase =
+type BackupPhase =
   'preparing' | 'uploading' | 'downloading' | 'checking' | 'savingSafetyCopy' | 'restoring';
 
 export type BackupProgress = { phase: BackupPhase; completedCount: number; totalCount: number };

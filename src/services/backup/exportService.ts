@@ -10,7 +10,7 @@ import { writeBackupFile } from './backupWriter';
 const EXPORT_PATH: FilePath = `${EXPORT_DIRECTORY}/backup.json`;
 
 export type ExportDestination = 'saveDialog' | 'shareSheet';
-export type ExportOutcome = 'saved' | 'shared' | 'cancelled';
+type ExportOutcome = 'saved' | 'shared' | 'cancelled';
 
 export function createExportService(context: ServiceContext) {
   const { database, platform } = context;

@@ -34,7 +34,7 @@ import { regenerateBill, writeNewBills } from './billWrites';
 export type BillOverlap = { bills: BillSummary[]; unbilledPeriods: DateRange[] };
 
 /** `statement` is a draft, or the existing bill for exactly these dates. */
-export type BillPreview =
+type BillPreview =
   | { type: 'statement'; statement: BillStatement }
   | { type: 'overlap'; overlap: BillOverlap }
   | { type: 'empty' };

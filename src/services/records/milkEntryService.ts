@@ -36,7 +36,7 @@ import { toSaveWrites, type UndoToken, writeRecords } from './recordWrites';
 /** The owner's answer to "Entry exists — replace or add?". */
 export type DuplicateResolution = 'replace' | 'add';
 
-export type SaveEntryOptions = BillChangeOptions & { duplicateResolution?: DuplicateResolution };
+type SaveEntryOptions = BillChangeOptions & { duplicateResolution?: DuplicateResolution };
 
 /** Carries the rejected draft, and the totals of the entries that it duplicates. */
 export class DuplicateEntryError extends LedgerError {

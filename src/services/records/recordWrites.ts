@@ -21,7 +21,7 @@ export type RecordWrites<Type extends RecordType> = {
   deletions?: RecordsByType[Type][];
 };
 
-export function assertNotInFuture({ today }: LedgerTransaction, date: LedgerDate): void {
+function assertNotInFuture({ today }: LedgerTransaction, date: LedgerDate): void {
   if (date > today) {
     throw new LedgerError('futureDate', `date ${date} is after today, ${today}`);
   }

@@ -22,7 +22,7 @@ import { findUnsavedRound, type UnsavedRound } from './unsavedRound';
 /** The typed fields of each row, by row key. A row that is absent is saved as prefilled. */
 export type TypedRows = Record<string, Partial<EntryText>>;
 
-export type SaveRoundOptions = BillChangeOptions & {
+type SaveRoundOptions = BillChangeOptions & {
   /** Without it, the rows that hold carried-over values are left unsaved. */
   isCarryOverConfirmed?: boolean;
 };

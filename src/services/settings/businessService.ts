@@ -17,7 +17,7 @@ import { type PriceDefaultsChange, priceDefaultsChangeSchema } from '../../domai
 import { validateInput } from '../../domain/schemas';
 import { runLedgerTransaction, type ServiceContext } from '../serviceContext';
 
-export type BusinessSetup = Pick<BusinessSettings, 'name' | 'language'> & {
+type BusinessSetup = Pick<BusinessSettings, 'name' | 'language'> & {
   prices: PriceDefaultsChange;
   /** The names of the first two routes, in the business's language. */
   routeNames: Record<Shift, string>;

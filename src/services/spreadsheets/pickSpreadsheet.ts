@@ -4,7 +4,7 @@ import { parseSpreadsheetRows } from './spreadsheetRows';
 
 const MAX_FILE_BYTE_COUNT = 3_000_000;
 
-export type Spreadsheet = { fileName: string; rows: string[][] };
+type Spreadsheet = { fileName: string; rows: string[][] };
 
 /** Asks for a CSV or XLSX file and reads it. Resolves null when the owner cancels. */
 export async function pickSpreadsheet({
