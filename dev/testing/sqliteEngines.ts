@@ -28,7 +28,7 @@ export function openAndroidEngine(fileBytes?: Uint8Array): SqliteEngine {
   // Node's own loader compiles the engine once for each process. Jest's would compile it for each
   // test file, in a sandbox where it runs several times slower.
   const requireOutsideJest = process.getBuiltinModule('node:module').createRequire(__filename);
-  const { Database } = requireOutsideJest('sql.js-sqlite-3.11/js/sql-memory-growth');
+  const { Database } = requireOutsideJest('sql.js-sqlite-3.11');
   const database = new Database(fileBytes);
   return {
     execute(sql, parameters) {

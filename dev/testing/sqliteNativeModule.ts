@@ -12,6 +12,15 @@ export const databaseFiles = new Map<string, Uint8Array>();
 /** Called before each statement of the named database. A listener that throws fails the statement. */
 export const statementListeners = new Map<string, StatementListener>();
 
+function closeDatabase(databaseName) {
+  try {
+    databaseFiles.set(databaseName, engines.get(databaseName).close());
+  } catch {
+    // A damaged file cannot be serialized, and keeps its bytes.
+  }
+  engines.delete(databaseName);
+}
+
 function executeStatement(databaseName, { sql, params }) {
   try {
     statementListeners.get(databaseName)?.(sql);
@@ -19,6 +28,12 @@ function executeStatement(databaseName, { sql, params }) {
   } catch (error) {
     return { type: 'error', result: { message: error.message ?? String(error), code: 0 } };
   }
+}
+
+/** SQLite 3.11 runs in a fixed heap of 16 MB, which open databases would fill. */
+export function closeAllDatabases() {
+  [...engines.keys()].forEach(closeDatabase);
+  databaseFiles.clear();
 }
 
 /** Stands in for `NativeModules.SQLite` under react-native-sqlite-storage's own JavaScript. */
@@ -31,12 +46,7 @@ export const sqliteNativeModule = {
   },
 
   close({ path }, onSuccess) {
-    try {
-      databaseFiles.set(path, engines.get(path).close());
-    } catch {
-      // A damaged file cannot be serialized, and keeps its bytes.
-    }
-    engines.delete(path);
+    closeDatabase(path);
     setImmediate(onSuccess);
   },
 
