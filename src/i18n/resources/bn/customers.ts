@@ -15,9 +15,6 @@ export const customers: Translation['customers'] = {
   },
   menu: {
     title: 'আরও অপশন',
-    billAll: 'সবার বিল',
-    payout: 'কৃষকদের পেমেন্ট',
-    routes: 'রুট',
   },
   fields: {
     name: 'নাম',
@@ -28,7 +25,6 @@ export const customers: Translation['customers'] = {
     pricingMode: 'দরের নিয়ম',
     customRate: 'আলাদা দর (₹/লি.)',
     openingBalance: 'পুরোনো বাকি (₹)',
-    openingDirection: 'এই টাকা আপনি পাবেন, না দেবেন?',
     number: 'গ্রাহক নম্বর',
     language: 'বিল ও মেসেজের ভাষা',
   },

@@ -29,7 +29,7 @@ export const backup = {
     bills: 'Bills',
     milk_entries: 'Milk entries',
     payments: 'Payments',
-    adjustments: 'Charges and credits',
+    adjustments: 'Items and discounts',
     skipped_entries: 'Skipped entries',
   },
   phases: {

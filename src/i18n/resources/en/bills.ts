@@ -4,7 +4,7 @@ const errors: Record<BillErrorCode, string> = {
   emptyPeriod: 'There is no milk to bill on these dates.',
   periodOverlap: 'Some of these days are already on a bill.',
   cancelled: 'This bill is cancelled.',
-  payoutChanged: 'The amounts have changed, so nothing was saved. Open the payout again.',
+  payoutChanged: 'The amounts have changed, so nothing was saved. Open Pay farmers again.',
 };
 
 export const bills = {

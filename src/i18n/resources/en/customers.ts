@@ -13,9 +13,6 @@ export const customers = {
   },
   menu: {
     title: 'More options',
-    billAll: 'Bill all',
-    payout: 'Payout to sellers',
-    routes: 'Routes',
   },
   fields: {
     name: 'Name',
@@ -26,7 +23,6 @@ export const customers = {
     pricingMode: 'Pricing',
     customRate: 'Own rate (₹/L)',
     openingBalance: 'Opening balance (₹)',
-    openingDirection: 'Will you get it or pay it?',
     number: 'Customer number',
     language: 'Language of bills and messages',
   },

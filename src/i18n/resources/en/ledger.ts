@@ -47,7 +47,7 @@ export const ledger = {
   entryKinds: { sale: 'Sale', purchase: 'Purchase' },
   paymentDirections: { received: 'Received', paid: 'Paid' },
   paymentModes: { cash: 'Cash', upi: 'UPI', other: 'Other' },
-  adjustmentKinds: { charge: 'Charge', credit: 'Credit' },
+  adjustmentKinds: { charge: 'Item or expense', credit: 'Discount or bonus' },
   paymentTitles: {
     received: { cash: 'Received in cash', upi: 'Received by UPI', other: 'Received' },
     paid: { cash: 'Paid in cash', upi: 'Paid by UPI', other: 'Paid' },

@@ -13,6 +13,6 @@ export const onboarding = {
     title: 'Your milk price',
     message: 'You can change it later, or give any customer their own rate.',
     isBuying: 'I buy milk from farmers',
-    chartHint: 'After this, add your chart in Settings, under Rate charts.',
+    chartHint: 'Add your farmers first. The app then asks for your chart.',
   },
 };

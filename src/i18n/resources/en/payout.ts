@@ -26,7 +26,7 @@ export const payout = {
   emptyTitle: 'No farmer to pay',
   emptyMessage: 'No milk was bought on these dates. Try another cycle.',
   register: {
-    title: 'Payout register',
+    title: 'Payment register',
     farmer: 'Farmer',
     carryOver: 'Earlier dues or paid',
     payment: 'Payment',

@@ -15,9 +15,6 @@ export const customers: Translation['customers'] = {
   },
   menu: {
     title: 'વધુ વિકલ્પ',
-    billAll: 'બધાનાં બિલ',
-    payout: 'પશુપાલકોનો દૂધનો પગાર',
-    routes: 'રૂટ',
   },
   fields: {
     name: 'નામ',
@@ -28,7 +25,6 @@ export const customers: Translation['customers'] = {
     pricingMode: 'ભાવની રીત',
     customRate: 'અલગ ભાવ (₹/લિ.)',
     openingBalance: 'શરૂઆતની બાકી (₹)',
-    openingDirection: 'આ પૈસા લેવાના છે કે આપવાના?',
     number: 'ગ્રાહક નંબર',
     language: 'બિલ અને મેસેજની ભાષા',
   },

@@ -15,9 +15,6 @@ export const customers: Translation['customers'] = {
   },
   menu: {
     title: 'और विकल्प',
-    billAll: 'सबके बिल',
-    payout: 'किसानों का भुगतान',
-    routes: 'रूट',
   },
   fields: {
     name: 'नाम',
@@ -28,7 +25,6 @@ export const customers: Translation['customers'] = {
     pricingMode: 'भाव का तरीका',
     customRate: 'अलग भाव (₹/ली.)',
     openingBalance: 'पुराना बाकी (₹)',
-    openingDirection: 'यह लेना है या देना है?',
     number: 'ग्राहक नंबर',
     language: 'बिल और मैसेज की भाषा',
   },

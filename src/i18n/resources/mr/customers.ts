@@ -15,9 +15,6 @@ export const customers: Translation['customers'] = {
   },
   menu: {
     title: 'आणखी पर्याय',
-    billAll: 'सर्वांची बिले',
-    payout: 'उत्पादकांचा दूध पगार',
-    routes: 'रूट',
   },
   fields: {
     name: 'नाव',
@@ -28,7 +25,6 @@ export const customers: Translation['customers'] = {
     pricingMode: 'दराची पद्धत',
     customRate: 'वेगळा दर (₹/लि.)',
     openingBalance: 'सुरुवातीची बाकी (₹)',
-    openingDirection: 'ही रक्कम येणे आहे की देणे?',
     number: 'ग्राहक नंबर',
     language: 'बिल आणि मेसेजची भाषा',
   },

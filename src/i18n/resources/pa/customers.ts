@@ -15,9 +15,6 @@ export const customers: Translation['customers'] = {
   },
   menu: {
     title: 'ਹੋਰ ਕੰਮ',
-    billAll: 'ਸਭ ਦੇ ਬਿੱਲ',
-    payout: 'ਕਿਸਾਨਾਂ ਦੀ ਪੇਮੈਂਟ',
-    routes: 'ਰੂਟ',
   },
   fields: {
     name: 'ਨਾਮ',
@@ -28,7 +25,6 @@ export const customers: Translation['customers'] = {
     pricingMode: 'ਰੇਟ ਦਾ ਤਰੀਕਾ',
     customRate: 'ਵੱਖਰਾ ਰੇਟ (₹/ਲੀ.)',
     openingBalance: 'ਪੁਰਾਣਾ ਬਕਾਇਆ (₹)',
-    openingDirection: 'ਇਹ ਪੈਸੇ ਲੈਣੇ ਹਨ ਜਾਂ ਦੇਣੇ?',
     number: 'ਗਾਹਕ ਨੰਬਰ',
     language: 'ਬਿੱਲ ਅਤੇ ਮੈਸੇਜ ਦੀ ਭਾਸ਼ਾ',
   },

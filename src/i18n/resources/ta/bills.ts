@@ -91,7 +91,7 @@ export const bills: Translation['bills'] = {
   unbilled: {
     title: '{{month}} மாத பில்களைப் போடுங்கள்',
     message_one: '{{count}} வாடிக்கையாளருக்கு இன்னும் பில் போடவில்லை',
-    message_other: '{{count}} வாடிக்கையாளர்களுக்கு இன்னும் பில் போடவில்லை',
+    message_other: '{{count}} பேருக்கு இன்னும் பில் போடவில்லை',
   },
   batch: {
     title: 'எல்லாருக்கும் பில்',

@@ -15,9 +15,6 @@ export const customers: Translation['customers'] = {
   },
   menu: {
     title: 'மேலும்',
-    billAll: 'எல்லாருக்கும் பில்',
-    payout: 'விவசாயிகளுக்குப் பட்டுவாடா',
-    routes: 'ரூட்கள்',
   },
   fields: {
     name: 'பெயர்',
@@ -28,7 +25,6 @@ export const customers: Translation['customers'] = {
     pricingMode: 'விலை முறை',
     customRate: 'தனி விலை (₹/லி)',
     openingBalance: 'ஆரம்பப் பாக்கி (₹)',
-    openingDirection: 'வர வேண்டியதா, தர வேண்டியதா?',
     number: 'வாடிக்கையாளர் எண்',
     language: 'பில், மெசேஜ் மொழி',
   },

@@ -15,9 +15,6 @@ export const customers: Translation['customers'] = {
   },
   menu: {
     title: 'మరిన్ని',
-    billAll: 'అందరికీ బిల్లు',
-    payout: 'రైతులకు చెల్లింపు',
-    routes: 'రూట్లు',
   },
   fields: {
     name: 'పేరు',
@@ -28,7 +25,6 @@ export const customers: Translation['customers'] = {
     pricingMode: 'రేటు పద్ధతి',
     customRate: 'ప్రత్యేక రేటు (₹/లీ)',
     openingBalance: 'ప్రారంభ బాకీ (₹)',
-    openingDirection: 'మీకు రావాలా, మీరు ఇవ్వాలా?',
     number: 'కస్టమర్ నంబర్',
     language: 'బిల్లులు, మెసేజ్‌ల భాష',
   },

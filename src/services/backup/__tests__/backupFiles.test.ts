@@ -109,7 +109,7 @@ describe('bad file', () => {
     [
       'a missing table',
       editBackup(({ tables }) => delete tables.adjustments),
-      '“Charges and credits” has missing or extra rows in this backup.',
+      '“Items and discounts” has missing or extra rows in this backup.',
     ],
     [
       'a removed entry',
@@ -119,7 +119,7 @@ describe('bad file', () => {
     [
       'a repeated row',
       editBackup(({ tables }) => tables.adjustments.push(tables.adjustments[0])),
-      'A row of “Charges and credits” is repeated, or refers to something missing.',
+      'A row of “Items and discounts” is repeated, or refers to something missing.',
     ],
     [
       'an entry whose bill is missing',

@@ -25,7 +25,7 @@ it('exports the month’s register in date order, after a byte order mark', asyn
   expect(await readLines(platform, file)).toEqual([
     '\uFEFFDate,No.,Customer,Type,Shift,Litres,Fat,SNF,CLR,Rate,Amount,Details',
     '2027-01-01,1,किशन शर्मा,Sale,Morning,2.50,,,,60.00,150.00,',
-    '2027-01-02,1,किशन शर्मा,Charge,,,,,,,300.00,Ghee',
+    '2027-01-02,1,किशन शर्मा,Item or expense,,,,,,,300.00,Ghee',
     '2027-01-08,1,किशन शर्मा,Received,,,,,,,400.00,UPI',
     '',
   ]);
