@@ -3,7 +3,6 @@ import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react
 import { type PropsWithChildren, type ReactNode, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DependenciesContext, usePlatform } from './hooks/useServices';
@@ -47,16 +46,14 @@ export function AppProviders({
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <DependenciesContext value={dependencies}>
-          <QueryClientProvider client={queryClient}>
-            <I18nextProvider i18n={i18n}>
-              <PreferredThemeProvider>{children}</PreferredThemeProvider>
-            </I18nextProvider>
-          </QueryClientProvider>
-        </DependenciesContext>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <DependenciesContext value={dependencies}>
+        <QueryClientProvider client={queryClient}>
+          <I18nextProvider i18n={i18n}>
+            <PreferredThemeProvider>{children}</PreferredThemeProvider>
+          </I18nextProvider>
+        </QueryClientProvider>
+      </DependenciesContext>
+    </SafeAreaProvider>
   );
 }
