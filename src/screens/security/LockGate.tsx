@@ -80,4 +80,8 @@ export function LockGate({ children }: PropsWithChildren): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });
+const styles = StyleSheet.create({
+  visible: { flex: 1 },
+  // With `display: 'none'`, iOS destroys the native views and lists measure their rows as 0.
+  hidden: { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' },
+});
