@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import { createInstance, type TFunction } from 'i18next';
 
 import type { LanguageCode } from '../domain/business';
+import { memoizeTranslator } from './memoizeTranslator';
 import { loadTranslation, type Translation } from './resources';
 
 declare module 'i18next' {
@@ -37,5 +38,5 @@ export function activateLanguage(language: LanguageCode): void {
 /** For a bill or message in a language other than the app's. */
 export function getTranslator(language: LanguageCode): TFunction {
   registerLanguage(language);
-  return i18n.getFixedT(language);
+  return memoizeTranslator(i18n.getFixedT(language));
 }

@@ -12,6 +12,7 @@ import {
   toLedgerDate,
 } from '../../domain/dates';
 import { buildFileName } from '../../domain/fileNames';
+import { memoizeTranslator } from '../../i18n/memoizeTranslator';
 import { type FilePath, type OutgoingFile, TRANSFER_DIRECTORY } from '../../platform/files';
 import type { ServiceContext } from '../serviceContext';
 import { buildDueRow, buildDuesHeader, buildRegisterHeader, buildRegisterRow } from './csvRows';
@@ -29,7 +30,8 @@ async function loadDayRows(sql: SqlExecutor, t: TFunction, date: LedgerDate): Pr
     ...(await selectHistoryRows(sql, 'adjustment', filter)),
     ...(await selectHistoryRows(sql, 'milkEntry', filter)),
   ];
-  return recordsNewestFirst.reverse().map(record => buildRegisterRow(t, record));
+  const translator = memoizeTranslator(t);
+  return recordsNewestFirst.reverse().map(record => buildRegisterRow(translator, record));
 }
 
 export function createCsvExportService({ database, platform }: ServiceContext) {
