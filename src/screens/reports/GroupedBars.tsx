@@ -20,7 +20,9 @@ export function GroupedBars({ groups, axisMaximum, width }: Props): ReactNode {
   const barCount = groups[0].length;
   const barWidth = Math.min((groupWidth * BAR_SHARE_OF_GROUP) / barCount, MAX_BAR_WIDTH);
   const groupSpacing = groupWidth - barWidth * barCount;
-  const bars = groups.flatMap(group =>
+  // Even an empty bar costs five views, so the days that are still to come are left out.
+  const lastFilledIndex = groups.map(group => group.some(bar => bar.value > 0)).lastIndexOf(true);
+  const bars = groups.slice(0, lastFilledIndex + 1).flatMap(group =>
     group.map(({ value, color }, barIndex) => ({
       value,
       frontColor: color,

@@ -1,6 +1,11 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 
-import { launchApp, pressTestId, waitUntilRemoved } from '../../../../dev/testing/appDriver';
+import {
+  launchApp,
+  pressTestId,
+  typeOnKeypad,
+  waitUntilRemoved,
+} from '../../../../dev/testing/appDriver';
 import { buildPayment, buildSale, createLedgerWithBuyer } from '../../../../dev/testing/testLedger';
 
 async function openReports() {
@@ -42,6 +47,20 @@ describe('Reports', () => {
     await openReports();
 
     expect(await screen.findByTestId('due-1')).toHaveTextContent(/Sunita.*3 days ago.*₹200/);
+  });
+
+  it('includes an entry that was saved while another tab was open', async () => {
+    await openReports();
+    await screen.findByTestId('milk-chart');
+    await pressTestId('tab-today');
+    await pressTestId('visit-1');
+    await typeOnKeypad('quantity', '3');
+    await pressTestId('save');
+    await waitUntilRemoved('save');
+
+    await pressTestId('tab-reports');
+
+    expect(await screen.findByLabelText('8 Jan 2027 · Milk sold 13 L')).toBeOnTheScreen();
   });
 
   it('shares the register under the month’s name', async () => {
