@@ -5,12 +5,16 @@ import { findTestId } from './app';
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const TRANSITION_DURATION_MS = 250;
 
+export async function saveScreenshot(page: Page, name: string) {
+  await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png` });
+}
+
 /** Saves the screen as `<name>.light.png` and `<name>.dark.png`. */
 export async function captureScreen(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(TRANSITION_DURATION_MS);
-    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${colorScheme}.png` });
+    await saveScreenshot(page, `${name}.${colorScheme}`);
   }
 }
 
