@@ -31,8 +31,10 @@ export function AppText({
     color: colors[color],
     textAlign: align,
   };
+  const liveRegion = textProps['aria-live'] === 'polite' ? 'polite' : undefined;
   return (
-    <Text {...textProps} style={[textStyle, style]}>
+    // Unlike View, React Native's Text does not translate `aria-live`.
+    <Text {...textProps} accessibilityLiveRegion={liveRegion} style={[textStyle, style]}>
       {preventBreaksInDetails(text)}
     </Text>
   );

@@ -41,7 +41,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, !isIconOnly && styles.growing]}
             testID={`${testID}-${option.value}`}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
@@ -66,8 +66,9 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: CONTROL_RADIUS,
     backgroundColor: colors.field,
   },
+  // With growing segments, Yoga gives the track all available width, even inside a row.
+  growing: { flexGrow: 1 },
   touchTarget: {
-    flexGrow: 1,
     minWidth: TOUCH_TARGET_SIZE,
     maxWidth: '100%',
     minHeight: TOUCH_TARGET_SIZE,

@@ -40,7 +40,12 @@ export function Stat({ label, children }: StatProps): ReactNode {
 /** A card of `IconStat`s in two columns. */
 export function StatGrid({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
-  return <Card style={styles.grid}>{children}</Card>;
+  // Yoga resolves a percentage `minWidth` without its row's padding, so the row has none.
+  return (
+    <Card>
+      <View style={styles.grid}>{children}</View>
+    </Card>
+  );
 }
 
 export function IconStat({
@@ -67,14 +72,22 @@ const useStyles = makeStyles(({ colors }) => ({
   strip: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'space-around',
     gap: 8,
     padding: 10,
     borderRadius: CONTROL_RADIUS,
     backgroundColor: colors.field,
   },
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, maxWidth: '100%' },
-  stat: { flexGrow: 1, alignItems: 'center', maxWidth: '100%' },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP, columnGap: 0 },
+  // Stats must not grow: Yoga would then give their group the whole width.
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-around',
+    gap: 8,
+    maxWidth: '100%',
+  },
+  stat: { alignItems: 'center', maxWidth: '100%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: GAP },
   iconStat: {
     flexDirection: 'row',
     alignItems: 'center',
