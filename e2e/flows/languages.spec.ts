@@ -3,10 +3,11 @@ import { expect } from '@playwright/test';
 import { LANGUAGE_CODES } from '../../src/domain/business';
 import { findAccessibilityViolations } from '../support/accessibility';
 import { findTestId, findText, openApp, test } from '../support/app';
+import { SMALL_VIEWPORT } from '../support/device';
 import { findLayoutViolations } from '../support/layoutChecks';
 import { tourMainScreens } from '../support/screenTour';
 
-test.use({ viewport: { width: 320, height: 568 } });
+test.use({ viewport: SMALL_VIEWPORT });
 
 // Layout does not depend on the theme, nor contrast on the language, so each theme takes half.
 const LANGUAGE_GROUPS = [

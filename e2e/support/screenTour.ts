@@ -20,6 +20,7 @@ const TOUR_STEPS: TourStep[] = [
   { screenName: 'customer-list', pressedTestIds: ['back', 'tab-customers'], expectedTestId: 'customer-1' },
   { screenName: 'customer-form', pressedTestIds: ['add-customer'], expectedTestId: 'name' },
   { screenName: 'customer-detail', pressedTestIds: ['back', 'customer-1'], expectedTestId: 'make-bill' },
+  { screenName: 'customer-calendar', pressedTestIds: ['view-calendar'], expectedTestId: 'weekdays' },
   { screenName: 'milk-entry', pressedTestIds: ['add-milk'], expectedTestId: 'quantity' },
   { screenName: 'payment', pressedTestIds: ['close-sheet', 'add-payment'], expectedTestId: 'amount' },
   { screenName: 'bill', pressedTestIds: ['close-sheet', 'make-bill', 'period-thisMonth'], expectedTestId: 'bill-total' },

@@ -1,17 +1,17 @@
 import { makeStyles } from '@rneui/themed';
 import type { ReactNode } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ColorName, Tone } from '../styles/colors';
 import { GAP, ROW_HEIGHT } from '../styles/metrics';
-import { MAX_FIGURE_FONT_SCALE } from '../styles/typography';
+import { scaleTextWidth } from '../styles/typography';
 import { AppText } from './AppText';
 import { IconBadge } from './Badges';
 import { Touchable } from './buttons/Touchable';
 import { Icon, type IconName } from './Icon';
 
 /** With less room than this for the title, `trailing` moves to a line of its own. */
-const MIN_TEXT_WIDTH = 112;
+const MIN_TEXT_WIDTH = 120;
 
 type Props = {
   title: string;
@@ -37,13 +37,11 @@ export function ListRow({
   testID,
 }: Props): ReactNode {
   const styles = useStyles();
-  const fontScale = Math.min(PixelRatio.getFontScale(), MAX_FIGURE_FONT_SCALE);
-  const textWidthStyle = { flexBasis: MIN_TEXT_WIDTH * fontScale };
   const content = (
     <>
       {leading}
       <View style={styles.body}>
-        <View style={[styles.text, textWidthStyle]}>
+        <View style={styles.text}>
           <AppText variant="bodyStrong" color={titleColor}>
             {title}
           </AppText>
@@ -109,7 +107,7 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'flex-end',
     columnGap: 8,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: scaleTextWidth(MIN_TEXT_WIDTH) },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   subtitle: { flexShrink: 1 },
   trailing: { alignItems: 'flex-end', maxWidth: '100%' },

@@ -13,6 +13,8 @@ import {
 import { WEEKDAY_KEYS } from '../i18n/formatters';
 import { AppText } from './AppText';
 
+const CELL_GAP = 3;
+
 type Props = { month: LedgerMonth; renderDay: (date: LedgerDate) => ReactNode };
 
 function listWeeks(month: LedgerMonth): (LedgerDate | null)[][] {
@@ -26,14 +28,16 @@ export function MonthGrid({ month, renderDay }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.grid}>
-      <View aria-hidden style={styles.week}>
+      <View aria-hidden style={styles.weekdays} testID="weekdays">
         {WEEKDAY_KEYS.map(weekday => (
           <AppText
             key={weekday}
             variant="caption"
             color="muted"
             align="center"
+            adjustsFontSizeToFit
             allowFontScaling={false}
+            numberOfLines={1}
             style={styles.cell}
           >
             {t(`calendar.shortWeekdays.${weekday}`)}
@@ -54,7 +58,9 @@ export function MonthGrid({ month, renderDay }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: 3 },
-  week: { flexDirection: 'row', gap: 3 },
+  grid: { gap: CELL_GAP },
+  // The names also take the gaps between their columns, which the longest ones need.
+  weekdays: { flexDirection: 'row' },
+  week: { flexDirection: 'row', gap: CELL_GAP, paddingHorizontal: CELL_GAP / 2 },
   cell: { flex: 1 },
 });

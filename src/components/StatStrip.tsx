@@ -1,13 +1,16 @@
 import { makeStyles } from '@rneui/themed';
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { splitIntoChunks } from '../domain/collections';
 import type { Tone } from '../styles/colors';
 import { CONTROL_RADIUS, GAP } from '../styles/metrics';
 import { AppText } from './AppText';
 import { IconBadge } from './Badges';
 import { Card } from './Card';
 import type { IconName } from './Icon';
+
+const MIN_LARGE_BADGE_WINDOW_WIDTH = 360;
 
 type StatProps = PropsWithChildren<{ label: string }>;
 
@@ -37,13 +40,18 @@ export function Stat({ label, children }: StatProps): ReactNode {
   );
 }
 
-/** A card of `IconStat`s in two columns. */
+/** A card of `IconStat`s in two columns. A pair that does not fit is stacked. */
 export function StatGrid({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
+  const statPairs = splitIntoChunks(Children.toArray(children), 2);
   // Yoga resolves a percentage `minWidth` without its row's padding, so the row has none.
   return (
     <Card>
-      <View style={styles.grid}>{children}</View>
+      {statPairs.map((statPair, rowIndex) => (
+        <View key={rowIndex} style={styles.grid}>
+          {statPair}
+        </View>
+      ))}
     </Card>
   );
 }
@@ -55,9 +63,10 @@ export function IconStat({
   children,
 }: StatProps & { icon: IconName; tone: Tone }): ReactNode {
   const styles = useStyles();
+  const isNarrowWindow = useWindowDimensions().width < MIN_LARGE_BADGE_WINDOW_WIDTH;
   return (
     <View accessible style={styles.iconStat}>
-      <IconBadge icon={icon} tone={tone} />
+      <IconBadge icon={icon} tone={tone} size={isNarrowWindow ? 28 : 36} />
       <View style={styles.iconStatText}>
         {children}
         <AppText variant="caption" color="muted">
@@ -91,9 +100,9 @@ const useStyles = makeStyles(({ colors }) => ({
   iconStat: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: 8,
     minWidth: '50%',
     maxWidth: '100%',
   },
-  iconStatText: { flexShrink: 1, paddingRight: 4 },
+  iconStatText: { flexShrink: 1, paddingRight: 2 },
 }));

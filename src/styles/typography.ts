@@ -1,4 +1,6 @@
-import type { TextStyle } from 'react-native';
+import { PixelRatio, type TextStyle } from 'react-native';
+
+import { clampValue } from '../domain/arithmetic';
 
 const LATIN_FONTS = { heading: 'Manrope-Bold', strong: 'Inter-SemiBold', regular: 'Inter-Regular' };
 const INDIC_FONT_WEIGHTS = { heading: 'SemiBold', strong: 'SemiBold', regular: 'Regular' };
@@ -41,6 +43,11 @@ export type FigureSize = keyof typeof FIGURE_FONT_SIZES;
 
 /** Figures sit in cells of fixed width, and are large already. */
 export const MAX_FIGURE_FONT_SCALE = 1.3;
+
+/** Grows a width that holds text with the phone's font size, as far as figures grow. */
+export function scaleTextWidth(width: number): number {
+  return Math.round(width * clampValue(PixelRatio.getFontScale(), 1, MAX_FIGURE_FONT_SCALE));
+}
 
 /**
  * Chooses the font by the script of `text`, not by the app's language, because a customer's name

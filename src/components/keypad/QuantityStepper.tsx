@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { parseQuantityCentilitres } from '../../domain/inputParsers';
 import { PILL_RADIUS, TOUCH_TARGET_SIZE } from '../../styles/metrics';
+import { scaleTextWidth } from '../../styles/typography';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../Icon';
 import { KeypadInput, type KeypadInputProps } from './KeypadInput';
@@ -62,6 +63,11 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: colors.field,
     backgroundColor: colors.raised,
   },
-  input: { width: 58, minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: 0, textAlign: 'center' },
+  input: {
+    width: scaleTextWidth(58),
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: 0,
+    textAlign: 'center',
+  },
   zero: { color: colors.muted },
 }));

@@ -14,6 +14,7 @@ import { type BulkRow, type BulkRowState, isRowEditable } from '../../domain/bul
 import { formatRupees } from '../../domain/numberFormat';
 import { joinDetails } from '../../i18n/formatters';
 import { ROW_HEIGHT } from '../../styles/metrics';
+import { scaleTextWidth } from '../../styles/typography';
 import { type FieldHandlers, QuantityInput, RateInput, ReadingInputs } from './BulkRowInputs';
 import { describeRow, findMilkTypeLabel, findRowTag } from './bulkRowText';
 import type { BulkStore } from './bulkStore';
@@ -108,7 +109,7 @@ const styles = StyleSheet.create({
     minHeight: ROW_HEIGHT,
     paddingVertical: 8,
   },
-  text: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
+  text: { flexGrow: 1, flexBasis: scaleTextWidth(MIN_TEXT_WIDTH) },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   caption: { flexShrink: 1 },
   sum: { flexDirection: 'row', alignItems: 'center', gap: 8 },

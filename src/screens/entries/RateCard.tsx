@@ -13,6 +13,7 @@ import { formatExactAmount } from '../../domain/numberFormat';
 import { describeInputError } from '../../i18n/errorMessages';
 import { joinDetails } from '../../i18n/formatters';
 import { TOUCH_TARGET_SIZE } from '../../styles/metrics';
+import { scaleTextWidth } from '../../styles/typography';
 import { describeMissingRate, describeRateSource } from './rateText';
 import { ResultCard } from './ResultCard';
 import type { EntryForm } from './useEntryForm';
@@ -103,7 +104,7 @@ const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   field: { flexGrow: 1, flexDirection: 'row' },
   input: {
-    width: 104,
+    width: scaleTextWidth(104),
     minHeight: TOUCH_TARGET_SIZE,
     borderColor: colors.surface,
     backgroundColor: colors.surface,

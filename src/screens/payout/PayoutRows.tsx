@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../components/AppText';
-import { CustomerAvatar } from '../../components/Badges';
 import { BillStatusTag } from '../../components/BillRow';
 import { Card } from '../../components/Card';
 import { MoneyFigure } from '../../components/Figure';
@@ -45,7 +44,6 @@ function FarmerCard({ line, cycle, status, onPress, children }: FarmerCardProps)
           t('ledger.customerNumber', { number: customer.number }),
           !isSamePeriod(period, cycle) && formatDateRange(t, period),
         )}
-        leading={<CustomerAvatar name={customer.name} />}
         trailing={
           <>
             <MoneyFigure paise={amounts.paidPaise} isExact size="medium" color="primary" />

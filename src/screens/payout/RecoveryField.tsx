@@ -8,6 +8,7 @@ import { KeypadInput } from '../../components/keypad/KeypadInput';
 import { formatRupees } from '../../domain/numberFormat';
 import type { PendingPayout } from '../../domain/payout';
 import { CONTROL_RADIUS, TOUCH_TARGET_SIZE } from '../../styles/metrics';
+import { scaleTextWidth } from '../../styles/typography';
 import { getRecoveryFieldId, type RecoveryForm } from './useRecoveries';
 
 type Props = {
@@ -62,10 +63,16 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: CONTROL_RADIUS,
     backgroundColor: colors.warningSoft,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  caption: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 8,
+  },
+  caption: { flexGrow: 1, flexBasis: scaleTextWidth(108) },
   input: {
-    width: 108,
+    width: scaleTextWidth(108),
     minHeight: TOUCH_TARGET_SIZE,
     borderColor: colors.surface,
     backgroundColor: colors.surface,

@@ -101,7 +101,7 @@ export function FarmerField({ queue, entry }: Props): ReactNode {
           onChangeText={entry.changeNumber}
           onNext={() => focusField('quantity')}
           placeholder="–"
-          size={numberText.length > 4 ? 'small' : 'large'}
+          size={numberText.length > 3 ? 'small' : 'large'}
           style={styles.number}
           value={numberText}
         />

@@ -21,7 +21,7 @@ export function LastSaveCard({ save, onUndo }: Props): ReactNode {
     <ResultCard tone="moneyIn">
       <View style={styles.row}>
         <View accessible aria-live="polite" style={styles.text} testID="last-save">
-          <AppText variant="captionStrong" color="moneyIn" numberOfLines={2}>
+          <AppText variant="captionStrong" color="moneyIn" numberOfLines={3}>
             {t('queue.saved', { name: farmer.name })}
           </AppText>
           <AppText variant="subheading">
@@ -39,5 +39,5 @@ export function LastSaveCard({ save, onUndo }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  text: { flexGrow: 1, flexBasis: 110 },
+  text: { flexGrow: 1, flexBasis: 132 },
 });

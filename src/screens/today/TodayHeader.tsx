@@ -33,7 +33,7 @@ function EarlierDateBanner({ date, today, onDateChange }: DateProps): ReactNode 
       <AppText color="warning" style={styles.bannerDate}>
         {formatRelativeDate(t, date, today)}
       </AppText>
-      <AppText variant="label" color="warning" align="right" style={styles.shrinking}>
+      <AppText variant="label" color="warning" align="right" style={styles.bannerAction}>
         {t('today.returnToToday')}
       </AppText>
     </Touchable>
@@ -116,5 +116,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: CONTROL_RADIUS,
     backgroundColor: colors.warningSoft,
   },
-  bannerDate: { flexGrow: 1, flexShrink: 1 },
+  bannerDate: { maxWidth: '40%' },
+  bannerAction: { flex: 1 },
 }));
