@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 const UNSCALED_SELECTOR = [
   '[dir][aria-hidden]',
   '[data-testid="keypad"] [dir]:not([style*="tabular-nums"])',
+  '[data-testid="carried-legend"]',
   '[data-testid="weekdays"]',
   '[data-testid^="calendar-day-"]',
   '[data-testid*="-bar-"]',

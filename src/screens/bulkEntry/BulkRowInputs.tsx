@@ -127,7 +127,14 @@ export function ColumnHeader({ columns }: { columns: EntryField[] }): ReactNode 
   return (
     <View aria-hidden style={styles.cells}>
       <View style={[styles.legendCell, styles.carried]} />
-      <AppText variant="caption" color="muted" numberOfLines={2} style={styles.fill}>
+      <AppText
+        variant="caption"
+        color="muted"
+        allowFontScaling={false}
+        numberOfLines={2}
+        style={styles.fill}
+        testID="carried-legend"
+      >
         {t('bulkEntry.carried.legend')}
       </AppText>
       {columns.map(field => (

@@ -9,7 +9,8 @@ import {
 } from '../../domain/bulkRow';
 import type { EntryField } from '../../domain/entryInput';
 
-export const CELL_WIDTH = 58;
+/** Holds "10.25" at the largest font scale of a figure. */
+export const CELL_WIDTH = 62;
 export const CELL_GAP = 6;
 
 const FIELD_LABEL_KEYS = {
