@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { LanguageCode } from '../../src/domain/business';
-import { findTestId, pressKeys, test } from '../support/app';
+import { findTestId, openApp, pressKeys, test } from '../support/app';
 import { pickFile, SMALL_VIEWPORT } from '../support/device';
 import { captureScreen, captureWhenVisible } from '../support/screenshots';
 import { captureLoadStates, openSettings } from '../support/settings';
@@ -122,4 +122,18 @@ test('a chart on a small phone in Hindi', async ({ page }) => {
 
   await findTestId(page, 'revise-chart').click();
   await captureScreen(page, 'rateCharts/small-revision-sheet');
+});
+
+test('Today of a centre that has no chart yet, on a small phone in Hindi', async ({ page }) => {
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await openApp(page, {
+    sample: 'empty',
+    language: 'hi',
+    async prepare() {
+      const services = await window.preview.openServices();
+      await services.prices.saveDefaults({ buyPricingMode: 'chart' });
+      await services.customers.addCustomer({ name: 'Baban More', type: 'seller' });
+    },
+  });
+  await captureWhenVisible(page, 'missing-chart-notice', 'rateCharts/small-missing');
 });
