@@ -1,4 +1,5 @@
 import { type Customer, type CustomerMilk, getDefaultEntryKind } from './customer';
+import type { LedgerDate } from './dates';
 import { LedgerError } from './errors';
 import type { EntryKind, MilkType } from './milk';
 import type { PriceBook } from './prices';
@@ -10,7 +11,7 @@ import {
   type RateFormula,
 } from './pricing';
 import { findChartRatePaise, type StoredRateChart } from './rateChart';
-import type { MilkEntryValues, RecordContent } from './records';
+import type { MilkEntry, MilkEntryValues, RecordContent } from './records';
 
 /** The prices that one entry is calculated from. A price that the mode does not use is null. */
 export type PriceBasis = {
@@ -38,9 +39,23 @@ export const PRICING_MODE_KEYS = { sale: 'sellPricingMode', purchase: 'buyPricin
 /** What decides which of a customer's prices apply. */
 type PriceKey = { kind: EntryKind; milkType: MilkType };
 
-/** A correction keeps the entry's stored prices, unless it changes which prices apply. */
-export function hasSamePriceKey(saved: PriceKey, corrected: PriceKey): boolean {
-  return saved.kind === corrected.kind && saved.milkType === corrected.milkType;
+/**
+ * A correction keeps the entry's stored prices, unless it changes the kind or milk type, or moves
+ * the entry under another rate chart. `currentBasis` is that of a new entry like `corrected`.
+ */
+export function keepsStoredPrices(
+  { entry, basis }: { entry: MilkEntry; basis: PriceBasis },
+  corrected: PriceKey & { date: LedgerDate },
+  currentBasis: PriceBasis,
+): boolean {
+  const isUnderAnotherChart =
+    corrected.date !== entry.date &&
+    basis.rateChart !== null &&
+    currentBasis.rateChart !== null &&
+    currentBasis.rateChart.startDate !== basis.rateChart.startDate;
+  return (
+    entry.kind === corrected.kind && entry.milkType === corrected.milkType && !isUnderAnotherChart
+  );
 }
 
 export function isFlatPriceMissing(basis: PriceBasis): boolean {

@@ -10,7 +10,7 @@ export type LaterPayment = Pick<Payment, 'id' | 'customerId' | 'direction' | 'am
   isEarlierPayout: boolean;
 };
 
-type PayoutBasis = {
+export type PayoutBasis = {
   advancePaise: number;
   arrearsPaise: number;
   paidSincePaise: number;
@@ -69,13 +69,11 @@ export function calculatePayoutBasis(
   const closingPaise = figures.closingBalancePaise - sumNetPaidPaise(earlierPayouts);
   const arrearsPaise = Math.max(closingPaise - netPaise, 0);
   // Unlike postPeriodCredit, this omits later charges: the next cycle deducts them.
-  const paidSincePaise = clampValue(
-    sumNetPaidPaise(laterPayments.filter(payment => !payment.isEarlierPayout)),
-    0,
-    Math.max(netPaise + arrearsPaise, 0),
-  );
+  const netPaidPaise = sumNetPaidPaise(laterPayments.filter(payment => !payment.isEarlierPayout));
+  const paidSincePaise = clampValue(netPaidPaise, 0, Math.max(netPaise + arrearsPaise, 0));
+  const repaidSincePaise = Math.max(-netPaidPaise, 0);
   return {
-    advancePaise: Math.max(netPaise - closingPaise, 0),
+    advancePaise: Math.max(netPaise - closingPaise - repaidSincePaise, 0),
     arrearsPaise,
     paidSincePaise,
     availablePaise: netPaise + arrearsPaise - paidSincePaise,

@@ -72,6 +72,16 @@ export function findByMilkType<Item extends { milkType: MilkType }>(
   return milkType === milkTypes[0] ? (items[0] ?? null) : null;
 }
 
+/** While milk types are off, one of a customer's several milks is not the quantity of their row. */
+export function excludeHiddenMilks<Item extends { milkType: MilkType }>(
+  items: Item[],
+  customer: Customer,
+  hasMilkTypes: boolean,
+): Item[] {
+  const hasHiddenMilks = !hasMilkTypes && customer.milks.length > 1;
+  return hasHiddenMilks ? items.filter(item => item.milkType === 'mixed') : items;
+}
+
 /** An entry of another milk type replaces the customer's usual rows, so that nothing is doubled. */
 function listRowMilkTypes(usualMilkTypes: MilkType[], entries: MilkEntry[]): MilkType[] {
   const savedMilkTypes = [...new Set(entries.map(entry => entry.milkType))];
@@ -108,11 +118,15 @@ function buildCustomerRows(
   const customerEntries = records.entries.filter(entry => entry.kind === kind);
   const usualMilkTypes = listCustomerMilkTypes(customer, hasMilkTypes);
   const milkTypes = listRowMilkTypes(usualMilkTypes, customerEntries);
-  const lastEntries = preferShift(records.lastEntries, records.shift);
+  const usualQuantities = excludeHiddenMilks(records.usualQuantities, customer, hasMilkTypes);
+  const lastEntries = preferShift(
+    excludeHiddenMilks(records.lastEntries, customer, hasMilkTypes),
+    records.shift,
+  );
 
   return milkTypes.map(milkType => {
     const entries = customerEntries.filter(entry => entry.milkType === milkType);
-    const usualQuantity = findByMilkType(records.usualQuantities, milkType, milkTypes);
+    const usualQuantity = findByMilkType(usualQuantities, milkType, milkTypes);
     const isSkipped = findByMilkType(records.skippedRows, milkType, milkTypes) !== null;
     const status =
       entries.length > 0 ? 'saved' : getUnsavedStatus(records, isSkipped, usualQuantity);

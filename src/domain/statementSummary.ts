@@ -99,11 +99,12 @@ function summarizeBill(statement: BillStatement): StatementSummary {
   };
 }
 
-function getCarryOverLabel(carryOverPaise: number, settledPaise: number): BalanceLabel {
+function getCarryOverLabel(carryOverPaise: number, remainingAdvancePaise: number): BalanceLabel {
   if (carryOverPaise < 0) {
     return 'paidSeparately';
   }
-  return settledPaise === 0 ? 'carriedForward' : 'previousBalance';
+  // Paying arrears leaves no advance, whereas excess deductions and overpayments do.
+  return remainingAdvancePaise > 0 ? 'carriedForward' : 'previousBalance';
 }
 
 /** A payout keeps the advance out of the sum, and shows only the part that it recovered. */
@@ -112,10 +113,7 @@ function summarizePayout(statement: BillStatement, amounts: PayoutAmounts): Stat
   // Above 0 only when milk was added to the period after the payout.
   const unpaidPaise = Math.max(statement.figures.duePaise, 0);
   const carryOverPaise = getCarryOverPaise(statement.figures, amounts) + unpaidPaise;
-  const carryOverLabel = getCarryOverLabel(
-    carryOverPaise,
-    paidPaise + recoveredPaise + unpaidPaise,
-  );
+  const carryOverLabel = getCarryOverLabel(carryOverPaise, remainingAdvancePaise);
   const adjustments = mergeRecords({ ...statement.records, entries: [], payments: [] });
   return {
     lines: [

@@ -5,7 +5,7 @@ import { showErrorToast } from '../../components/toasts/showToast';
 import { getDefaultEntryKind, listCustomerMilkTypes } from '../../domain/customer';
 import { toLedgerDate } from '../../domain/dates';
 import type { EntryRules } from '../../domain/entryInput';
-import { hasSamePriceKey, resolvePriceBasis } from '../../domain/entryPricing';
+import { keepsStoredPrices, resolvePriceBasis } from '../../domain/entryPricing';
 import { getShiftAt } from '../../domain/milk';
 import type { MilkEntry } from '../../domain/records';
 import { usePlatform, useServices } from '../../hooks/useServices';
@@ -39,10 +39,11 @@ function getEntryRules(
   { customer, priceBook, saved }: EntryFormData,
   selection: EntrySelection,
 ): EntryRules {
-  if (saved && hasSamePriceKey(saved.entry, selection)) {
+  const currentBasis = resolvePriceBasis(priceBook, customer, selection);
+  if (saved && keepsStoredPrices(saved, selection, currentBasis)) {
     return { basis: saved.basis, settings: priceBook, savedReading: saved.entry };
   }
-  return { basis: resolvePriceBasis(priceBook, customer, selection), settings: priceBook };
+  return { basis: currentBasis, settings: priceBook };
 }
 
 export function useEntrySelection(

@@ -8,8 +8,8 @@ import type { Customer } from '../../domain/customer';
 import type { LedgerDate } from '../../domain/dates';
 import {
   FLAT_RATE_KEYS,
-  hasSamePriceKey,
   isFlatPriceMissing,
+  keepsStoredPrices,
   type PriceBasis,
   priceEntry,
   resolvePriceBasis,
@@ -86,12 +86,12 @@ async function priceCorrection(
   values: MilkEntryValues,
   previous: MilkEntry,
 ): Promise<RecordContent<'milkEntry'>> {
-  if (hasSamePriceKey(previous, values)) {
-    return priceEntry(values, await loadStoredPriceBasis(sql, previous));
-  }
+  const saved = { entry: previous, basis: await loadStoredPriceBasis(sql, previous) };
   const customer = await selectCustomer(sql, values.customerId);
   const priceBook = await selectPriceBook(sql, values.date);
-  return priceEntry(values, resolvePriceBasis(priceBook, customer, values));
+  const currentBasis = resolvePriceBasis(priceBook, customer, values);
+  const basis = keepsStoredPrices(saved, values, currentBasis) ? saved.basis : currentBasis;
+  return priceEntry(values, basis);
 }
 
 function hasSameDuplicateKey(previous: MilkEntry | null, values: MilkEntryValues): boolean {

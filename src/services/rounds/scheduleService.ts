@@ -12,7 +12,7 @@ import { type Customer, listCustomerMilkTypes, listCustomerShifts } from '../../
 import { ALL_DATES, type DateRange, type LedgerDate } from '../../domain/dates';
 import { createId } from '../../domain/ids';
 import type { MilkType, Shift } from '../../domain/milk';
-import { findByMilkType } from '../../domain/round';
+import { excludeHiddenMilks, findByMilkType } from '../../domain/round';
 import {
   areRangesContiguous,
   type AwayPeriod,
@@ -40,7 +40,8 @@ export type CustomerSchedule = {
 
 async function loadSlots(sql: SqlExecutor, customer: Customer): Promise<ScheduleSlot[]> {
   const { hasMilkTypes } = await selectPriceDefaults(sql);
-  const usualQuantities = await selectUsualQuantities(sql, customer.id);
+  const storedQuantities = await selectUsualQuantities(sql, customer.id);
+  const usualQuantities = excludeHiddenMilks(storedQuantities, customer, hasMilkTypes);
   const milkTypes = listCustomerMilkTypes(customer, hasMilkTypes);
   return listCustomerShifts(customer).flatMap(shift => {
     const shiftQuantities = usualQuantities.filter(usualQuantity => usualQuantity.shift === shift);

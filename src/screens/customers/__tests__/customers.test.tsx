@@ -150,6 +150,34 @@ describe('customer form', () => {
     expect(await ledger.services.customers.listCustomers()).toMatchObject([{ milks }]);
   });
 
+  it('adds no second milk when the rate is changed while milk types are off', async () => {
+    const ledger = await createTestLedger();
+    const milks = [{ milkType: 'cow', customRatePaise: 5500 }];
+    await ledger.services.customers.addCustomer({ name: 'Anil', milks });
+    await openEditForm(ledger);
+
+    await enterText('mixedRate', '57');
+    await submitForm();
+
+    const [customer] = await ledger.services.customers.listCustomers();
+    expect(customer.milks).toEqual([{ milkType: 'cow', customRatePaise: 5700 }]);
+  });
+
+  it('keeps the custom rate of a customer who changes from mixed to cow milk', async () => {
+    const ledger = await createTestLedger();
+    const milks = [{ milkType: 'mixed', customRatePaise: 5500 }];
+    await ledger.services.customers.addCustomer({ name: 'Anil', milks });
+    await ledger.services.prices.saveDefaults({ hasMilkTypes: true });
+    await openEditForm(ledger);
+
+    await pressTestId('milkTypes-cow');
+    await pressTestId('milkTypes-mixed');
+    await submitForm();
+
+    const [customer] = await ledger.services.customers.listCustomers();
+    expect(customer.milks).toEqual([{ milkType: 'cow', customRatePaise: 5500 }]);
+  });
+
   it('saves after a pricing mode hides an invalid custom rate', async () => {
     const ledger = await createLedgerWithBuyer();
     await openEditForm(ledger);

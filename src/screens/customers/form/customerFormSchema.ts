@@ -117,7 +117,10 @@ export function toCustomerFormValues(customer: Customer, routes: Route[]): Custo
   }
 
   function getRateText(milkType: MilkType): string {
-    const customerMilk = customer.milks.find(milk => milk.milkType === milkType);
+    // A change between mixed milk and a named type keeps the rate of the customer's only milk.
+    const { milks } = customer;
+    const isInherited = milks.length === 1 && [milkType, milks[0].milkType].includes('mixed');
+    const customerMilk = isInherited ? milks[0] : milks.find(milk => milk.milkType === milkType);
     return toAmountText(customerMilk?.customRatePaise ?? null);
   }
 
@@ -140,13 +143,19 @@ export function toCustomerFormValues(customer: Customer, routes: Route[]): Custo
   };
 }
 
-/** While milk types are off, the one rate shown is mixed milk's. Hidden milks keep their rates. */
+/**
+ * While milk types are off, the one rate shown is that of the customer's only milk. Several hidden
+ * milks keep their rates until a rate is typed, which merges them into mixed milk.
+ */
 function toCustomerMilks(output: CustomerFormOutput, hasMilkTypes: boolean): CustomerMilk[] {
-  const milkTypes = new Set(output.milkTypes);
-  if (!hasMilkTypes && output.mixedRate !== null) {
-    milkTypes.add('mixed');
+  const { milkTypes, mixedRate } = output;
+  if (!hasMilkTypes && milkTypes.length === 1) {
+    return [{ milkType: milkTypes[0], customRatePaise: mixedRate }];
   }
-  return [...milkTypes].map(milkType => ({ milkType, customRatePaise: output[`${milkType}Rate`] }));
+  if (!hasMilkTypes && mixedRate !== null) {
+    return [{ milkType: 'mixed', customRatePaise: mixedRate }];
+  }
+  return milkTypes.map(milkType => ({ milkType, customRatePaise: output[`${milkType}Rate`] }));
 }
 
 export function toCustomerDraft(output: CustomerFormOutput, hasMilkTypes: boolean): CustomerDraft {

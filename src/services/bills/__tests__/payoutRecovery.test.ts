@@ -2,6 +2,7 @@ import {
   buildPayoutRequest,
   createLedgerWithAdvance,
   createLedgerWithCycleMilk,
+  getStatementLines,
   LAST_CYCLE,
 } from '../../../../dev/testing/testBills';
 import {
@@ -94,4 +95,29 @@ describe('the suggested recovery', () => {
 
     expect(await getSuggestedRecoveryPaise(ledger, CURRENT_CYCLE)).toBe(0);
   });
+});
+
+it('lowers the remaining advance by a repayment between the cycle and its payout', async () => {
+  const ledger = await createLedgerWithAdvance();
+  await ledger.services.payments.savePayment(buildPayment(ledger.seller, { amountPaise: 500_000 }));
+
+  expect(await payLastCycle(ledger, 100_000)).toMatchObject({
+    payoutPaidPaise: 610_000,
+    payoutRemainingAdvancePaise: 1_400_000,
+  });
+});
+
+it('shows an overpayment as carried forward, not as a previous balance', async () => {
+  const ledger = await createLedgerWithCycleMilk();
+  const bill = await payLastCycle(ledger);
+  await ledger.services.records.deleteRecord('milkEntry', ledger.purchases[0].id, CONFIRMED);
+
+  await ledger.services.bills.regenerateBill(bill.id);
+
+  expect(await getStatementLines(ledger.services, bill)).toEqual([
+    'Milk · 90 L: ₹6,390.00',
+    'Carried forward: + ₹710.00',
+    'Amount paid: ₹7,100.00',
+    'Advance remaining: ₹710.00',
+  ]);
 });

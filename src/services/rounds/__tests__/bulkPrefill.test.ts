@@ -212,6 +212,17 @@ describe('milk types', () => {
     expect(await listQuantities(services)).toEqual(['2.5', '']);
   });
 
+  it('does not prefill one of two milks as the total after milk types are switched off', async () => {
+    const { services, buyer } = await createLedgerWithTwoMilks();
+    const milks = [{ milkType: 'cow' }, { milkType: 'buffalo' }];
+    await services.schedules.saveUsualQuantities(buyer.id, milks.map(buildUsualQuantity));
+    await saveSales(services, buyer, milks);
+
+    await services.prices.saveDefaults({ hasMilkTypes: false });
+
+    expect(await listQuantities(services)).toEqual(['']);
+  });
+
   it('shows a saved entry of another milk in place of the usual rows', async () => {
     const { services, buyer } = await createLedgerWithTwoMilks();
     await saveSales(services, buyer, [{ milkType: 'cow' }, { milkType: 'mixed', date: TODAY }]);

@@ -96,3 +96,21 @@ it('keeps the chart when an edit fails on a full disk', async () => {
 
   expect((await services.rateCharts.findChart(CHART_KEY)).ratesPaise[1][1]).toBe(3700);
 });
+
+describe("correcting an entry's date", () => {
+  it('applies the chart in force on the new date', async () => {
+    const { services, purchase } = await createLedgerWithChart();
+    await services.rateCharts.reviseChart(CHART_KEY, 200, TODAY);
+    await services.milkEntries.saveEntry(purchase);
+
+    expect(await saveAndReadRatePaise(services, { ...purchase, date: '2027-01-07' })).toBe(3700);
+  });
+
+  it('keeps the rate within the dates of a chart that was edited since', async () => {
+    const { services, purchase } = await createLedgerWithChart();
+    await services.milkEntries.saveEntry(purchase);
+    await services.rateCharts.saveCellRate(CHART_KEY, LAST_CELL, 3825);
+
+    expect(await saveAndReadRatePaise(services, { ...purchase, date: '2027-01-07' })).toBe(3700);
+  });
+});
