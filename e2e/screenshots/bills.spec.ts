@@ -122,7 +122,7 @@ test('Bill all and the send list', async ({ page }) => {
   await findTestId(page, 'dialog-confirm').click();
   await findTestId(page, 'send-next').click();
   await closeSystemSheet(page);
-  await expect(findTestId(page, 'send-progress')).toContainText(/^1 of/);
+  await expect(findTestId(page, 'send-progress')).toContainText(/^1\sof/);
   await captureScreen(page, 'bills/send-list');
 
   await findTestId(page, 'print-bills').click();
