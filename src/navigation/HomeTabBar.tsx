@@ -8,7 +8,8 @@ import { AdBanner } from '../components/ads/AdBanner';
 import { AppText } from '../components/AppText';
 import { Touchable } from '../components/buttons/Touchable';
 import { Icon } from '../components/Icon';
-import { MAX_CONTENT_WIDTH, PILL_RADIUS } from '../styles/metrics';
+import { useIsShortWindow } from '../components/layout/ActionLayout';
+import { MAX_CONTENT_WIDTH, PILL_RADIUS, TOUCH_TARGET_SIZE } from '../styles/metrics';
 
 const TABS = [
   { routeName: 'Today', labelKey: 'today', icon: 'calendar-check-outline' },
@@ -20,6 +21,7 @@ const TABS = [
 export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isShortWindow = useIsShortWindow();
   return (
     <>
       <AdBanner />
@@ -34,13 +36,19 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): Re
                 role="tab"
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(routeName)}
-                style={styles.tab}
+                style={[styles.tab, isShortWindow && styles.inlineTab]}
                 testID={`tab-${labelKey}`}
               >
                 <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
                   <Icon name={icon} size={24} color={color} />
                 </View>
-                <AppText variant="tag" color={color} adjustsFontSizeToFit numberOfLines={1}>
+                <AppText
+                  variant="tag"
+                  color={color}
+                  adjustsFontSizeToFit
+                  numberOfLines={1}
+                  style={styles.label}
+                >
                   {t(`common.tabs.${labelKey}`)}
                 </AppText>
               </Touchable>
@@ -64,6 +72,13 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: 3,
     paddingVertical: 8,
   },
+  inlineTab: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 4,
+    minHeight: TOUCH_TARGET_SIZE,
+  },
+  label: { flexShrink: 1 },
   indicator: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { MoneyFigure } from '../../components/Figure';
 import type { LineText } from '../../i18n/billText';
+import { scaleTextWidth } from '../../styles/typography';
 
 /** With less room than this for the label, the amount moves to a line of its own. */
 const MIN_LABEL_WIDTH = 120;
@@ -37,6 +38,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: 6,
   },
-  label: { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH },
+  label: { flexGrow: 1, flexBasis: scaleTextWidth(MIN_LABEL_WIDTH) },
   amount: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '../../../components/buttons/AppButton';
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/buttons/FloatingButton';
+import { useIsShortWindow } from '../../../components/layout/ActionLayout';
 import { RowList } from '../../../components/layout/RowList';
 import { SearchField } from '../../../components/SearchField';
 import { StatusMessage } from '../../../components/states/StatusMessage';
@@ -28,12 +29,13 @@ export function FilteredCustomerList({ customers, routes }: Props): ReactNode {
   const filter = routeFilters.includes(selectedFilter.routeFilter)
     ? selectedFilter
     : { ...selectedFilter, routeFilter: ALL_ROUTES };
+  const isShortWindow = useIsShortWindow();
   const isSearching = filter.searchText !== '';
 
-  // The totals are hidden during a search, to leave room for the matches above the keyboard.
+  // The totals would leave no room for a row above the keyboard, or in landscape.
   const header = (
     <View style={styles.header}>
-      {!isSearching && <DuesTotals customers={customers} />}
+      {!isSearching && !isShortWindow && <DuesTotals customers={customers} />}
       <SearchField
         placeholder={t('ledger.searchCustomers')}
         value={filter.searchText}
