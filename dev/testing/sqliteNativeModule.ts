@@ -30,7 +30,6 @@ function executeStatement(databaseName, { sql, params }) {
   }
 }
 
-/** SQLite 3.11 runs in a fixed heap of 16 MB, which open databases would fill. */
 export function closeAllDatabases() {
   [...engines.keys()].forEach(closeDatabase);
   databaseFiles.clear();
