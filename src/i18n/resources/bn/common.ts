@@ -10,7 +10,6 @@ export const common: Translation['common'] = {
   save: 'সেভ করুন',
   cancel: 'থাক',
   delete: 'মুছুন',
-  edit: 'বদলান',
   done: 'হয়ে গেছে',
   next: 'এগোন',
   back: 'পিছনে',

@@ -12,7 +12,6 @@ export const common = {
   save: 'Save',
   cancel: 'Cancel',
   delete: 'Delete',
-  edit: 'Edit',
   done: 'Done',
   next: 'Next',
   back: 'Back',

@@ -10,7 +10,6 @@ export const common: Translation['common'] = {
   save: 'સેવ કરો',
   cancel: 'રહેવા દો',
   delete: 'કાઢી નાખો',
-  edit: 'સુધારો',
   done: 'થઈ ગયું',
   next: 'આગળ',
   back: 'પાછળ',

@@ -10,7 +10,6 @@ export const common: Translation['common'] = {
   save: 'सेव करें',
   cancel: 'रहने दें',
   delete: 'मिटाएँ',
-  edit: 'बदलें',
   done: 'हो गया',
   next: 'आगे',
   back: 'पीछे',

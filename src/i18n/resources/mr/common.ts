@@ -10,7 +10,6 @@ export const common: Translation['common'] = {
   save: 'सेव्ह करा',
   cancel: 'राहू द्या',
   delete: 'हटवा',
-  edit: 'बदला',
   done: 'झाले',
   next: 'पुढे',
   back: 'मागे',

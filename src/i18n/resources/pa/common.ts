@@ -10,7 +10,6 @@ export const common: Translation['common'] = {
   save: 'ਸੇਵ ਕਰੋ',
   cancel: 'ਰਹਿਣ ਦਿਓ',
   delete: 'ਮਿਟਾਓ',
-  edit: 'ਬਦਲੋ',
   done: 'ਹੋ ਗਿਆ',
   next: 'ਅੱਗੇ',
   back: 'ਪਿੱਛੇ',

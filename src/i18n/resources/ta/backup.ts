@@ -22,7 +22,7 @@ export const backup: Translation['backup'] = {
     milk_prices: 'விலைகள்',
     rate_charts: 'விலைப் பட்டியல்கள்',
     routes: 'ரூட்கள்',
-    customers: 'வாடிக்கையாளர்கள்',
+    customers: 'வாடிக்கை',
     customer_milks: 'வாடிக்கையாளர்களின் பால் வகைகள்',
     usual_quantities: 'வழக்கமான அளவுகள்',
     away_periods: 'லீவு நாட்கள்',

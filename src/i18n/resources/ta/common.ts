@@ -10,7 +10,6 @@ export const common: Translation['common'] = {
   save: 'சேமி',
   cancel: 'வேண்டாம்',
   delete: 'நீக்கு',
-  edit: 'திருத்து',
   done: 'சரி',
   next: 'அடுத்து',
   back: 'பின்செல்',

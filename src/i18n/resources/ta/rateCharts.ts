@@ -92,6 +92,6 @@ export const rateCharts: Translation['rateCharts'] = {
     minimum: 'குறைந்தபட்ச {{reading}}',
     maximum: 'அதிகபட்ச {{reading}}',
     reversedRange: 'முதல் ரீடிங்கை விடக் குறையக் கூடாது',
-    preview: 'முன்னோட்டம்',
+    preview: 'காட்டு',
   },
 };

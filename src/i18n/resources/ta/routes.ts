@@ -32,6 +32,6 @@ export const routes: Translation['routes'] = {
     moveDown: 'கீழே நகர்த்து',
     emptyTitle: 'இங்கே இன்னும் வாடிக்கையாளர் இல்லை',
     emptyMessage: 'வாடிக்கையாளரைச் சேர்க்கும்போதோ விவரத்தைத் திருத்தும்போதோ ரூட்டைத் தேர்வுசெய்யுங்கள்.',
-    openCustomers: 'வாடிக்கையாளர்களைப் பார்',
+    openCustomers: 'வாடிக்கை பார்',
   },
 };

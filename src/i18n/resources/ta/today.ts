@@ -14,8 +14,8 @@ export const today: Translation['today'] = {
   changeOrder: 'வரிசை மாற்று',
   addCustomer: 'புது வாடிக்கையாளர்',
   unsaved: 'சேமிக்கவில்லை',
-  unsavedCount_one: 'எழுதிய {{count}} பதிவு சேமிக்கப்படவில்லை',
-  unsavedCount_other: 'எழுதிய {{count}} பதிவுகள் சேமிக்கப்படவில்லை',
+  unsavedCount_one: 'எழுதிய {{count}} பதிவு சேமிக்கவில்லை',
+  unsavedCount_other: 'எழுதிய {{count}} பதிவுகள் சேமிக்கவில்லை',
   status: {
     pending: 'இன்னும் பதியவில்லை',
     skipped: 'பால் இல்லை',

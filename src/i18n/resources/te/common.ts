@@ -10,7 +10,6 @@ export const common: Translation['common'] = {
   save: 'సేవ్',
   cancel: 'వద్దు',
   delete: 'తొలగించండి',
-  edit: 'మార్చండి',
   done: 'అయింది',
   next: 'ముందుకు',
   back: 'వెనక్కి',
