@@ -138,7 +138,7 @@ export function detectChartLayout(rows: SheetCell[][]): ChartLayout {
   }
   for (const headerIndex of rows.slice(0, MAX_TITLE_ROW_COUNT + 1).keys()) {
     const layout = findListLayout(rows, headerIndex) ?? findGridLayout(rows, headerIndex);
-    if (layout) {
+    if (layout && layout.rateColumns.length > 0) {
       return layout;
     }
   }

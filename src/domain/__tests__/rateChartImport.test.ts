@@ -104,6 +104,7 @@ describe('a rejected file', () => {
   it.each([
     ['a customer list', 'Name,Phone\nRamesh,9000000001', 'headerMissing', 1, 'A'],
     ['a grid without its header', '3.5,34,35\n4,36,37', 'headerMissing', 1, 'A'],
+    ['a number under the last cell only', '4.5,37,38,#\n,,,0', 'headerMissing', 1, 'A'],
     ['unlabelled axes that could both be fat', ',8,9\n8,50,51\n9,58,59', 'ambiguousAxes', 1, 'A'],
     ['a word for a rate', 'Title\n\nFat,8,8.5\n3.5,34,thirty', 'rateInvalid', 4, 'C'],
     ['a negative rate', 'Fat,8,8.5\n3.5,-34,35', 'rateInvalid', 2, 'B'],
