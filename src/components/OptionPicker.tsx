@@ -106,5 +106,5 @@ export const OptionPicker = Platform.OS === 'ios' ? WheelPicker : DropdownPicker
 
 const useStyles = makeStyles(({ colors }) => ({
   wheelItem: { color: colors.text },
-  overlay: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  overlay: { position: 'absolute', inset: 0, opacity: 0 },
 }));
