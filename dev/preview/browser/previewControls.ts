@@ -7,6 +7,7 @@ import { createServiceContext } from '../../../src/services/serviceContext';
 import { applyPreferences } from '../../../src/stores/preferencesStore';
 import type { SampleName } from '../../samples/sampleContext';
 import { browserNetwork, browserPlatform } from './browserPlatform';
+import { setReportedFontScale } from './fontScale';
 import { setClockTime } from './offsetClock';
 import { setStorageFault } from './storageFault';
 import { setStoreMode } from './storeMode';
@@ -49,6 +50,7 @@ export const previewControls = {
   openServices,
   applyPreferences,
   setClockTime,
+  setReportedFontScale,
   setStorageFault,
   setStoreMode,
   setOnline: browserNetwork.setOnline,
