@@ -5,6 +5,7 @@ import { Animated, Easing, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { useKeyboardMetrics } from '../../hooks/useKeyboardMetrics';
 import {
   CONTROL_RADIUS,
   MAX_CONTENT_WIDTH,
@@ -81,10 +82,12 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardMetrics()?.height ?? 0;
   return (
     <Toast
       config={TOAST_CONFIG}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={insets.bottom + keyboardHeight + BOTTOM_OFFSET}
       topOffset={insets.top + TOP_OFFSET}
     />
   );
