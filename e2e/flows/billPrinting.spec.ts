@@ -4,14 +4,13 @@ import path from 'node:path';
 
 import { expect, type Page } from '@playwright/test';
 
-import { createMemoryPlatform } from '../../dev/standIns/memoryPlatform';
 import { createNodeDatabaseDriver } from '../../dev/standIns/nodeDatabaseDriver';
+import { type NodeLedger, runWithNodeLedger } from '../../dev/standIns/nodeLedger';
 import { type CustomerDraft, getDefaultEntryKind } from '../../src/domain/customer';
 import { type DateRange, listDates } from '../../src/domain/dates';
 import { createId } from '../../src/domain/ids';
 import { SHIFTS } from '../../src/domain/milk';
-import { createServices, type Services } from '../../src/services/createServices';
-import { createServiceContext } from '../../src/services/serviceContext';
+import type { Services } from '../../src/services/createServices';
 import { findTestId, openApp, test } from '../support/app';
 import { readQrCode } from '../support/qrCode';
 
@@ -45,27 +44,32 @@ async function recordPeriod(services: Services, draft: CustomerDraft, period: Da
   return customerId;
 }
 
+async function issueBillHtml(
+  { platform, services }: NodeLedger,
+  draft: CustomerDraft,
+  period: DateRange,
+): Promise<string> {
+  await services.business.createBusiness({
+    name: 'Ganesh & Sons',
+    language: 'en',
+    prices: { milkPrices: { mixed: { sellRatePaise: 6000, buyRatePaise: 6000 } } },
+    routeNames: { morning: 'Morning', evening: 'Evening' },
+  });
+  await services.business.saveSettings({ upiId: 'ganesh@example', address: 'Shivaji Nagar' });
+  const customerId = await recordPeriod(services, draft, period);
+  const bill = await services.bills.issueBill(customerId, period);
+  const file = await services.billPdfs.createBillPdf(bill.id);
+  return platform.files.readText(file.path);
+}
+
 /** Resolves the HTML that the app hands to the phone's web view. */
 async function buildBillHtml(draft: CustomerDraft, period: DateRange): Promise<string> {
   const directory = await mkdtemp(path.join(tmpdir(), 'doodh-bahi-bill-'));
-  const platform = createMemoryPlatform(createNodeDatabaseDriver(directory));
-  const context = createServiceContext(platform);
-  const services = createServices(context);
   try {
-    await services.business.openLedger();
-    await services.business.createBusiness({
-      name: 'Ganesh & Sons',
-      language: 'en',
-      prices: { milkPrices: { mixed: { sellRatePaise: 6000, buyRatePaise: 6000 } } },
-      routeNames: { morning: 'Morning', evening: 'Evening' },
-    });
-    await services.business.saveSettings({ upiId: 'ganesh@example', address: 'Shivaji Nagar' });
-    const customerId = await recordPeriod(services, draft, period);
-    const bill = await services.bills.issueBill(customerId, period);
-    const file = await services.billPdfs.createBillPdf(bill.id);
-    return await platform.files.readText(file.path);
+    return await runWithNodeLedger(createNodeDatabaseDriver(directory), ledger =>
+      issueBillHtml(ledger, draft, period),
+    );
   } finally {
-    await context.database.closeConnection();
     await rm(directory, { recursive: true });
   }
 }

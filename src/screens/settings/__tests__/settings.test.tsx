@@ -9,6 +9,7 @@ import {
   typeOnKeypad,
   waitUntilRemoved,
 } from '../../../../dev/testing/appDriver';
+import { openSetting } from '../../../../dev/testing/appSteps';
 import {
   buildSale,
   createLedgerWithBuyer,
@@ -18,13 +19,6 @@ import { createTestPlatform } from '../../../../dev/testing/testPlatform';
 import packageJson from '../../../../package.json';
 import { createServices } from '../../../services/createServices';
 import { createServiceContext } from '../../../services/serviceContext';
-
-async function openSetting(settingName, ledger) {
-  await launchApp(ledger.platform);
-  await pressTestId('tab-settings');
-  await pressTestId(`open-${settingName}`);
-  return ledger;
-}
 
 describe('onboarding', () => {
   async function openPricesStep() {
@@ -151,7 +145,7 @@ describe('onboarding', () => {
 
 describe('business details', () => {
   it('saves a pasted phone number as ten digits', async () => {
-    const { services } = await openSetting('business-details', await createTestLedger());
+    const { services } = await openSetting(await createTestLedger(), 'business-details');
 
     await enterText('phone', '+91 90000 00001');
     await pressTestId('save');
@@ -161,7 +155,7 @@ describe('business details', () => {
   });
 
   it('asks before leaving with unsaved changes', async () => {
-    await openSetting('business-details', await createTestLedger());
+    await openSetting(await createTestLedger(), 'business-details');
 
     await enterText('name', 'Gokul Dairy');
     await pressTestId('back');
@@ -170,7 +164,7 @@ describe('business details', () => {
   });
 
   it('keeps the typed text when the disk is full', async () => {
-    const { platform } = await openSetting('business-details', await createTestLedger());
+    const { platform } = await openSetting(await createTestLedger(), 'business-details');
     platform.database.failStatement(/^UPDATE business/);
 
     await enterText('name', 'Gokul Dairy');
@@ -186,7 +180,7 @@ describe('preferences', () => {
     const ledger = await createLedgerWithBuyer();
     const { services, buyer } = ledger;
     await services.milkEntries.saveEntry(buildSale(buyer));
-    await openSetting('language', ledger);
+    await openSetting(ledger, 'language');
 
     await pressTestId('language-hi');
 
@@ -235,7 +229,7 @@ describe('routes', () => {
       name: 'Sunita',
       morningRouteId: morningRoute.id,
     });
-    await openSetting('routes', ledger);
+    await openSetting(ledger, 'routes');
     await pressTestId(`open-route-${morningRoute.id}`);
     await pressTestId(`order-row-${customer.id}`);
     await pressTestId('move-up');
@@ -243,7 +237,7 @@ describe('routes', () => {
   }
 
   it('shows a taken name under its field', async () => {
-    await openSetting('routes', await createTestLedger());
+    await openSetting(await createTestLedger(), 'routes');
 
     await pressTestId('add-route');
     await enterText('name', 'morning');
@@ -274,7 +268,7 @@ describe('routes', () => {
 
 describe('about', () => {
   it('shows the version of package.json', async () => {
-    await openSetting('about', await createTestLedger());
+    await openSetting(await createTestLedger(), 'about');
 
     expect(await screen.findByText(`Version ${packageJson.version}`)).toBeOnTheScreen();
   });

@@ -10,12 +10,12 @@ import {
   buildAdjustment,
   buildPayment,
   buildPurchase,
+  CONFIRMED,
   getReceivablePaise,
   TODAY,
 } from '../../../../dev/testing/testLedger';
 
 const CURRENT_CYCLE = { fromDate: '2027-01-01', toDate: TODAY };
-const CONFIRMED = { isBillChangeConfirmed: true };
 
 /** Resolves the farmer's statement. */
 async function recordPayout({ services, seller }, recoveryPaise, cycle = LAST_CYCLE) {
