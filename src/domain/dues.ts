@@ -1,5 +1,5 @@
 import { sumBy } from './arithmetic';
-import type { Customer } from './customer';
+import type { Customer, CustomerType } from './customer';
 import type { LedgerDate } from './dates';
 
 export const DUE_DIRECTIONS = ['toGet', 'toPay'] as const;
@@ -24,4 +24,8 @@ export function splitDues(allDues: Due[]): DueLists {
     toGet: toDueList(allDues.filter(due => due.receivablePaise > 0)),
     toPay: toDueList(allDues.filter(due => due.receivablePaise < 0)),
   };
+}
+
+export function getUsualDueDirection(customerType: CustomerType): DueDirection {
+  return customerType === 'buyer' ? 'toGet' : 'toPay';
 }

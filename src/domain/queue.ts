@@ -1,13 +1,10 @@
 import { sumBy } from './arithmetic';
 import { type Customer, isOnRoute, listCustomerMilkTypes } from './customer';
-import type { LedgerDate } from './dates';
-import type { MilkType, Shift } from './milk';
+import type { MilkType } from './milk';
 import type { PriceBook } from './prices';
 import type { MilkEntry } from './records';
-import type { RouteFilter } from './route';
+import type { RoundKey } from './round';
 import { calculateEntryAverageTenths, sumCentilitres } from './totals';
-
-export type QueueKey = { date: LedgerDate; shift: Shift; routeFilter: RouteFilter };
 
 export type QueueTotals = {
   farmerCount: number;
@@ -18,7 +15,7 @@ export type QueueTotals = {
 };
 
 /** One shift at a collection centre. */
-export type FarmerQueue = QueueKey & {
+export type FarmerQueue = RoundKey & {
   priceBook: PriceBook;
   /** Every active seller, by number: a farmer of another route or shift can come too. */
   farmers: Customer[];
@@ -39,7 +36,7 @@ function calculateQueueTotals(entries: MilkEntry[]): QueueTotals {
 }
 
 export function buildFarmerQueue(
-  key: QueueKey,
+  key: RoundKey,
   priceBook: PriceBook,
   customers: Customer[],
   entries: MilkEntry[],

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import type { EntryField } from '../domain/entryInput';
 import { type NullableReading, READING_KEYS } from '../domain/entryPricing';
 import type { MilkType } from '../domain/milk';
 import { formatReading, formatRupees } from '../domain/numberFormat';
@@ -46,4 +47,16 @@ export function describeRecord(
     case 'adjustment':
       return { summary: record.label, details: t(`ledger.adjustmentKinds.${record.kind}`) };
   }
+}
+
+const FIELD_LABEL_KEYS = {
+  quantity: 'ledger.litres',
+  fat: 'ledger.readings.fatTenths',
+  snf: 'ledger.readings.snfTenths',
+  clr: 'ledger.readings.clrTenths',
+  rate: 'ledger.rate',
+} as const;
+
+export function getFieldLabel(t: TFunction, field: EntryField): string {
+  return t(FIELD_LABEL_KEYS[field]);
 }

@@ -6,8 +6,10 @@ import {
   type CustomerShift,
   type CustomerType,
   type CustomerValues,
+  getDefaultEntryKind,
   listCustomerShifts,
 } from '../customer';
+import { PRICING_MODE_KEYS } from '../entryPricing';
 import { MILK_TYPES, type MilkType, type Shift, SHIFTS } from '../milk';
 import type { PriceSettings } from '../prices';
 import type { Route } from '../route';
@@ -98,8 +100,7 @@ export function buildImportedCustomer(
   const customerShift = resolveShift(values, type, routes);
   const shifts = listCustomerShifts({ shift: customerShift });
   const milks = resolveMilks(values);
-  const defaultMode =
-    type === 'buyer' ? priceSettings.sellPricingMode : priceSettings.buyPricingMode;
+  const defaultMode = priceSettings[PRICING_MODE_KEYS[getDefaultEntryKind(type)]];
   // A custom rate applies in flat mode only.
   const needsFlatMode = defaultMode !== 'flat' && milks.some(milk => milk.customRatePaise !== null);
   return {

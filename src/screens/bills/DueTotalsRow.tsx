@@ -6,9 +6,8 @@ import { AppText } from '../../components/AppText';
 import { MoneyFigure } from '../../components/Figure';
 import type { DueTotals } from '../../domain/billDraft';
 import { CUSTOMER_TYPES } from '../../domain/customer';
+import { getUsualDueDirection } from '../../domain/dues';
 import { GAP } from '../../styles/metrics';
-
-const BALANCE_STATUSES = { buyer: 'toGet', seller: 'toPay' } as const;
 
 /** For a `HeroCard`: the dues to get and to pay, kept apart. A total of 0 is not shown. */
 export function DueTotalsRow({ totals }: { totals: DueTotals }): ReactNode {
@@ -22,7 +21,7 @@ export function DueTotalsRow({ totals }: { totals: DueTotals }): ReactNode {
       {customerTypes.map(customerType => (
         <View key={customerType} accessible style={styles.total}>
           <AppText variant="caption" color="heroCaption">
-            {t(`ledger.balance.${BALANCE_STATUSES[customerType]}`)}
+            {t(`ledger.balance.${getUsualDueDirection(customerType)}`)}
           </AppText>
           <MoneyFigure
             paise={totals[customerType]}

@@ -10,8 +10,9 @@ import { useKeypad } from '../../components/keypad/KeypadProvider';
 import { QuantityStepper } from '../../components/keypad/QuantityStepper';
 import { type BulkRowState, listMeasuredFields } from '../../domain/bulkRow';
 import type { EntryField } from '../../domain/entryInput';
+import { getFieldLabel } from '../../i18n/recordText';
 import { TOUCH_TARGET_SIZE } from '../../styles/metrics';
-import { CELL_GAP, CELL_WIDTH, getFieldId, getFieldLabel } from './bulkFields';
+import { CELL_GAP, CELL_WIDTH, getFieldId } from './bulkFields';
 import { describeField } from './bulkRowText';
 
 const EMPTY_FIELD_TEXT = '–';

@@ -9,6 +9,7 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { useKeypad } from '../../components/keypad/KeypadProvider';
 import { LinkRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
+import { NoCustomerMatch } from '../../components/states/NoCustomerMatch';
 import { StatusMessage } from '../../components/states/StatusMessage';
 import type { BulkRow } from '../../domain/bulkRow';
 import { isPriceMissing } from '../../domain/bulkSummary';
@@ -86,15 +87,7 @@ export function NoRowsMessage({ filter, onFilterChange }: FilterProps): ReactNod
     />
   );
   if (filter.searchText || filter.status === 'all') {
-    return (
-      <StatusMessage
-        icon="account-search-outline"
-        title={t('ledger.noCustomerMatch')}
-        message={t('ledger.noCustomerMatchHint')}
-      >
-        {resetButton}
-      </StatusMessage>
-    );
+    return <NoCustomerMatch>{resetButton}</NoCustomerMatch>;
   }
   return (
     <StatusMessage

@@ -1,5 +1,3 @@
-import type { TFunction } from 'i18next';
-
 import {
   type BulkRow,
   type BulkRowState,
@@ -12,18 +10,6 @@ import type { EntryField } from '../../domain/entryInput';
 /** Holds "10.25" at the largest font scale of a figure. */
 export const CELL_WIDTH = 62;
 export const CELL_GAP = 6;
-
-const FIELD_LABEL_KEYS = {
-  quantity: 'ledger.litres',
-  fat: 'ledger.readings.fatTenths',
-  snf: 'ledger.readings.snfTenths',
-  clr: 'ledger.readings.clrTenths',
-  rate: 'ledger.rate',
-} as const;
-
-export function getFieldLabel(t: TFunction, field: EntryField): string {
-  return t(FIELD_LABEL_KEYS[field]);
-}
 
 export function getFieldId(row: BulkRow, field: EntryField): string {
   return `${field}-${row.key}`;

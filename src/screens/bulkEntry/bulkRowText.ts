@@ -6,10 +6,9 @@ import { formatRupees } from '../../domain/numberFormat';
 import { isRowDone } from '../../domain/round';
 import { describeInputError } from '../../i18n/errorMessages';
 import { formatLitres, formatRatePerLitre, joinDetails } from '../../i18n/formatters';
-import { describeMilkType } from '../../i18n/recordText';
+import { describeMilkType, getFieldLabel } from '../../i18n/recordText';
 import { describeNoMilk } from '../../i18n/roundText';
 import type { Tone } from '../../styles/colors';
-import { getFieldLabel } from './bulkFields';
 
 /** Null for a customer's only milk, which needs no name. */
 export function findMilkTypeLabel(t: TFunction, { customer, milkType }: BulkRow): string | null {

@@ -10,15 +10,9 @@ import { useKeypad } from '../../components/keypad/KeypadProvider';
 import { StatusTag } from '../../components/StatusTag';
 import type { EntryField, MeasurementField } from '../../domain/entryInput';
 import { describeInputError } from '../../i18n/errorMessages';
+import { getFieldLabel } from '../../i18n/recordText';
 import type { EntryForm } from './useEntryForm';
 import { useFieldErrors } from './useFieldErrors';
-
-const LABEL_KEYS = {
-  quantity: 'ledger.litres',
-  fat: 'ledger.readings.fatTenths',
-  snf: 'ledger.readings.snfTenths',
-  clr: 'ledger.readings.clrTenths',
-} as const;
 
 type Props = {
   form: EntryForm;
@@ -39,7 +33,7 @@ export function MeasurementFields({ form, onSubmit, autoFocus, findWarning }: Pr
   const warnings = fields.map(field => findWarning?.(field));
 
   function renderField(name: MeasurementField, fieldIndex: number): ReactNode {
-    const label = t(LABEL_KEYS[name]);
+    const label = getFieldLabel(t, name);
     const nextName: EntryField | undefined = focusOrder[fieldIndex + 1];
     return (
       <FieldFrame key={name} label={label} style={styles.column}>

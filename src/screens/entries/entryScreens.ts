@@ -1,7 +1,7 @@
 import type { LedgerDate } from '../../domain/dates';
 import type { MilkType, Shift } from '../../domain/milk';
 import type { PaymentDirection } from '../../domain/records';
-import type { RouteFilter } from '../../domain/route';
+import type { RoundKey } from '../../domain/round';
 import { SHEET_OPTIONS } from '../../navigation/sheetOptions';
 import { QueueScreen } from '../queue/QueueScreen';
 import { AdjustmentSheet } from './AdjustmentSheet';
@@ -27,7 +27,7 @@ export type EntryScreenParams = {
   };
   Adjustment: { customerId: string; adjustmentId?: string; date?: LedgerDate };
   CustomerDay: { customerId: string; date: LedgerDate };
-  Queue: { date: LedgerDate; shift: Shift; routeFilter: RouteFilter };
+  Queue: RoundKey;
 };
 
 export const entryScreens = {

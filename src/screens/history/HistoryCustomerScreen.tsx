@@ -9,8 +9,8 @@ import { RowList } from '../../components/layout/RowList';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
+import { NoCustomerMatch } from '../../components/states/NoCustomerMatch';
 import { QueryContent } from '../../components/states/QueryContent';
-import { StatusMessage } from '../../components/states/StatusMessage';
 import { matchesCustomerSearch } from '../../domain/customer';
 import { useCustomers } from '../../hooks/ledgerQueries';
 import { joinDetails } from '../../i18n/formatters';
@@ -49,13 +49,7 @@ export function HistoryCustomerScreen(): ReactNode {
                 testID="all-customers"
               />
             }
-            ListEmptyComponent={
-              <StatusMessage
-                icon="account-search-outline"
-                title={t('ledger.noCustomerMatch')}
-                message={t('ledger.noCustomerMatchHint')}
-              />
-            }
+            ListEmptyComponent={<NoCustomerMatch />}
             renderItem={({ item: { id, name, number, type } }) => (
               <ListRow
                 title={name}

@@ -6,8 +6,7 @@ import { Stat, StatGroup, StatStrip } from '../../components/StatStrip';
 import type { HistoryFilter, HistoryTotals, HistoryType } from '../../domain/history';
 import { ENTRY_KINDS } from '../../domain/milk';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
-
-const MILK_LABEL_KEYS = { sale: 'ledger.milkSold', purchase: 'ledger.milkBought' } as const;
+import { MILK_LABEL_KEYS } from '../../i18n/recordText';
 
 const MONEY_STATS = [
   { kind: 'received', types: ['all', 'payment'], labelKey: 'ledger.moneyIn', color: 'moneyIn' },

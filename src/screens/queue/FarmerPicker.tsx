@@ -9,7 +9,7 @@ import { RowList } from '../../components/layout/RowList';
 import { Screen } from '../../components/layout/Screen';
 import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
-import { StatusMessage } from '../../components/states/StatusMessage';
+import { NoCustomerMatch } from '../../components/states/NoCustomerMatch';
 import { StatusTag } from '../../components/StatusTag';
 import { type Customer, matchesCustomerSearch } from '../../domain/customer';
 import { type FarmerQueue, sumRecordedCentilitres } from '../../domain/queue';
@@ -63,13 +63,7 @@ export function FarmerPicker({ queue, autoFocus, onSelect, onClose }: Props): Re
         data={farmers}
         keyExtractor={farmer => farmer.id}
         renderItem={({ item }) => <FarmerRow queue={queue} farmer={item} onSelect={onSelect} />}
-        ListEmptyComponent={
-          <StatusMessage
-            icon="account-search-outline"
-            title={t('ledger.noCustomerMatch')}
-            message={t('ledger.noCustomerMatchHint')}
-          />
-        }
+        ListEmptyComponent={<NoCustomerMatch />}
       />
     </Screen>
   );

@@ -14,7 +14,8 @@ import { QueryContent } from '../../components/states/QueryContent';
 import { StatusPage } from '../../components/states/StatusMessage';
 import type { Customer } from '../../domain/customer';
 import type { Shift } from '../../domain/milk';
-import type { FarmerQueue, QueueKey } from '../../domain/queue';
+import type { FarmerQueue } from '../../domain/queue';
+import type { DatedShift } from '../../domain/round';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { formatShortDate, joinDetails } from '../../i18n/formatters';
@@ -30,11 +31,7 @@ import { QueueProgress } from './QueueProgress';
 import { useCloseAfterShift } from './useCloseAfterShift';
 import { useQueueEntry } from './useQueueEntry';
 
-function QueueHeader({
-  date,
-  shift,
-  children,
-}: PropsWithChildren<Pick<QueueKey, 'date' | 'shift'>>): ReactNode {
+function QueueHeader({ date, shift, children }: PropsWithChildren<DatedShift>): ReactNode {
   const { t } = useTranslation();
   const subtitle = joinDetails(t(`ledger.shifts.${shift}`), formatShortDate(t, date));
   return (

@@ -12,7 +12,7 @@ import { buildFileName } from '../../domain/fileNames';
 import { createId } from '../../domain/ids';
 import type { Shift } from '../../domain/milk';
 import type { PriceDefaults } from '../../domain/prices';
-import type { Route } from '../../domain/route';
+import { getNextSortOrder, type Route } from '../../domain/route';
 import { ALL_WEEKDAYS_MASK } from '../../domain/schedule';
 import { type FilePath, TRANSFER_DIRECTORY } from '../../platform/files';
 import {
@@ -40,7 +40,7 @@ async function writeNewRoutes(
   customers: ImportedCustomer[],
 ): Promise<Map<string, string>> {
   const savedRoutes = await selectRoutes(sql);
-  const nextSortOrder = (savedRoutes.at(-1)?.sortOrder ?? -1) + 1;
+  const nextSortOrder = getNextSortOrder(savedRoutes);
   const newRoutes = listNewRoutes(customers, savedRoutes).map((route, index) => ({
     ...route,
     id: createId(),

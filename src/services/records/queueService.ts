@@ -2,15 +2,16 @@ import { selectCustomers } from '../../database/customers';
 import { selectCustomerPurchases, selectShiftPurchases } from '../../database/milkEntries';
 import { selectPriceBook } from '../../database/prices';
 import { addDays, type LedgerDate } from '../../domain/dates';
-import { buildFarmerQueue, type FarmerQueue, type QueueKey } from '../../domain/queue';
+import { buildFarmerQueue, type FarmerQueue } from '../../domain/queue';
 import type { MilkEntry } from '../../domain/records';
+import type { RoundKey } from '../../domain/round';
 import type { ServiceContext } from '../serviceContext';
 
 const RECENT_DAY_COUNT = 10;
 
 export function createQueueService({ database }: ServiceContext) {
   return {
-    getQueue(key: QueueKey): Promise<FarmerQueue> {
+    getQueue(key: RoundKey): Promise<FarmerQueue> {
       return database.runQuery(async sql => {
         const priceBook = await selectPriceBook(sql, key.date);
         const customers = await selectCustomers(sql);

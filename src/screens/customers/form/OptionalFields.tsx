@@ -11,9 +11,10 @@ import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { LANGUAGE_CODES } from '../../../domain/business';
 import type { Customer } from '../../../domain/customer';
+import { DUE_DIRECTIONS } from '../../../domain/dues';
 import type { PriceBook } from '../../../domain/prices';
 import { LANGUAGE_NAMES } from '../../../i18n/languages';
-import { type CustomerFormApi, DEFAULT_OPTION, OPENING_DIRECTIONS } from './customerFormSchema';
+import { type CustomerFormApi, DEFAULT_OPTION } from './customerFormSchema';
 import { PricingFields } from './PricingFields';
 
 type Props = {
@@ -27,7 +28,7 @@ type Props = {
 /** The direction comes first: below the amount, the keypad would cover it while offering Save. */
 function OpeningBalanceFields({ form: { control } }: Pick<Props, 'form'>): ReactNode {
   const { t } = useTranslation();
-  const directionOptions = OPENING_DIRECTIONS.map(direction => ({
+  const directionOptions = DUE_DIRECTIONS.map(direction => ({
     value: direction,
     label: t(`ledger.balance.${direction}`),
   }));

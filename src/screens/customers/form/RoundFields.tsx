@@ -16,10 +16,11 @@ import {
   getDefaultEntryKind,
   listCustomerShifts,
 } from '../../../domain/customer';
+import { getUsualDueDirection } from '../../../domain/dues';
 import type { MilkType } from '../../../domain/milk';
 import { NO_ROUTE, type Route } from '../../../domain/route';
 import { GAP } from '../../../styles/metrics';
-import { type CustomerFormApi, getUsualDirection } from './customerFormSchema';
+import type { CustomerFormApi } from './customerFormSchema';
 
 const MILK_TYPE_OPTIONS: MilkType[] = ['cow', 'buffalo', 'mixed'];
 
@@ -38,7 +39,7 @@ function CustomerTypeField({ form }: FormProps): ReactNode {
     field.onChange(type);
     // An entered balance keeps its direction, so that changing the type moves no money.
     if (form.getValues('openingBalance') === '') {
-      form.setValue('openingDirection', getUsualDirection(type), { shouldDirty: true });
+      form.setValue('openingDirection', getUsualDueDirection(type), { shouldDirty: true });
     }
   }
 

@@ -9,10 +9,10 @@ import {
   CUSTOMER_TYPES,
   type CustomerDraft,
   type CustomerMilk,
-  type CustomerType,
   getRouteId,
   listCustomerShifts,
 } from '../../../domain/customer';
+import { DUE_DIRECTIONS, type DueDirection, getUsualDueDirection } from '../../../domain/dues';
 import {
   allowEmpty,
   allowZero,
@@ -32,9 +32,6 @@ import type { CustomerFormData } from './useCustomerFormData';
 /** The picker value of a pricing mode or language that follows the business's setting. */
 export const DEFAULT_OPTION = 'default';
 
-export const OPENING_DIRECTIONS = ['toGet', 'toPay'] as const;
-type OpeningDirection = (typeof OPENING_DIRECTIONS)[number];
-
 const customRateSchema = createFieldSchema(allowEmpty(parseRatePaise));
 
 export const customerFormSchema = v.object({
@@ -50,7 +47,7 @@ export const customerFormSchema = v.object({
   cowRate: customRateSchema,
   buffaloRate: customRateSchema,
   openingBalance: createFieldSchema(allowEmpty(allowZero(parseAmountPaise))),
-  openingDirection: v.picklist(OPENING_DIRECTIONS),
+  openingDirection: v.picklist(DUE_DIRECTIONS),
   number: createFieldSchema(allowEmpty(parseCustomerNumber)),
   language: v.picklist([DEFAULT_OPTION, ...LANGUAGE_CODES]),
 });
@@ -59,13 +56,9 @@ export type CustomerFormValues = v.InferInput<typeof customerFormSchema>;
 export type CustomerFormOutput = v.InferOutput<typeof customerFormSchema>;
 export type CustomerFormApi = UseFormReturn<CustomerFormValues, unknown, CustomerFormOutput>;
 
-export function getUsualDirection(customerType: CustomerType): OpeningDirection {
-  return customerType === 'buyer' ? 'toGet' : 'toPay';
-}
-
-function getOpeningDirection({ type, openingReceivablePaise }: Customer): OpeningDirection {
+function getOpeningDirection({ type, openingReceivablePaise }: Customer): DueDirection {
   if (openingReceivablePaise === 0) {
-    return getUsualDirection(type);
+    return getUsualDueDirection(type);
   }
   return openingReceivablePaise > 0 ? 'toGet' : 'toPay';
 }
@@ -94,7 +87,7 @@ export function createNewCustomerValues(
     cowRate: '',
     buffaloRate: '',
     openingBalance: '',
-    openingDirection: getUsualDirection(type),
+    openingDirection: getUsualDueDirection(type),
     number: '',
     language: DEFAULT_OPTION,
   };
@@ -105,7 +98,7 @@ export function createNextCustomerValues(
   emptyValues: CustomerFormValues,
   { type, shift, morningRoute, eveningRoute, milkTypes }: CustomerFormOutput,
 ): CustomerFormValues {
-  const openingDirection = getUsualDirection(type);
+  const openingDirection = getUsualDueDirection(type);
   return { ...emptyValues, type, shift, morningRoute, eveningRoute, milkTypes, openingDirection };
 }
 
