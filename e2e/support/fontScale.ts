@@ -18,9 +18,11 @@ const FITTED_SELECTOR =
 
 /**
  * Enlarges the text as a phone's font size setting does. Call it again when the screen changes.
+ * Widths from `scaleTextWidth` follow on the screens that open after the first call.
  * Chromium applies `text-size-adjust` only with the `isMobile` option.
  */
 export async function simulateFontScale(page: Page, fontScale: number) {
+  await page.evaluate(scale => window.preview.setReportedFontScale(scale), fontScale);
   await page.evaluate(
     ({ scalePercent, unscaledSelector, fittedSelector }) => {
       function scaleText(element: HTMLElement, percent: number) {
