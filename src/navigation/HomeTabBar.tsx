@@ -39,7 +39,13 @@ export function HomeTabBar({ state, navigation, insets }: BottomTabBarProps): Re
                 style={[styles.tab, isShortWindow && styles.inlineTab]}
                 testID={`tab-${labelKey}`}
               >
-                <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+                <View
+                  style={[
+                    styles.indicator,
+                    isShortWindow && styles.inlineIndicator,
+                    isSelected && styles.selectedIndicator,
+                  ]}
+                >
                   <Icon name={icon} size={24} color={color} />
                 </View>
                 <AppText
@@ -87,5 +93,6 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: PILL_RADIUS,
     overflow: 'hidden',
   },
+  inlineIndicator: { width: 40 },
   selectedIndicator: { backgroundColor: colors.primarySoft },
 }));
