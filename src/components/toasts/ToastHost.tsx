@@ -18,7 +18,7 @@ import { Icon, type IconName } from '../Icon';
 import { UNDO_DURATION_MS } from './showToast';
 
 /** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 98;
+const BOTTOM_OFFSET = 88;
 const TOP_OFFSET = 8;
 
 function ToastBar({
@@ -82,11 +82,10 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  // Replaces the library's `avoidKeyboard`, which works only on iOS.
+  // The library avoids the keyboard only on iOS.
   const keyboardHeight = useKeyboardMetrics()?.height ?? 0;
   return (
     <Toast
-      avoidKeyboard={false}
       config={TOAST_CONFIG}
       bottomOffset={insets.bottom + keyboardHeight + BOTTOM_OFFSET}
       topOffset={insets.top + TOP_OFFSET}
