@@ -61,7 +61,7 @@ export function PinEntry({
 
   return (
     <ScrollView contentContainerStyle={[styles.page, isPadBeside && styles.row]}>
-      <View style={[styles.prompt, isPadBeside && styles.promptColumn]}>
+      <View style={[styles.prompt, isPadBeside && styles.column]}>
         {isLockedOut ? (
           <IconBadge icon="timer-sand" tone="moneyOut" size={56} />
         ) : (
@@ -87,6 +87,7 @@ export function PinEntry({
         canSubmit={digits.length >= MIN_APP_PASSWORD_LENGTH}
         isDisabled={isLockedOut}
         isPending={isPending}
+        style={isPadBeside && styles.column}
       />
       {!isPadBeside && secondaryButton}
     </ScrollView>
@@ -97,7 +98,7 @@ const useStyles = makeStyles(({ colors }) => ({
   page: { flexGrow: 1, gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingVertical: GAP },
   prompt: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GAP },
   row: { flexDirection: 'row' },
-  promptColumn: { width: '45%' },
+  column: { flexBasis: 0 },
   dots: { flexDirection: 'row', gap: 14, marginTop: 4 },
   dot: {
     width: 16,

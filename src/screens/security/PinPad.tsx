@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { Touchable } from '../../components/buttons/Touchable';
 import { Figure } from '../../components/Figure';
@@ -18,6 +18,7 @@ type Props = {
   canSubmit: boolean;
   isDisabled: boolean;
   isPending: boolean;
+  style: StyleProp<ViewStyle>;
 };
 
 export function PinPad({
@@ -27,6 +28,7 @@ export function PinPad({
   canSubmit,
   isDisabled,
   isPending,
+  style,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -48,7 +50,7 @@ export function PinPad({
   }
 
   return (
-    <View style={[styles.pad, isDisabled && styles.disabledPad]}>
+    <View style={[styles.pad, isDisabled && styles.disabledPad, style]}>
       {DIGIT_ROWS.map(digits => (
         <View key={digits} style={styles.row}>
           {[...digits].map(renderDigitKey)}
