@@ -95,11 +95,13 @@ test('bulk entry of deliveries', async ({ page }) => {
 
   await setStorageFault(page, { sqlPattern: 'INTO milk_entries', effect: 'diskFull' });
   await findTestId(page, 'save-all').click();
+  await findTestId(page, 'dialog-include').click();
   await expect(findText(page, /storage is full/)).toBeVisible();
   await captureScreen(page, 'bulk-entry/disk-full');
 
   await setStorageFault(page, null);
   await findTestId(page, 'save-all').click();
+  await findTestId(page, 'dialog-include').click();
   await captureToday(page, 'round-saved');
 
   await openBulkEntry(page);
