@@ -14,6 +14,8 @@ import { observeStatements } from './observeStatements';
 import type { WorkerOptions } from './worker';
 
 const RANDOM_SEED = 2027;
+/** Above 1, so that some kills follow the commit. */
+const KILL_RANGE_RATIO = 1.1;
 
 /** How much of the action the reopened ledger holds. */
 type TrialOutcome = 'absent' | 'complete' | 'partial';
@@ -101,7 +103,7 @@ export async function runKillTrials(
       const directory = copyBaseLedger();
       const killStatementIndex = random.getInteger(
         statements.indexOf('BEGIN'),
-        statements.length - 1,
+        Math.ceil(statements.length * KILL_RANGE_RATIO),
       );
       const killedBy = trialIndex % 2 === 0 ? 'worker' : 'parent';
       await runWorker({ actionName, directory, backupPath, killStatementIndex, killedBy });

@@ -27,6 +27,8 @@ const driver = observeStatements(createNodeDatabaseDriver(options.directory), st
   writeSync(process.stdout.fd, 'kill');
 });
 
-runWithNodeLedger(driver, ledger =>
-  KILL_ACTIONS[options.actionName](ledger, readFileSync(options.backupPath, 'utf8')),
-);
+runWithNodeLedger(driver, async ledger => {
+  await KILL_ACTIONS[options.actionName](ledger, readFileSync(options.backupPath, 'utf8'));
+  // `killStatementIndex` can be past the last statement. The database is still not closed.
+  process.kill(process.pid, 'SIGKILL');
+});
