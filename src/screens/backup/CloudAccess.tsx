@@ -22,7 +22,7 @@ const REQUIREMENTS = {
     icon: 'crown-outline',
     title: 'account.premium.backupTitle',
     message: 'backup.cloud.notPremium',
-    action: 'backup.cloud.seePremium',
+    action: 'security.seePremium',
   },
   PhoneCheck: {
     icon: 'cellphone-key',

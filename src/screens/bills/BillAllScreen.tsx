@@ -32,7 +32,7 @@ function CustomerFilterChips({ filter, onChange }: FilterProps): ReactNode {
   const { t } = useTranslation();
   const routeOptions = listRouteFilterOptions(t, useRoutes().data ?? []);
   const typeOptions: SelectOption<CustomerFilter['customerType']>[] = [
-    { value: 'all', label: t('bills.batch.allCustomers') },
+    { value: 'all', label: t('history.allCustomers') },
     ...CUSTOMER_TYPES.map(value => ({ value, label: t(`ledger.customerGroups.${value}`) })),
   ];
   return (

@@ -35,7 +35,7 @@ export function IssuedBillActions({ bill }: { bill: BillSummary }): ReactNode {
       {currentDuePaise > 0 && (
         <AppButton
           icon="currency-inr"
-          label={t('bills.detail.addPayment')}
+          label={t('customers.detail.addPayment')}
           onPress={() =>
             navigation.navigate('Payment', { customerId, amountPaise: currentDuePaise, direction })
           }

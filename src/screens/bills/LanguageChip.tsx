@@ -18,7 +18,7 @@ export function LanguageChip({ value, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <OptionPicker
-      label={t('bills.language')}
+      label={t('settings.language')}
       options={LANGUAGE_OPTIONS}
       value={value}
       onChange={onChange}

@@ -102,7 +102,7 @@ export function AdjustmentFields({
           placeholder="₹"
           style={styles.column}
         />
-        <DateField control={control} name="date" label={t('entries.date')} style={styles.column} />
+        <DateField control={control} name="date" label={t('calendar.date')} style={styles.column} />
       </View>
     </>
   );

@@ -25,7 +25,7 @@ function DayActions({ customer, date }: { customer: Customer; date: LedgerDate }
     <ButtonRow>
       <AppButton
         icon="currency-inr"
-        label={t('entries.day.addPayment')}
+        label={t('customers.detail.addPayment')}
         onPress={() => navigation.navigate('Payment', params)}
         testID="day-add-payment"
         variant="secondary"
@@ -33,7 +33,7 @@ function DayActions({ customer, date }: { customer: Customer; date: LedgerDate }
       {customer.status === 'active' && (
         <AppButton
           icon="plus"
-          label={t('entries.day.addMilk')}
+          label={t('customers.detail.addMilk')}
           onPress={() => navigation.navigate('MilkEntry', params)}
           testID="day-add-milk"
         />

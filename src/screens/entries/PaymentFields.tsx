@@ -129,7 +129,7 @@ export function PaymentFields({
       </View>
       <ModeField form={form} />
       <View style={styles.row}>
-        <DateField control={control} name="date" label={t('entries.date')} style={styles.column} />
+        <DateField control={control} name="date" label={t('calendar.date')} style={styles.column} />
         <TextField
           control={control}
           name="note"

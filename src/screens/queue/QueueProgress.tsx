@@ -32,7 +32,7 @@ function PendingFarmers({ queue, onSelectFarmer, onShowAll }: Props): ReactNode 
     <View>
       <SectionTitle
         title={joinDetails(t('queue.pending'), String(pendingFarmers.length))}
-        action={{ label: t('queue.showAll'), onPress: onShowAll }}
+        action={{ label: t('reports.dues.seeAll'), onPress: onShowAll }}
       />
       <ChipRow>
         {pendingFarmers.slice(0, MAX_CHIP_COUNT).map(farmer => (

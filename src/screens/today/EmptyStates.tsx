@@ -18,7 +18,7 @@ export function FirstCustomerPage(): ReactNode {
     >
       <AppButton
         icon="account-plus-outline"
-        label={t('today.addCustomer')}
+        label={t('customers.add')}
         onPress={() => navigation.navigate('CustomerForm', {})}
         testID="add-first-customer"
       />
@@ -45,7 +45,7 @@ export function EmptyRouteMessage({ round }: { round: RoundKey }): ReactNode {
     >
       <AppButton
         icon="account-plus-outline"
-        label={t('today.addCustomer')}
+        label={t('customers.add')}
         onPress={() => navigation.navigate('CustomerForm', { shift, routeId })}
         testID="add-route-customer"
       />

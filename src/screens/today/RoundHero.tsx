@@ -96,7 +96,7 @@ function RoundActions({ overview }: Pick<Props, 'overview'>): ReactNode {
         <AppButton
           variant="hero"
           icon="playlist-edit"
-          label={t('today.bulkEntry')}
+          label={t('bulkEntry.title')}
           onPress={() => navigation.navigate('BulkEntry', overview.round)}
           testID="open-bulk-entry"
         />

@@ -74,7 +74,7 @@ export function TodayHeader({
         {hasActions && (
           <IconAction
             icon="history"
-            label={t('today.history')}
+            label={t('history.title')}
             onPress={() => navigation.navigate('History', {})}
             testID="open-history"
           />

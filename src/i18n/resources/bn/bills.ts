@@ -9,7 +9,6 @@ export const bills: Translation['bills'] = {
   },
   title: 'বিল',
   bill: 'বিল',
-  language: 'ভাষা',
   statuses: { unpaid: 'বাকি', paid: 'শোধ', outdated: 'হিসাব বদলেছে', cancelled: 'বাতিল' },
   channels: { whatsApp: 'WhatsApp', sms: 'SMS', pdf: 'PDF', shareText: 'মেসেজ পাঠান' },
   periods: {
@@ -64,7 +63,6 @@ export const bills: Translation['bills'] = {
   detail: {
     message: 'মেসেজ',
     sentAt: 'পাঠানো হয়েছে: {{time}}',
-    addPayment: 'পেমেন্ট লিখুন',
     outdated: 'এই বিল করার পরে হিসাব বদলেছে। এখানে নতুন হিসাব দেখানো হল।',
     regenerate: 'আবার বিল করুন',
     cancel: 'বিল বাতিল করুন',
@@ -95,7 +93,6 @@ export const bills: Translation['bills'] = {
   },
   batch: {
     title: 'সবার বিল',
-    allCustomers: 'সব গ্রাহক',
     billCount_one: '{{count}}টি বিল',
     billCount_other: '{{count}}টি বিল',
     issue_one: '{{count}}টি বিল করুন',

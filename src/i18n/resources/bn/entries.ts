@@ -1,7 +1,6 @@
 import type { Translation } from '..';
 
 export const entries: Translation['entries'] = {
-  date: 'তারিখ',
   balanceAfter: 'এর পরে বাকি',
   milk: {
     kind: 'বিক্রি না কেনা',
@@ -51,5 +50,5 @@ export const entries: Translation['entries'] = {
     },
     saved: '{{label}}, {{amount}} সেভ হয়েছে',
   },
-  day: { empty: 'এই দিনে কিছু লেখা নেই', addMilk: 'দুধ লিখুন', addPayment: 'পেমেন্ট লিখুন' },
+  day: { empty: 'এই দিনে কিছু লেখা নেই' },
 };

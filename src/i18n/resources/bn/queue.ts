@@ -11,7 +11,6 @@ export const queue: Translation['queue'] = {
   usually: 'সাধারণত {{value}}',
   saved: 'সেভ হয়েছে: {{name}}',
   pending: 'এখনও আসেননি',
-  showAll: 'সব দেখুন',
   allRecorded: 'সব কৃষক এসে গেছেন।',
   latestEntries: 'শেষ এন্ট্রিগুলো',
   empty: {

@@ -31,8 +31,6 @@ export const reports: Translation['reports'] = {
     saveToPhone: 'ফোনে সেভ করুন',
     saved: 'ফাইল সেভ হয়েছে',
     number: 'নং',
-    type: 'ধরন',
-    phone: 'ফোন',
     details: 'বিবরণ',
     lastPayment: 'শেষ পেমেন্ট',
   },

@@ -1,18 +1,15 @@
 import type { Translation } from '..';
 
 export const today: Translation['today'] = {
-  history: 'আগের হিসাব',
   returnToToday: 'আজকের দিনে যান',
   progress_one: '/ {{count}} জনের হয়ে গেছে',
   progress_other: '/ {{count}} জনের হয়ে গেছে',
   litresNeeded: 'এই রাউন্ডে {{litres}} লাগবে',
   litresRemaining: '{{litres}} দেওয়া বাকি',
   litresDelivered: '{{litres}} দেওয়া হয়েছে',
-  bulkEntry: 'সবার এন্ট্রি',
   queue: 'লাইন',
   onRoute: 'এই রুটে',
   changeOrder: 'ক্রম বদলান',
-  addCustomer: 'নতুন গ্রাহক',
   unsaved: 'সেভ হয়নি',
   unsavedCount_one: 'লেখা {{count}}টি এন্ট্রি সেভ হয়নি',
   unsavedCount_other: 'লেখা {{count}}টি এন্ট্রি সেভ হয়নি',

@@ -59,7 +59,6 @@ export const backup = {
     daily: 'Backs up by itself every day',
     signedOut: 'Sign in to back up to the cloud, or to get your backup from it.',
     notPremium: 'With Premium, your register is backed up by itself every day.',
-    seePremium: 'See Premium',
     backUpNow: 'Back up now',
     saved: 'Backed up to the cloud',
     revisions: 'Earlier backups',

@@ -11,7 +11,6 @@ export const bills = {
   errors,
   title: 'Bills',
   bill: 'Bill',
-  language: 'Language',
   statuses: { unpaid: 'Unpaid', paid: 'Paid', outdated: 'Outdated', cancelled: 'Cancelled' },
   channels: { whatsApp: 'WhatsApp', sms: 'SMS', pdf: 'PDF', shareText: 'Share message' },
   periods: {
@@ -62,7 +61,6 @@ export const bills = {
   detail: {
     message: 'Message',
     sentAt: 'Sent: {{time}}',
-    addPayment: 'Add payment',
     outdated: 'The records changed after this bill was made. These are the new figures.',
     regenerate: 'Make bill again',
     cancel: 'Cancel bill',
@@ -94,7 +92,6 @@ export const bills = {
   },
   batch: {
     title: 'Bill all',
-    allCustomers: 'All customers',
     billCount_one: '{{count}} bill',
     billCount_other: '{{count}} bills',
     issue_one: 'Make {{count}} bill',

@@ -1,5 +1,4 @@
 export const entries = {
-  date: 'Date',
   balanceAfter: 'Balance after this',
   milk: {
     kind: 'Sale or purchase',
@@ -49,5 +48,5 @@ export const entries = {
     },
     saved: '{{label}}, {{amount}} saved',
   },
-  day: { empty: 'Nothing on this day', addMilk: 'Add milk', addPayment: 'Add payment' },
+  day: { empty: 'Nothing on this day' },
 };

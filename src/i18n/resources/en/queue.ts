@@ -9,7 +9,6 @@ export const queue = {
   usually: 'Usually {{value}}',
   saved: 'Saved for {{name}}',
   pending: 'Not come yet',
-  showAll: 'See all',
   allRecorded: 'Every farmer has come.',
   latestEntries: 'Latest entries',
   empty: {

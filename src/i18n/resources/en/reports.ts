@@ -29,8 +29,6 @@ export const reports = {
     saveToPhone: 'Save to phone',
     saved: 'File saved',
     number: 'No.',
-    type: 'Type',
-    phone: 'Phone',
     details: 'Details',
     lastPayment: 'Last payment',
   },

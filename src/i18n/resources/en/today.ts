@@ -1,5 +1,4 @@
 export const today = {
-  history: 'History',
   returnToToday: 'Back to today',
   // Follows the number of customers done, which is drawn larger.
   progress_one: 'of {{count}} customer done',
@@ -7,11 +6,9 @@ export const today = {
   litresNeeded: 'This round needs {{litres}}',
   litresRemaining: '{{litres}} to give',
   litresDelivered: '{{litres}} delivered',
-  bulkEntry: 'Bulk entry',
   queue: 'Queue',
   onRoute: 'On this route',
   changeOrder: 'Change order',
-  addCustomer: 'Add customer',
   unsaved: 'Not saved',
   unsavedCount_one: '{{count}} typed entry is not saved',
   unsavedCount_other: '{{count}} typed entries are not saved',

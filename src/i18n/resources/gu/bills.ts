@@ -9,7 +9,6 @@ export const bills: Translation['bills'] = {
   },
   title: 'બિલ',
   bill: 'બિલ',
-  language: 'ભાષા',
   statuses: { unpaid: 'બાકી', paid: 'ચૂકતે', outdated: 'જૂનું થયું', cancelled: 'રદ' },
   channels: { whatsApp: 'WhatsApp', sms: 'SMS', pdf: 'PDF', shareText: 'મેસેજ મોકલો' },
   periods: {
@@ -64,7 +63,6 @@ export const bills: Translation['bills'] = {
   detail: {
     message: 'મેસેજ',
     sentAt: 'મોકલ્યું: {{time}}',
-    addPayment: 'પેમેન્ટ લખો',
     outdated: 'આ બિલ બન્યા પછી એન્ટ્રી બદલાઈ છે. આ નવા આંકડા છે.',
     regenerate: 'બિલ ફરી બનાવો',
     cancel: 'બિલ રદ કરો',
@@ -95,7 +93,6 @@ export const bills: Translation['bills'] = {
   },
   batch: {
     title: 'બધાનાં બિલ',
-    allCustomers: 'બધા ગ્રાહકો',
     billCount_one: '{{count}} બિલ',
     billCount_other: '{{count}} બિલ',
     issue_one: '{{count}} બિલ બનાવો',

@@ -1,7 +1,6 @@
 import type { Translation } from '..';
 
 export const entries: Translation['entries'] = {
-  date: 'તારીખ',
   balanceAfter: 'આ પછીની બાકી',
   milk: {
     kind: 'વેચાણ કે ખરીદી',
@@ -51,5 +50,5 @@ export const entries: Translation['entries'] = {
     },
     saved: 'સેવ થયું: {{label}}, {{amount}}',
   },
-  day: { empty: 'આ દિવસે કંઈ નથી', addMilk: 'દૂધ લખો', addPayment: 'પેમેન્ટ લખો' },
+  day: { empty: 'આ દિવસે કંઈ નથી' },
 };

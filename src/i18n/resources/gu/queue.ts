@@ -11,7 +11,6 @@ export const queue: Translation['queue'] = {
   usually: 'મોટે ભાગે {{value}}',
   saved: '{{name}} ની એન્ટ્રી સેવ થઈ',
   pending: 'આવવાના બાકી',
-  showAll: 'બધા જુઓ',
   allRecorded: 'બધા પશુપાલકો આવી ગયા.',
   latestEntries: 'છેલ્લી એન્ટ્રીઓ',
   empty: {

@@ -34,8 +34,6 @@ export const reports: Translation['reports'] = {
     saveToPhone: 'ફોનમાં સેવ કરો',
     saved: 'ફાઇલ સેવ થઈ',
     number: 'નં.',
-    type: 'પ્રકાર',
-    phone: 'ફોન',
     details: 'વિગત',
     lastPayment: 'છેલ્લું પેમેન્ટ',
   },

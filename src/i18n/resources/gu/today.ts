@@ -1,18 +1,15 @@
 import type { Translation } from '..';
 
 export const today: Translation['today'] = {
-  history: 'બધા વ્યવહાર',
   returnToToday: 'આજનો દિવસ જુઓ',
   progress_one: '/ {{count}} ગ્રાહક થઈ ગયા',
   progress_other: '/ {{count}} ગ્રાહકો થઈ ગયા',
   litresNeeded: 'આ ફેરામાં {{litres}} જોઈશે',
   litresRemaining: '{{litres}} આપવાનું',
   litresDelivered: '{{litres}} આપ્યું',
-  bulkEntry: 'બધાની એન્ટ્રી',
   queue: 'દૂધ કલેક્શન',
   onRoute: 'આ રૂટ પર',
   changeOrder: 'ક્રમ બદલો',
-  addCustomer: 'ગ્રાહક ઉમેરો',
   unsaved: 'સેવ થયું નથી',
   unsavedCount_one: 'લખેલી {{count}} એન્ટ્રી સેવ થઈ નથી',
   unsavedCount_other: 'લખેલી {{count}} એન્ટ્રી સેવ થઈ નથી',

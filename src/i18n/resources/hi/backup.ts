@@ -56,7 +56,6 @@ export const backup: Translation['backup'] = {
     daily: 'रोज़ अपने आप बैकअप होता है',
     signedOut: 'क्लाउड पर बैकअप रखने या वहाँ से लाने के लिए साइन इन करें।',
     notPremium: 'प्रीमियम में आपकी बही का बैकअप रोज़ अपने आप होता है।',
-    seePremium: 'प्रीमियम देखें',
     backUpNow: 'अभी बैकअप लें',
     saved: 'क्लाउड पर बैकअप हो गया',
     revisions: 'पुराने बैकअप',

@@ -9,7 +9,6 @@ export const bills: Translation['bills'] = {
   },
   title: 'बिल',
   bill: 'बिल',
-  language: 'भाषा',
   statuses: { unpaid: 'बाकी', paid: 'चुकता', outdated: 'हिसाब बदला', cancelled: 'रद्द' },
   channels: { whatsApp: 'WhatsApp', sms: 'SMS', pdf: 'PDF', shareText: 'मैसेज भेजें' },
   periods: {
@@ -64,7 +63,6 @@ export const bills: Translation['bills'] = {
   detail: {
     message: 'मैसेज',
     sentAt: 'भेजा: {{time}}',
-    addPayment: 'भुगतान लिखें',
     outdated: 'यह बिल बनने के बाद हिसाब बदला है। ये नए आँकड़े हैं।',
     regenerate: 'बिल दोबारा बनाएँ',
     cancel: 'बिल रद्द करें',
@@ -95,7 +93,6 @@ export const bills: Translation['bills'] = {
   },
   batch: {
     title: 'सबके बिल',
-    allCustomers: 'सभी ग्राहक',
     billCount_one: '{{count}} बिल',
     billCount_other: '{{count}} बिल',
     issue_one: '{{count}} बिल बनाएँ',

@@ -1,7 +1,6 @@
 import type { Translation } from '..';
 
 export const entries: Translation['entries'] = {
-  date: 'तारीख',
   balanceAfter: 'इसके बाद बाकी',
   milk: {
     kind: 'बिक्री या खरीद',
@@ -51,5 +50,5 @@ export const entries: Translation['entries'] = {
     },
     saved: '{{label}} के {{amount}} लिख लिए',
   },
-  day: { empty: 'इस दिन कुछ नहीं लिखा', addMilk: 'दूध लिखें', addPayment: 'भुगतान लिखें' },
+  day: { empty: 'इस दिन कुछ नहीं लिखा' },
 };

@@ -11,7 +11,6 @@ export const queue: Translation['queue'] = {
   usually: 'अक्सर {{value}}',
   saved: '{{name}} का दूध लिख लिया',
   pending: 'अभी नहीं आए',
-  showAll: 'सभी देखें',
   allRecorded: 'सभी किसान आ चुके हैं।',
   latestEntries: 'पिछली एंट्री',
   empty: {

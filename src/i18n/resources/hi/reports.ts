@@ -31,8 +31,6 @@ export const reports: Translation['reports'] = {
     saveToPhone: 'फ़ोन में सेव करें',
     saved: 'फ़ाइल सेव हो गई',
     number: 'नंबर',
-    type: 'प्रकार',
-    phone: 'फ़ोन',
     details: 'विवरण',
     lastPayment: 'पिछला भुगतान',
   },

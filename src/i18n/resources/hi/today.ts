@@ -1,18 +1,15 @@
 import type { Translation } from '..';
 
 export const today: Translation['today'] = {
-  history: 'पूरा हिसाब',
   returnToToday: 'आज पर लौटें',
   progress_one: '/ {{count}} ग्राहक हो गया',
   progress_other: '/ {{count}} ग्राहक हो गए',
   litresNeeded: 'इस फेरे में {{litres}} लगेगा',
   litresRemaining: '{{litres}} देना बाकी',
   litresDelivered: '{{litres}} दूध दिया',
-  bulkEntry: 'सबकी एंट्री',
   queue: 'लाइन',
   onRoute: 'इस रूट पर',
   changeOrder: 'क्रम बदलें',
-  addCustomer: 'ग्राहक जोड़ें',
   unsaved: 'सेव नहीं हुआ',
   unsavedCount_one: '{{count}} लिखी हुई एंट्री सेव नहीं हुई',
   unsavedCount_other: '{{count}} लिखी हुई एंट्री सेव नहीं हुईं',

@@ -9,7 +9,6 @@ export const bills: Translation['bills'] = {
   },
   title: 'बिले',
   bill: 'बिल',
-  language: 'भाषा',
   statuses: { unpaid: 'बाकी', paid: 'चुकते', outdated: 'जुने झाले', cancelled: 'रद्द' },
   channels: { whatsApp: 'WhatsApp', sms: 'SMS', pdf: 'PDF', shareText: 'मेसेज पाठवा' },
   periods: {
@@ -64,7 +63,6 @@ export const bills: Translation['bills'] = {
   detail: {
     message: 'मेसेज',
     sentAt: 'पाठवले: {{time}}',
-    addPayment: 'पेमेंट नोंदवा',
     outdated: 'हे बिल बनल्यानंतर नोंदी बदलल्या आहेत. हे नवे आकडे आहेत.',
     regenerate: 'बिल पुन्हा बनवा',
     cancel: 'बिल रद्द करा',
@@ -95,7 +93,6 @@ export const bills: Translation['bills'] = {
   },
   batch: {
     title: 'सर्वांची बिले',
-    allCustomers: 'सर्व ग्राहक',
     billCount_one: '{{count}} बिल',
     billCount_other: '{{count}} बिले',
     issue_one: '{{count}} बिल बनवा',

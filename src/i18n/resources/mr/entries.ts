@@ -1,7 +1,6 @@
 import type { Translation } from '..';
 
 export const entries: Translation['entries'] = {
-  date: 'तारीख',
   balanceAfter: 'यानंतरची बाकी',
   milk: {
     kind: 'विक्री की खरेदी',
@@ -51,5 +50,5 @@ export const entries: Translation['entries'] = {
     },
     saved: 'सेव्ह झाले: {{label}}, {{amount}}',
   },
-  day: { empty: 'या दिवशी नोंद नाही', addMilk: 'दूध नोंदवा', addPayment: 'पेमेंट नोंदवा' },
+  day: { empty: 'या दिवशी नोंद नाही' },
 };

@@ -11,7 +11,6 @@ export const queue: Translation['queue'] = {
   usually: 'नेहमी {{value}}',
   saved: '{{name}} यांची नोंद झाली',
   pending: 'अजून न आलेले',
-  showAll: 'सर्व पाहा',
   allRecorded: 'सर्व उत्पादक येऊन गेले.',
   latestEntries: 'ताज्या नोंदी',
   empty: {

@@ -31,8 +31,6 @@ export const reports: Translation['reports'] = {
     saveToPhone: 'फोनमध्ये ठेवा',
     saved: 'फाइल सेव्ह झाली',
     number: 'नंबर',
-    type: 'प्रकार',
-    phone: 'मोबाईल',
     details: 'तपशील',
     lastPayment: 'शेवटचे पेमेंट',
   },

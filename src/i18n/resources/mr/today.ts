@@ -1,18 +1,15 @@
 import type { Translation } from '..';
 
 export const today: Translation['today'] = {
-  history: 'सर्व व्यवहार',
   returnToToday: 'आजचा दिवस पाहा',
   progress_one: '/ {{count}} ग्राहक पूर्ण',
   progress_other: '/ {{count}} ग्राहक पूर्ण',
   litresNeeded: 'या फेरीला {{litres}} लागेल',
   litresRemaining: '{{litres}} द्यायचे',
   litresDelivered: '{{litres}} दिले',
-  bulkEntry: 'सर्वांची नोंद',
   queue: 'संकलन',
   onRoute: 'या रूटवर',
   changeOrder: 'क्रम बदला',
-  addCustomer: 'ग्राहक जोडा',
   unsaved: 'सेव्ह झाले नाही',
   unsavedCount_one: 'लिहिलेली {{count}} नोंद सेव्ह झालेली नाही',
   unsavedCount_other: 'लिहिलेल्या {{count}} नोंदी सेव्ह झालेल्या नाहीत',

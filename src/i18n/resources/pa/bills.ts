@@ -9,7 +9,6 @@ export const bills: Translation['bills'] = {
   },
   title: 'ਬਿੱਲ',
   bill: 'ਬਿੱਲ',
-  language: 'ਭਾਸ਼ਾ',
   statuses: { unpaid: 'ਬਕਾਇਆ', paid: 'ਚੁਕਤਾ', outdated: 'ਹਿਸਾਬ ਬਦਲਿਆ', cancelled: 'ਰੱਦ' },
   channels: { whatsApp: 'WhatsApp', sms: 'SMS', pdf: 'PDF', shareText: 'ਮੈਸੇਜ ਭੇਜੋ' },
   periods: {
@@ -64,7 +63,6 @@ export const bills: Translation['bills'] = {
   detail: {
     message: 'ਮੈਸੇਜ',
     sentAt: 'ਭੇਜਿਆ: {{time}}',
-    addPayment: 'ਪੇਮੈਂਟ ਲਿਖੋ',
     outdated: 'ਇਹ ਬਿੱਲ ਬਣਨ ਤੋਂ ਬਾਅਦ ਹਿਸਾਬ ਬਦਲਿਆ ਹੈ। ਇਹ ਨਵੇਂ ਅੰਕੜੇ ਹਨ।',
     regenerate: 'ਬਿੱਲ ਦੁਬਾਰਾ ਬਣਾਓ',
     cancel: 'ਬਿੱਲ ਰੱਦ ਕਰੋ',
@@ -95,7 +93,6 @@ export const bills: Translation['bills'] = {
   },
   batch: {
     title: 'ਸਭ ਦੇ ਬਿੱਲ',
-    allCustomers: 'ਸਾਰੇ ਗਾਹਕ',
     billCount_one: '{{count}} ਬਿੱਲ',
     billCount_other: '{{count}} ਬਿੱਲ',
     issue_one: '{{count}} ਬਿੱਲ ਬਣਾਓ',

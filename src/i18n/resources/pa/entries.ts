@@ -1,7 +1,6 @@
 import type { Translation } from '..';
 
 export const entries: Translation['entries'] = {
-  date: 'ਤਰੀਕ',
   balanceAfter: 'ਇਸ ਮਗਰੋਂ ਬਕਾਇਆ',
   milk: {
     kind: 'ਵਿਕਰੀ ਜਾਂ ਖਰੀਦ',
@@ -51,5 +50,5 @@ export const entries: Translation['entries'] = {
     },
     saved: 'ਸੇਵ ਹੋ ਗਿਆ: {{label}}, {{amount}}',
   },
-  day: { empty: 'ਇਸ ਦਿਨ ਕੁਝ ਦਰਜ ਨਹੀਂ', addMilk: 'ਦੁੱਧ ਲਿਖੋ', addPayment: 'ਪੇਮੈਂਟ ਲਿਖੋ' },
+  day: { empty: 'ਇਸ ਦਿਨ ਕੁਝ ਦਰਜ ਨਹੀਂ' },
 };

@@ -11,7 +11,6 @@ export const queue: Translation['queue'] = {
   usually: 'ਅਕਸਰ {{value}}',
   saved: '{{name}} ਦੀ ਐਂਟਰੀ ਸੇਵ ਹੋਈ',
   pending: 'ਹਾਲੇ ਨਹੀਂ ਆਏ',
-  showAll: 'ਸਾਰੇ ਦੇਖੋ',
   allRecorded: 'ਸਾਰੇ ਕਿਸਾਨ ਆ ਚੁੱਕੇ ਹਨ।',
   latestEntries: 'ਤਾਜ਼ਾ ਐਂਟਰੀਆਂ',
   empty: {

@@ -31,8 +31,6 @@ export const reports: Translation['reports'] = {
     saveToPhone: 'ਫੋਨ ਵਿੱਚ ਸੇਵ ਕਰੋ',
     saved: 'ਫਾਈਲ ਸੇਵ ਹੋ ਗਈ',
     number: 'ਨੰ.',
-    type: 'ਕਿਸਮ',
-    phone: 'ਫੋਨ',
     details: 'ਵੇਰਵਾ',
     lastPayment: 'ਪਿਛਲੀ ਪੇਮੈਂਟ',
   },

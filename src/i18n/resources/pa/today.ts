@@ -1,18 +1,15 @@
 import type { Translation } from '..';
 
 export const today: Translation['today'] = {
-  history: 'ਪਿਛਲਾ ਹਿਸਾਬ',
   returnToToday: 'ਅੱਜ ’ਤੇ ਮੁੜੋ',
   progress_one: '/ {{count}} ਗਾਹਕ ਹੋ ਗਿਆ',
   progress_other: '/ {{count}} ਗਾਹਕ ਹੋ ਗਏ',
   litresNeeded: 'ਇਸ ਗੇੜੇ ਵਿੱਚ {{litres}} ਲੱਗੇਗਾ',
   litresRemaining: '{{litres}} ਦੇਣਾ ਰਹਿੰਦਾ',
   litresDelivered: '{{litres}} ਦੇ ਦਿੱਤਾ',
-  bulkEntry: 'ਸਭ ਦੀ ਐਂਟਰੀ',
   queue: 'ਲਾਈਨ',
   onRoute: 'ਇਸ ਰੂਟ ’ਤੇ',
   changeOrder: 'ਤਰਤੀਬ ਬਦਲੋ',
-  addCustomer: 'ਗਾਹਕ ਜੋੜੋ',
   unsaved: 'ਸੇਵ ਨਹੀਂ ਹੋਈ',
   unsavedCount_one: '{{count}} ਲਿਖੀ ਐਂਟਰੀ ਸੇਵ ਨਹੀਂ ਹੋਈ',
   unsavedCount_other: '{{count}} ਲਿਖੀਆਂ ਐਂਟਰੀਆਂ ਸੇਵ ਨਹੀਂ ਹੋਈਆਂ',

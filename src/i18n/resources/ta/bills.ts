@@ -9,7 +9,6 @@ export const bills: Translation['bills'] = {
   },
   title: 'பில்கள்',
   bill: 'பில்',
-  language: 'மொழி',
   statuses: { unpaid: 'பாக்கி', paid: 'தீர்ந்தது', outdated: 'மாறியுள்ளது', cancelled: 'ரத்து' },
   channels: { whatsApp: 'WhatsApp', sms: 'SMS', pdf: 'PDF', shareText: 'மெசேஜ் பகிர்' },
   periods: {
@@ -64,7 +63,6 @@ export const bills: Translation['bills'] = {
   detail: {
     message: 'மெசேஜ்',
     sentAt: 'அனுப்பியது: {{time}}',
-    addPayment: 'பணப் பதிவு',
     outdated: 'இந்த பில் போட்ட பிறகு பதிவுகள் மாறியுள்ளன. இவை புதிய தொகைகள்.',
     regenerate: 'மீண்டும் பில் போடு',
     cancel: 'பில்லை ரத்துசெய்',
@@ -95,7 +93,6 @@ export const bills: Translation['bills'] = {
   },
   batch: {
     title: 'எல்லாருக்கும் பில்',
-    allCustomers: 'எல்லாரும்',
     billCount_one: '{{count}} பில்',
     billCount_other: '{{count}} பில்கள்',
     issue_one: '{{count}} பில் போடு',

@@ -1,7 +1,6 @@
 import type { Translation } from '..';
 
 export const entries: Translation['entries'] = {
-  date: 'தேதி',
   balanceAfter: 'இதற்குப் பின் பாக்கி',
   milk: {
     kind: 'விற்பனை அல்லது கொள்முதல்',
@@ -54,5 +53,5 @@ export const entries: Translation['entries'] = {
     },
     saved: '{{label}}, {{amount}} சேமிக்கப்பட்டது',
   },
-  day: { empty: 'இந்த நாளில் எதுவும் இல்லை', addMilk: 'பால் பதிவு', addPayment: 'பணப் பதிவு' },
+  day: { empty: 'இந்த நாளில் எதுவும் இல்லை' },
 };

@@ -11,7 +11,6 @@ export const queue: Translation['queue'] = {
   usually: 'வழக்கம் {{value}}',
   saved: '{{name}} கணக்கில் சேமிக்கப்பட்டது',
   pending: 'இன்னும் வராதவர்கள்',
-  showAll: 'எல்லாம் பார்',
   allRecorded: 'எல்லா விவசாயிகளும் வந்துவிட்டனர்.',
   latestEntries: 'சமீபப் பதிவுகள்',
   empty: {

@@ -34,8 +34,6 @@ export const reports: Translation['reports'] = {
     saveToPhone: 'போனில் சேமி',
     saved: 'ஃபைல் சேமிக்கப்பட்டது',
     number: 'எண்',
-    type: 'வகை',
-    phone: 'போன்',
     details: 'விவரம்',
     lastPayment: 'கடைசியாகச் செலுத்தியது',
   },

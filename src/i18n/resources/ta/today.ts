@@ -1,18 +1,15 @@
 import type { Translation } from '..';
 
 export const today: Translation['today'] = {
-  history: 'வரலாறு',
   returnToToday: 'இன்றைக்குத் திரும்பு',
   progress_one: '/ {{count}} நபருக்கு முடிந்தது',
   progress_other: '/ {{count}} பேருக்கு முடிந்தது',
   litresNeeded: 'இந்தச் சுற்றுக்கு {{litres}} தேவை',
   litresRemaining: '{{litres}} ஊற்ற வேண்டும்',
   litresDelivered: '{{litres}} ஊற்றியாகிவிட்டது',
-  bulkEntry: 'மொத்தப் பதிவு',
   queue: 'வரிசை',
   onRoute: 'இந்த ரூட்டில்',
   changeOrder: 'வரிசை மாற்று',
-  addCustomer: 'புது வாடிக்கையாளர்',
   unsaved: 'சேமிக்கவில்லை',
   unsavedCount_one: 'எழுதிய {{count}} பதிவு சேமிக்கவில்லை',
   unsavedCount_other: 'எழுதிய {{count}} பதிவுகள் சேமிக்கவில்லை',

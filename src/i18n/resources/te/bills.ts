@@ -9,7 +9,6 @@ export const bills: Translation['bills'] = {
   },
   title: 'బిల్లులు',
   bill: 'బిల్లు',
-  language: 'భాష',
   statuses: { unpaid: 'బాకీ', paid: 'తీరింది', outdated: 'లెక్క మారింది', cancelled: 'రద్దు' },
   channels: { whatsApp: 'WhatsApp', sms: 'SMS', pdf: 'PDF', shareText: 'మెసేజ్ షేర్' },
   periods: {
@@ -60,7 +59,6 @@ export const bills: Translation['bills'] = {
   detail: {
     message: 'మెసేజ్',
     sentAt: 'పంపింది: {{time}}',
-    addPayment: 'చెల్లింపు ఎంట్రీ',
     outdated: 'ఈ బిల్లు వేసిన తర్వాత లెక్క మారింది. ఇవి కొత్త మొత్తాలు.',
     regenerate: 'బిల్లు మళ్లీ వేయండి',
     cancel: 'బిల్లు రద్దు చేయండి',
@@ -91,7 +89,6 @@ export const bills: Translation['bills'] = {
   },
   batch: {
     title: 'అందరికీ బిల్లు',
-    allCustomers: 'కస్టమర్లందరూ',
     billCount_one: '{{count}} బిల్లు',
     billCount_other: '{{count}} బిల్లులు',
     issue_one: '{{count}} బిల్లు వేయండి',

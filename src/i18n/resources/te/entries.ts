@@ -1,7 +1,6 @@
 import type { Translation } from '..';
 
 export const entries: Translation['entries'] = {
-  date: 'తేదీ',
   balanceAfter: 'దీని తర్వాత బాకీ',
   milk: {
     kind: 'అమ్మకం లేదా కొనుగోలు',
@@ -51,5 +50,5 @@ export const entries: Translation['entries'] = {
     },
     saved: '{{label}}, {{amount}} సేవ్ అయింది',
   },
-  day: { empty: 'ఈ తేదీన ఏమీ లేదు', addMilk: 'పాల ఎంట్రీ', addPayment: 'చెల్లింపు ఎంట్రీ' },
+  day: { empty: 'ఈ తేదీన ఏమీ లేదు' },
 };

@@ -11,7 +11,6 @@ export const queue: Translation['queue'] = {
   usually: 'మామూలుగా {{value}}',
   saved: '{{name}} ఖాతాలో సేవ్ అయింది',
   pending: 'ఇంకా రానివారు',
-  showAll: 'అన్నీ చూడండి',
   allRecorded: 'రైతులందరూ వచ్చారు.',
   latestEntries: 'తాజా ఎంట్రీలు',
   empty: {

@@ -31,8 +31,6 @@ export const reports: Translation['reports'] = {
     saveToPhone: 'ఫోన్‌లో సేవ్',
     saved: 'ఫైల్ సేవ్ అయింది',
     number: 'నంబర్',
-    type: 'రకం',
-    phone: 'ఫోన్',
     details: 'వివరాలు',
     lastPayment: 'చివరి చెల్లింపు',
   },

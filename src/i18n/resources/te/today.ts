@@ -1,18 +1,15 @@
 import type { Translation } from '..';
 
 export const today: Translation['today'] = {
-  history: 'పాత లెక్కలు',
   returnToToday: 'ఈరోజుకు వెళ్లండి',
   progress_one: '/ {{count}} కస్టమర్‌కు అయింది',
   progress_other: '/ {{count}} కస్టమర్లకు అయింది',
   litresNeeded: 'ఈ రౌండ్‌కు {{litres}} కావాలి',
   litresRemaining: '{{litres}} పోయాలి',
   litresDelivered: '{{litres}} పోశారు',
-  bulkEntry: 'అందరి ఎంట్రీ',
   queue: 'క్యూ',
   onRoute: 'ఈ రూట్‌లో',
   changeOrder: 'వరుస మార్చండి',
-  addCustomer: 'కొత్త కస్టమర్',
   unsaved: 'సేవ్ కాలేదు',
   unsavedCount_one: 'రాసిన {{count}} ఎంట్రీ సేవ్ కాలేదు',
   unsavedCount_other: 'రాసిన {{count}} ఎంట్రీలు సేవ్ కాలేదు',

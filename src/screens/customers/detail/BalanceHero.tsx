@@ -27,7 +27,7 @@ export function BalanceHero({ customer }: { customer: Customer }): ReactNode {
         <AppButton
           variant="hero"
           icon="receipt-text-outline"
-          label={t('customers.detail.makeBill')}
+          label={t('bills.builder.title')}
           onPress={() => navigation.navigate('BillBuilder', { customerId })}
           testID="make-bill"
         />

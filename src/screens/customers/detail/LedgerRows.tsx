@@ -55,7 +55,7 @@ export function LedgerFooterRows({ customerType, customerMonth }: FooterProps): 
         <>
           <RowSeparator />
           <ListRow
-            title={t('customers.detail.previousBalance')}
+            title={t('bills.lines.previousBalance')}
             leading={<IconBadge icon="history" tone="neutral" />}
             trailing={<BalanceSummary customer={openingBalance} />}
             testID="ledger-previous-balance"
