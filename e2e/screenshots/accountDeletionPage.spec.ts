@@ -1,6 +1,6 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { findAccessibilityViolations } from '../support/accessibility';
 import { createAccount, readLatestOtpCode } from '../support/api';
 import { test } from '../support/app';
 import { DEFAULT_VIEWPORT, SMALL_VIEWPORT } from '../support/device';
@@ -13,7 +13,7 @@ async function submitForm(page: Page, text: string) {
 
 async function captureAccessiblePage(page: Page, name: string) {
   await captureScreen(page, `deletion-page-${name}`);
-  expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  expect(await findAccessibilityViolations(page)).toEqual([]);
 }
 
 for (const { language, viewport } of [

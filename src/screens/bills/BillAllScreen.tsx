@@ -24,14 +24,14 @@ import { BatchPreviewList } from './BatchPreviewList';
 import { PeriodSelector } from './PeriodSelector';
 import { usePeriodForm } from './usePeriodForm';
 
-type CustomerFilter = Omit<BatchFilter, 'period'>;
+type BatchCustomerFilter = Omit<BatchFilter, 'period'>;
 
-type FilterProps = { filter: CustomerFilter; onChange: (filter: CustomerFilter) => void };
+type FilterProps = { filter: BatchCustomerFilter; onChange: (filter: BatchCustomerFilter) => void };
 
-function CustomerFilterChips({ filter, onChange }: FilterProps): ReactNode {
+function BatchFilterChips({ filter, onChange }: FilterProps): ReactNode {
   const { t } = useTranslation();
   const routeOptions = listRouteFilterOptions(t, useRoutes().data ?? []);
-  const typeOptions: SelectOption<CustomerFilter['customerType']>[] = [
+  const typeOptions: SelectOption<BatchCustomerFilter['customerType']>[] = [
     { value: 'all', label: t('history.allCustomers') },
     ...CUSTOMER_TYPES.map(value => ({ value, label: t(`ledger.customerGroups.${value}`) })),
   ];
@@ -116,7 +116,7 @@ function useBatchAction(
 export function BillAllScreen({ route }: ScreenProps<'BillAll'>): ReactNode {
   const { t } = useTranslation();
   const form = usePeriodForm();
-  const [customerFilter, setCustomerFilter] = useState<CustomerFilter>({
+  const [customerFilter, setCustomerFilter] = useState<BatchCustomerFilter>({
     customerType: route.params?.customerType ?? 'all',
     routeFilter: ALL_ROUTES,
   });
@@ -129,7 +129,7 @@ export function BillAllScreen({ route }: ScreenProps<'BillAll'>): ReactNode {
     <Screen primaryAction={primaryAction}>
       <StackHeader title={t('bills.batch.title')} />
       <PeriodSelector form={form}>
-        <CustomerFilterChips filter={customerFilter} onChange={setCustomerFilter} />
+        <BatchFilterChips filter={customerFilter} onChange={setCustomerFilter} />
       </PeriodSelector>
       <QueryContent query={previewQuery} skeleton={<LoadingSkeleton cardHeights={[130]} />}>
         {preview => <BatchPreviewList preview={preview} filter={filter} />}

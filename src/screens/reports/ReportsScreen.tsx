@@ -19,7 +19,7 @@ import { useTabCustomers } from '../../hooks/ledgerQueries';
 import { useToday } from '../../hooks/useToday';
 import { ChartCard } from './ChartCard';
 import { buildMonthlyMilkChart } from './chartData';
-import { MonthSummary } from './MonthSummary';
+import { MonthReportCards } from './MonthReportCards';
 import { useMonthlyMilk, useReport } from './reportQueries';
 import { TopDues } from './TopDues';
 
@@ -106,7 +106,7 @@ export function ReportsScreen(): ReactNode {
       >
         {({ report, dueLists }) => (
           <ScrollContent>
-            <MonthSummary key={report.month} report={report} />
+            <MonthReportCards key={report.month} report={report} />
             <MonthEndActions />
             <TopDues dueLists={dueLists} />
             <TwelveMonthChart lastMonth={month} />

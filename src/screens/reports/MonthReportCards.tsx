@@ -33,7 +33,7 @@ function AverageReadings({
   );
 }
 
-export function MonthSummary({ report }: { report: MonthReport }): ReactNode {
+export function MonthReportCards({ report }: { report: MonthReport }): ReactNode {
   const { t } = useTranslation();
   if (!report.hasData) {
     return (
