@@ -107,7 +107,8 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'flex-end',
     columnGap: 8,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: scaleTextWidth(MIN_TEXT_WIDTH) },
+  // With `flexShrink` too, Yoga would ignore the basis, and the row would never wrap.
+  text: { flexGrow: 1, flexBasis: scaleTextWidth(MIN_TEXT_WIDTH), maxWidth: '100%' },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   subtitle: { flexShrink: 1 },
   trailing: { alignItems: 'flex-end', maxWidth: '100%' },
