@@ -122,6 +122,8 @@ export function SortableCustomerList({ customers, onReorder }: Props): ReactNode
           customHandle
           data={customers}
           dragActivationDelay={0}
+          // The default of 5 cancels a drag that starts quickly.
+          dragActivationFailOffset={ROW_HEIGHT}
           inactiveItemOpacity={1}
           onDragEnd={({ data }) => onReorder(data)}
           overDrag="vertical"
