@@ -35,3 +35,6 @@ afterEach(dismissDialog);
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// A statement that the teardown interrupts leaves its timeout running, and Jest with it.
+afterAll(() => new Promise(resolve => setTimeout(resolve, 100)));
