@@ -2,6 +2,8 @@
 import { toByteArray } from 'base64-js';
 
 import { TABLE_NAMES } from '../../src/database/ledgerTables';
+import { drawQrCode } from '../../src/domain/bills/qrCode';
+import { buildUpiUri } from '../../src/domain/bills/upi';
 import { LANGUAGE_CODES } from '../../src/domain/business';
 import { formatCsvRows } from '../../src/domain/csvExport';
 import { parseCustomerTable } from '../../src/domain/customerImport/customerTable';
@@ -15,10 +17,8 @@ import {
 } from '../../src/domain/inputParsers';
 import { formatExactRupees } from '../../src/domain/numberFormat';
 import { calculateAmountPaise, calculateRatePaise } from '../../src/domain/pricing';
-import { drawQrCode } from '../../src/domain/qrCode';
 import { parseRateChartRows } from '../../src/domain/rateChartImport';
 import { getFirstSyllable, toSearchKey } from '../../src/domain/text';
-import { buildUpiUri } from '../../src/domain/upi';
 import { getTranslator } from '../../src/i18n';
 import { formatDateRange } from '../../src/i18n/formatters';
 import { readBackupFile } from '../../src/services/backup/backupFileReader';

@@ -1,4 +1,4 @@
-import { applyRecoveries } from '../../src/domain/payout';
+import { applyRecoveries } from '../../src/domain/bills/payout';
 import { TRANSFER_DIRECTORY } from '../../src/platform/files';
 import type { NodeLedger } from '../standIns/nodeLedger';
 

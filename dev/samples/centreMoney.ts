@@ -1,8 +1,8 @@
-import { getCycle, getLastCompleteCycle } from '../../src/domain/billPeriods';
+import { getCycle, getLastCompleteCycle } from '../../src/domain/bills/billPeriods';
+import { calculateAmountsForRecovery, getMaxRecoveryPaise } from '../../src/domain/bills/payout';
 import type { Customer } from '../../src/domain/customer';
 import { addDays, type DateRange, type LedgerDate } from '../../src/domain/dates';
 import { createId } from '../../src/domain/ids';
-import { calculateAmountsForRecovery, getMaxRecoveryPaise } from '../../src/domain/payout';
 import type { SampleContext } from './sampleContext';
 
 const INSTALMENT_PAISE = 100_000;

@@ -1,6 +1,6 @@
 import { type Customer, listCustomerShifts } from '../../src/domain/customer';
 import { addDays } from '../../src/domain/dates';
-import { ALL_WEEKDAYS_MASK, type UsualQuantity } from '../../src/domain/schedule';
+import { ALL_WEEKDAYS_MASK, type UsualQuantity } from '../../src/domain/rounds/schedule';
 import { createSamplePhone, type SampleContext } from './sampleContext';
 
 // prettier-ignore

@@ -1,9 +1,9 @@
-import { getPresetPeriod } from '../../src/domain/billPeriods';
+import { getPresetPeriod } from '../../src/domain/bills/billPeriods';
 import { addDays, getDayOfMonth, getMonth, type LedgerDate } from '../../src/domain/dates';
 import { createId } from '../../src/domain/ids';
 import { SHIFTS } from '../../src/domain/milk';
 import { toQuantityText } from '../../src/domain/numberFormat';
-import type { RoundKey } from '../../src/domain/round';
+import type { RoundKey } from '../../src/domain/rounds/round';
 import { ALL_ROUTES } from '../../src/domain/route';
 import type { TypedRows } from '../../src/services/rounds/bulkEntryService';
 import { addHouseholds, type Household } from './milkmanHouseholds';

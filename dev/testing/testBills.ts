@@ -1,5 +1,5 @@
+import { applyRecoveries } from '../../src/domain/bills/payout';
 import { listDates } from '../../src/domain/dates';
-import { applyRecoveries } from '../../src/domain/payout';
 import { getTranslator } from '../../src/i18n';
 import { describeStatement, formatLineAmount } from '../../src/i18n/billText';
 import {

@@ -1,5 +1,5 @@
-import { evaluateBulkRow } from '../../src/domain/bulkRow';
-import { ALL_WEEKDAYS_MASK } from '../../src/domain/schedule';
+import { evaluateBulkRow } from '../../src/domain/rounds/bulkRow';
+import { ALL_WEEKDAYS_MASK } from '../../src/domain/rounds/schedule';
 import { createLedgerWithBuyer, TODAY } from './testLedger';
 
 export const YESTERDAY = '2027-01-07';

@@ -7,7 +7,7 @@ import {
   type BillSummary,
   formatBillNumber,
   getListedAmountPaise,
-} from '../domain/bill';
+} from '../domain/bills/bill';
 import { formatDateRange, joinDetails } from '../i18n/formatters';
 import type { Tone } from '../styles/colors';
 import { IconBadge } from './Badges';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { drawQrCode, QR_CODE_COLORS } from '../domain/qrCode';
-import { buildUpiUri, type UpiRequest } from '../domain/upi';
+import { drawQrCode, QR_CODE_COLORS } from '../domain/bills/qrCode';
+import { buildUpiUri, type UpiRequest } from '../domain/bills/upi';
 
 export function UpiQrCode({ size, ...request }: UpiRequest & { size: number }): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { MovementKind, MovementTotals } from '../domain/balance';
-import type { PeriodTotals } from '../domain/billDraft';
+import type { PeriodTotals } from '../domain/bills/billDraft';
+import type { LaterPayment } from '../domain/bills/payout';
 import type { DateRange, LedgerDate } from '../domain/dates';
-import type { LaterPayment } from '../domain/payout';
 import { selectByIds } from './selectByIds';
 import { createPlaceholders, type SqlExecutor } from './sqlExecutor';
 

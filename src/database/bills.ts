@@ -1,5 +1,5 @@
-import type { Bill, SendProgress } from '../domain/bill';
-import type { BatchFilter } from '../domain/billDraft';
+import type { Bill, SendProgress } from '../domain/bills/bill';
+import type { BatchFilter } from '../domain/bills/billDraft';
 import { addDays, type DateRange, type LedgerDate, type Timestamp } from '../domain/dates';
 import { LedgerError } from '../domain/errors';
 import { selectByIds, splitIds } from './selectByIds';

@@ -1,8 +1,8 @@
-import type { Bill } from '../domain/bill';
-import type { HistoryCursor, HistoryFilter, HistoryTotals } from '../domain/history';
+import type { Bill } from '../domain/bills/bill';
 import type { EntryKind } from '../domain/milk';
 import type { RecordsByType } from '../domain/records';
-import { type MilkTotal, sumMilkTotals } from '../domain/totals';
+import type { HistoryCursor, HistoryFilter, HistoryTotals } from '../domain/reports/history';
+import { type MilkTotal, sumMilkTotals } from '../domain/reports/totals';
 import type { SqlValue } from '../platform/database';
 import { RECORD_TABLES } from './records';
 import type { SqlExecutor } from './sqlExecutor';

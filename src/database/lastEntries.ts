@@ -1,4 +1,4 @@
-import type { DatedShift, LastEntry } from '../domain/round';
+import type { DatedShift, LastEntry } from '../domain/rounds/round';
 import type { SqlExecutor } from './sqlExecutor';
 
 /**

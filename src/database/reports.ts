@@ -1,7 +1,7 @@
 import type { DateRange, LedgerMonth } from '../domain/dates';
-import type { Due } from '../domain/dues';
 import type { EntryKind } from '../domain/milk';
-import type { DailyMilkTotal, DailyPaymentTotal, MilkTotal } from '../domain/totals';
+import type { Due } from '../domain/reports/dues';
+import type { DailyMilkTotal, DailyPaymentTotal, MilkTotal } from '../domain/reports/totals';
 import type { SqlExecutor } from './sqlExecutor';
 
 export function selectDailyMilkTotals(

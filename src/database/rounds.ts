@@ -1,7 +1,7 @@
 import { splitIntoChunks } from '../domain/collections';
 import type { DateRange, LedgerDate } from '../domain/dates';
-import type { CustomerMilkKey, DatedShift, RowDraft, ShiftRecords } from '../domain/round';
-import type { DayTotals } from '../domain/roundProgress';
+import type { CustomerMilkKey, DatedShift, RowDraft, ShiftRecords } from '../domain/rounds/round';
+import type { DayTotals } from '../domain/rounds/roundProgress';
 import { selectLastEntries } from './lastEntries';
 import { createPlaceholders, MAX_IN_LIST_LENGTH, type SqlExecutor } from './sqlExecutor';
 

@@ -1,5 +1,5 @@
 import type { LedgerDate } from '../domain/dates';
-import type { AwayPeriod, UsualQuantity } from '../domain/schedule';
+import type { AwayPeriod, UsualQuantity } from '../domain/rounds/schedule';
 import type { SqlExecutor } from './sqlExecutor';
 
 export function selectUsualQuantities(

@@ -1,5 +1,5 @@
 import type { Customer, CustomerShift, CustomerType } from './customer';
-import { countCustomers } from './customerList';
+import { countCustomers } from './customers/customerList';
 import type { PriceDefaults } from './prices';
 
 // The owner never states the kind of business. It follows from the customers and prices.

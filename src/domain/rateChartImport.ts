@@ -11,13 +11,13 @@ import {
   readRatePaise,
   readReadingTenths,
   type SheetCell,
-} from './rateChartCells';
+} from './rateCharts/rateChartCells';
 import {
   type ChartLayout,
   detectChartLayout,
   type RateColumn,
   type ReadingSource,
-} from './rateChartLayout';
+} from './rateCharts/rateChartLayout';
 import { parseCsvRows, SpreadsheetError } from './spreadsheet';
 
 type ReadingsTenths = Partial<Record<ReadingName, number>>;

@@ -1,17 +1,17 @@
 import type { TFunction } from 'i18next';
 
-import { formatBillNumber } from '../domain/bill';
+import { formatBillNumber } from '../domain/bills/bill';
 import {
   type BillStatement,
   findUpiRequest,
   type IssuedStatement,
   type MilkGroup,
-} from '../domain/billStatement';
+} from '../domain/bills/billStatement';
+import { summarizeStatement, type SummaryLine } from '../domain/bills/statementSummary';
 import { getDefaultEntryKind } from '../domain/customer';
 import type { LedgerDate } from '../domain/dates';
 import { formatExactRupees, formatReading } from '../domain/numberFormat';
 import type { TypedRecord } from '../domain/records';
-import { summarizeStatement, type SummaryLine } from '../domain/statementSummary';
 import {
   formatDateRange,
   formatFullDate,

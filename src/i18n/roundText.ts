@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import type { RoundRow } from '../domain/round';
+import type { RoundRow } from '../domain/rounds/round';
 import { formatShortDate } from './formatters';
 
 /** Says why a customer has no milk in a round: "Away until 12 Jan". */

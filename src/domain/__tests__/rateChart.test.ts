@@ -1,7 +1,7 @@
 import { buildRateChart } from '../../../dev/testing/testRateCharts';
 import { findChartRatePaise } from '../rateChart';
-import { generateRateChart, offsetChartRates } from '../rateChartEdits';
-import { getChartStatus, listIrregularCells } from '../rateChartReview';
+import { generateRateChart, offsetChartRates } from '../rateCharts/rateChartEdits';
+import { getChartStatus, listIrregularCells } from '../rateCharts/rateChartReview';
 
 function buildAxis(minimum, maximum, baseTenths, incrementTenThousandths) {
   return { rangeTenths: { minimum, maximum }, baseTenths, incrementTenThousandths };

@@ -12,8 +12,8 @@ import {
 import { PRICING_MODE_KEYS } from '../entryPricing';
 import { MILK_TYPES, type MilkType, type Shift, SHIFTS } from '../milk';
 import type { PriceSettings } from '../prices';
+import type { UsualQuantity } from '../rounds/schedule';
 import type { Route } from '../route';
-import type { UsualQuantity } from '../schedule';
 import { toSearchKey } from '../text';
 import type { DirectedAmount } from './cellParsers';
 import type { RowValues } from './rowValues';

@@ -19,11 +19,11 @@ import {
   type BatchPreview,
   type BillDraft,
   sumDraftDues,
-} from '../../domain/billDraft';
-import { isSamePeriod } from '../../domain/billPeriods';
+} from '../../domain/bills/billDraft';
+import { isSamePeriod } from '../../domain/bills/billPeriods';
+import { getDueTotal } from '../../domain/bills/statementSummary';
 import type { DateRange } from '../../domain/dates';
 import { formatRupees } from '../../domain/numberFormat';
-import { getDueTotal } from '../../domain/statementSummary';
 import { formatDateRange, joinDetails } from '../../i18n/formatters';
 import { GAP } from '../../styles/metrics';
 import { DueTotalsRow } from './DueTotalsRow';

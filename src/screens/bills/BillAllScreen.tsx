@@ -11,7 +11,7 @@ import { listRouteFilterOptions } from '../../components/routeOptions';
 import type { SelectOption } from '../../components/SegmentedControl';
 import { LoadingSkeleton } from '../../components/states/LoadingSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
-import type { BatchFilter, BatchPreview } from '../../domain/billDraft';
+import type { BatchFilter, BatchPreview } from '../../domain/bills/billDraft';
 import { CUSTOMER_TYPES } from '../../domain/customer';
 import { ALL_ROUTES } from '../../domain/route';
 import { useRoutes } from '../../hooks/ledgerQueries';

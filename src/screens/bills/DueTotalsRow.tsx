@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { MoneyFigure } from '../../components/Figure';
-import type { DueTotals } from '../../domain/billDraft';
+import type { DueTotals } from '../../domain/bills/billDraft';
 import { CUSTOMER_TYPES } from '../../domain/customer';
-import { getUsualDueDirection } from '../../domain/dues';
+import { getUsualDueDirection } from '../../domain/reports/dues';
 import { GAP } from '../../styles/metrics';
 
 /** For a `HeroCard`: the dues to get and to pay, kept apart. A total of 0 is not shown. */

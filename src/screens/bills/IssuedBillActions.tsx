@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { AppButton } from '../../components/buttons/AppButton';
 import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { getDefaultPaymentDirection } from '../../domain/balanceProjection';
-import { type BillSummary, formatBillNumber } from '../../domain/bill';
+import { type BillSummary, formatBillNumber } from '../../domain/bills/bill';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { requestConfirmation } from '../../stores/dialogStore';
 

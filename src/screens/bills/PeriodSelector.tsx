@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '../../components/Chip';
 import { DateField } from '../../components/forms/DateField';
-import { getMaxToDate } from '../../domain/billPeriods';
+import { getMaxToDate } from '../../domain/bills/billPeriods';
 import { useToday } from '../../hooks/useToday';
 import { SCREEN_MARGIN } from '../../styles/metrics';
 import type { PeriodChoice, PeriodForm } from './usePeriodForm';

@@ -6,7 +6,7 @@ import { Sheet } from '../../components/layout/Sheet';
 import { LoadingSkeleton } from '../../components/states/LoadingSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
 import { StatusPage } from '../../components/states/StatusMessage';
-import { getCustomerLanguage } from '../../domain/billStatement';
+import { getCustomerLanguage } from '../../domain/bills/billStatement';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useToday } from '../../hooks/useToday';
 import { buildReminderMessage } from '../../i18n/billText';

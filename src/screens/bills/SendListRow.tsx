@@ -7,7 +7,7 @@ import { IconBadge } from '../../components/Badges';
 import { BillAmount } from '../../components/BillRow';
 import { Touchable } from '../../components/buttons/Touchable';
 import { ListRow } from '../../components/ListRow';
-import { type BillSummary, formatBillNumber } from '../../domain/bill';
+import { type BillSummary, formatBillNumber } from '../../domain/bills/bill';
 import { joinDetails } from '../../i18n/formatters';
 import { TOUCH_TARGET_SIZE } from '../../styles/metrics';
 

@@ -7,7 +7,7 @@ import { InlineNotice } from '../../components/InlineNotice';
 import { RowList } from '../../components/layout/RowList';
 import { RecordRow } from '../../components/RecordRow';
 import { SectionTitle } from '../../components/SectionTitle';
-import { type BillStatement, listMoneyRecords } from '../../domain/billStatement';
+import { type BillStatement, listMoneyRecords } from '../../domain/bills/billStatement';
 import type { LanguageCode } from '../../domain/business';
 import { useToday } from '../../hooks/useToday';
 import { formatDateTime, formatShortDate } from '../../i18n/formatters';

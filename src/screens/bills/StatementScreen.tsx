@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { StackHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
-import { type BillStatement, getCustomerLanguage } from '../../domain/billStatement';
+import { type BillStatement, getCustomerLanguage } from '../../domain/bills/billStatement';
 import type { LanguageCode } from '../../domain/business';
 import { GAP } from '../../styles/metrics';
 import { BillFooter } from './BillFooter';

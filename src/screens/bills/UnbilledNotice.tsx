@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '../../components/Card';
 import { LinkRow } from '../../components/ListRow';
-import { isSendingInProgress } from '../../domain/bill';
-import type { BatchFilter } from '../../domain/billDraft';
-import { getPresetPeriod } from '../../domain/billPeriods';
+import { isSendingInProgress } from '../../domain/bills/bill';
+import type { BatchFilter } from '../../domain/bills/billDraft';
+import { getPresetPeriod } from '../../domain/bills/billPeriods';
 import { type DateRange, getMonth } from '../../domain/dates';
 import { ALL_ROUTES } from '../../domain/route';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';

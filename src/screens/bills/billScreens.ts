@@ -1,4 +1,4 @@
-import type { BatchFilter } from '../../domain/billDraft';
+import type { BatchFilter } from '../../domain/bills/billDraft';
 import type { LanguageCode } from '../../domain/business';
 import type { DateRange } from '../../domain/dates';
 import { SHEET_OPTIONS } from '../../navigation/sheetOptions';

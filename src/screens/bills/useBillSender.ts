@@ -1,4 +1,4 @@
-import { getCustomerLanguage } from '../../domain/billStatement';
+import { getCustomerLanguage } from '../../domain/bills/billStatement';
 import { type LedgerMutation, useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { type MessageChannel, useSendMessage } from '../../hooks/useSendMessage';
 import { usePlatform } from '../../hooks/useServices';

@@ -9,7 +9,7 @@ import {
   isSamePeriod,
   PERIOD_PRESETS,
   type PeriodPreset,
-} from '../../domain/billPeriods';
+} from '../../domain/bills/billPeriods';
 import type { DateRange, LedgerDate } from '../../domain/dates';
 import { ledgerDateSchema } from '../../domain/schemas';
 import { useToday } from '../../hooks/useToday';

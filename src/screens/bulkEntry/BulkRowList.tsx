@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { useKeypad } from '../../components/keypad/KeypadProvider';
 import { RowList } from '../../components/layout/RowList';
-import type { DatedShift } from '../../domain/round';
+import type { DatedShift } from '../../domain/rounds/round';
 import { SCREEN_MARGIN } from '../../styles/metrics';
 import { findSharedColumns } from './bulkFields';
 import { ColumnHeader } from './BulkRowInputs';

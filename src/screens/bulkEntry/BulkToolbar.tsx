@@ -11,8 +11,8 @@ import { LinkRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import { NoCustomerMatch } from '../../components/states/NoCustomerMatch';
 import { StatusMessage } from '../../components/states/StatusMessage';
-import type { BulkRow } from '../../domain/bulkRow';
-import { isPriceMissing } from '../../domain/bulkSummary';
+import type { BulkRow } from '../../domain/rounds/bulkRow';
+import { isPriceMissing } from '../../domain/rounds/bulkSummary';
 import { SCREEN_MARGIN } from '../../styles/metrics';
 import { filterRows, NO_ROW_FILTER, type RowFilter, STATUS_FILTERS } from './rowFilter';
 

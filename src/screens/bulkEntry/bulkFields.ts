@@ -1,11 +1,11 @@
+import type { EntryField } from '../../domain/entryInput';
 import {
   type BulkRow,
   type BulkRowState,
   isRowEditable,
   listActiveFields,
   listMeasuredFields,
-} from '../../domain/bulkRow';
-import type { EntryField } from '../../domain/entryInput';
+} from '../../domain/rounds/bulkRow';
 
 /** Holds "10.25" at the largest font scale of a figure. */
 export const CELL_WIDTH = 62;

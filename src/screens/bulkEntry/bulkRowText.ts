@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 
-import { type BulkRow, type BulkRowState, getInvalidField } from '../../domain/bulkRow';
 import type { EntryField } from '../../domain/entryInput';
 import { formatRupees } from '../../domain/numberFormat';
-import { isRowDone } from '../../domain/round';
+import { type BulkRow, type BulkRowState, getInvalidField } from '../../domain/rounds/bulkRow';
+import { isRowDone } from '../../domain/rounds/round';
 import { describeInputError } from '../../i18n/errorMessages';
 import { formatLitres, formatRatePerLitre, joinDetails } from '../../i18n/formatters';
 import { describeMilkType, getFieldLabel } from '../../i18n/recordText';

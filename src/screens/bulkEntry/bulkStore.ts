@@ -1,12 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import type { EntryField } from '../../domain/entryInput';
 import {
   type BulkRow,
   type BulkRowState,
   evaluateBulkRow,
   hasTypedFields,
-} from '../../domain/bulkRow';
-import type { EntryField } from '../../domain/entryInput';
+} from '../../domain/rounds/bulkRow';
 
 type StatesByRowKey = Record<string, BulkRowState>;
 

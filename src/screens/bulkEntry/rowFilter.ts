@@ -1,6 +1,6 @@
-import type { BulkRow } from '../../domain/bulkRow';
 import { matchesCustomerSearch } from '../../domain/customer';
-import { isRowDone } from '../../domain/round';
+import type { BulkRow } from '../../domain/rounds/bulkRow';
+import { isRowDone } from '../../domain/rounds/round';
 
 export const STATUS_FILTERS = ['all', 'pending', 'saved'] as const;
 type StatusFilter = (typeof STATUS_FILTERS)[number];

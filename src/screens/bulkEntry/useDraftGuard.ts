@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import type { DatedShift } from '../../domain/round';
+import type { DatedShift } from '../../domain/rounds/round';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { requestChoice } from '../../stores/dialogStore';
 import { type BulkStore, listTypedStates } from './bulkStore';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { useKeypad } from '../../components/keypad/KeypadProvider';
-import type { BulkRow } from '../../domain/bulkRow';
-import type { DatedShift } from '../../domain/round';
+import type { BulkRow } from '../../domain/rounds/bulkRow';
+import type { DatedShift } from '../../domain/rounds/round';
 import { useServices } from '../../hooks/useServices';
 import { findNextFieldId } from './bulkFields';
 import type { FieldHandlers } from './BulkRowInputs';

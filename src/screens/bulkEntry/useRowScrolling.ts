@@ -3,7 +3,7 @@ import { type RefObject, useCallback, useEffect, useRef } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
 import { useKeypad } from '../../components/keypad/KeypadProvider';
-import type { BulkRow } from '../../domain/bulkRow';
+import type { BulkRow } from '../../domain/rounds/bulkRow';
 import { findFieldRowIndex } from './bulkFields';
 import type { RowFilter } from './rowFilter';
 

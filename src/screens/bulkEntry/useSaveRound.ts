@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { showSuccessToast } from '../../components/toasts/showToast';
-import type { BulkSummary } from '../../domain/bulkSummary';
-import type { RoundKey } from '../../domain/round';
+import type { BulkSummary } from '../../domain/rounds/bulkSummary';
+import type { RoundKey } from '../../domain/rounds/round';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { useOfferUndo } from '../../hooks/useOfferUndo';
 import { joinDetails } from '../../i18n/formatters';

@@ -12,7 +12,7 @@ import { LoadingSkeleton } from '../../components/states/LoadingSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
 import { StatusPage } from '../../components/states/StatusMessage';
 import { type Customer, CUSTOMER_TYPES } from '../../domain/customer';
-import { countCustomers } from '../../domain/customerList';
+import { countCustomers } from '../../domain/customers/customerList';
 import { useRoutes, useTabCustomers } from '../../hooks/ledgerQueries';
 import { joinDetails } from '../../i18n/formatters';
 import { FilteredCustomerList } from './list/FilteredCustomerList';

@@ -8,7 +8,7 @@ import { Chip } from '../../components/Chip';
 import { AppDialog } from '../../components/dialogs/AppDialog';
 import { MoneyFigure } from '../../components/Figure';
 import { UpiQrCode } from '../../components/UpiQrCode';
-import type { UpiRequest } from '../../domain/upi';
+import type { UpiRequest } from '../../domain/bills/upi';
 
 const QR_CODE_SIZE = 232;
 

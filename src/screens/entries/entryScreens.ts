@@ -1,7 +1,7 @@
 import type { LedgerDate } from '../../domain/dates';
 import type { MilkType, Shift } from '../../domain/milk';
 import type { PaymentDirection } from '../../domain/records';
-import type { RoundKey } from '../../domain/round';
+import type { RoundKey } from '../../domain/rounds/round';
 import { SHEET_OPTIONS } from '../../navigation/sheetOptions';
 import { QueueScreen } from '../queue/QueueScreen';
 import { AdjustmentSheet } from './AdjustmentSheet';

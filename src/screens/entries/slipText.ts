@@ -1,4 +1,4 @@
-import { getCustomerLanguage } from '../../domain/billStatement';
+import { getCustomerLanguage } from '../../domain/bills/billStatement';
 import type { Business } from '../../domain/business';
 import type { Customer } from '../../domain/customer';
 import { formatExactRupees } from '../../domain/numberFormat';

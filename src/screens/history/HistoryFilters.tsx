@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip, ChipFace, ChipRow } from '../../components/Chip';
 import { DateField } from '../../components/forms/DateField';
 import { OptionPicker } from '../../components/OptionPicker';
-import { HISTORY_TYPES } from '../../domain/history';
+import { HISTORY_TYPES } from '../../domain/reports/history';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { SCREEN_MARGIN } from '../../styles/metrics';
 import { HISTORY_PERIODS, type HistoryFormValues } from './historyPeriods';

@@ -8,7 +8,7 @@ import { BillRow } from '../../components/BillRow';
 import { RowList } from '../../components/layout/RowList';
 import { RowSeparator } from '../../components/ListRow';
 import { RecordRow } from '../../components/RecordRow';
-import type { HistoryFilter } from '../../domain/history';
+import type { HistoryFilter } from '../../domain/reports/history';
 import { useToday } from '../../hooks/useToday';
 import { formatRelativeDate } from '../../i18n/formatters';
 import { SCREEN_MARGIN } from '../../styles/metrics';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Figure, LitreFigure, MoneyFigure } from '../../components/Figure';
 import { Stat, StatGroup, StatStrip } from '../../components/StatStrip';
-import type { HistoryFilter, HistoryTotals, HistoryType } from '../../domain/history';
 import { ENTRY_KINDS } from '../../domain/milk';
+import type { HistoryFilter, HistoryTotals, HistoryType } from '../../domain/reports/history';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { MILK_LABEL_KEYS } from '../../i18n/recordText';
 

@@ -6,7 +6,7 @@ import {
   getMonthRange,
   type LedgerDate,
 } from '../../domain/dates';
-import type { HistoryType } from '../../domain/history';
+import type { HistoryType } from '../../domain/reports/history';
 
 export const HISTORY_PERIODS = ['today', 'thisMonth', 'lastMonth', 'allDates', 'custom'] as const;
 

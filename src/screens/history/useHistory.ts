@@ -6,7 +6,7 @@ import {
 
 import { groupBy } from '../../domain/collections';
 import type { LedgerDate } from '../../domain/dates';
-import type { HistoryCursor, HistoryFilter } from '../../domain/history';
+import type { HistoryCursor, HistoryFilter } from '../../domain/reports/history';
 import { LEDGER_QUERY_OPTIONS, toLedgerQueryKey } from '../../hooks/useLedgerQuery';
 import { useServices } from '../../hooks/useServices';
 import type { HistoryItem, HistoryPage } from '../../services/reports/historyService';

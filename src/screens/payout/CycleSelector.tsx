@@ -10,7 +10,7 @@ import {
   type CycleLength,
   getCycle,
   getLastCompleteCycle,
-} from '../../domain/billPeriods';
+} from '../../domain/bills/billPeriods';
 import { addDays, type DateRange, type LedgerDate } from '../../domain/dates';
 import { useToday } from '../../hooks/useToday';
 import { formatDateRange } from '../../i18n/formatters';

@@ -8,8 +8,7 @@ import { BillStatusTag } from '../../components/BillRow';
 import { Card } from '../../components/Card';
 import { MoneyFigure } from '../../components/Figure';
 import { ListRow } from '../../components/ListRow';
-import { isSamePeriod } from '../../domain/billPeriods';
-import type { DateRange } from '../../domain/dates';
+import { isSamePeriod } from '../../domain/bills/billPeriods';
 import {
   calculateAmountsForRecovery,
   getCarryOverPaise,
@@ -17,7 +16,8 @@ import {
   type PayoutLine,
   type PendingPayout,
   type RecordedPayout,
-} from '../../domain/payout';
+} from '../../domain/bills/payout';
+import type { DateRange } from '../../domain/dates';
 import { formatDateRange, formatLitres, joinDetails } from '../../i18n/formatters';
 import { GAP } from '../../styles/metrics';
 import { AmountLine } from '../bills/AmountLine';

@@ -9,14 +9,14 @@ import { ButtonRow } from '../../components/buttons/ButtonRow';
 import { MoneyFigure } from '../../components/Figure';
 import { HeroCard } from '../../components/HeroCard';
 import { InlineNotice } from '../../components/InlineNotice';
-import type { BatchFilter } from '../../domain/billDraft';
-import type { DateRange } from '../../domain/dates';
+import type { BatchFilter } from '../../domain/bills/billDraft';
 import {
   applyRecoveries,
   type PayoutSheet,
   type Recoveries,
   sumPayoutLines,
-} from '../../domain/payout';
+} from '../../domain/bills/payout';
+import type { DateRange } from '../../domain/dates';
 import { ALL_ROUTES } from '../../domain/route';
 import { useToday } from '../../hooks/useToday';
 import { formatLitres, joinDetails } from '../../i18n/formatters';

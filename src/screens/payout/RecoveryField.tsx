@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { KeypadInput } from '../../components/keypad/KeypadInput';
+import type { PendingPayout } from '../../domain/bills/payout';
 import { formatRupees } from '../../domain/numberFormat';
-import type { PendingPayout } from '../../domain/payout';
 import { CONTROL_RADIUS, TOUCH_TARGET_SIZE } from '../../styles/metrics';
 import { scaleTextWidth } from '../../styles/typography';
 import { getRecoveryFieldId, type RecoveryForm } from './useRecoveries';

@@ -1,9 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  getMaxRecoveryPaise,
+  type PendingPayout,
+  type Recoveries,
+} from '../../domain/bills/payout';
 import { allowEmpty, allowZero, parseAmountPaise } from '../../domain/inputParsers';
 import { formatRupees, toAmountText } from '../../domain/numberFormat';
-import { getMaxRecoveryPaise, type PendingPayout, type Recoveries } from '../../domain/payout';
 import { describeInputError } from '../../i18n/errorMessages';
 
 /** `paise` is 0 while `text` is invalid. */

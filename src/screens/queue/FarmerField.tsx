@@ -10,7 +10,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { StatusTag } from '../../components/StatusTag';
 import type { Customer } from '../../domain/customer';
 import type { MilkType } from '../../domain/milk';
-import { type FarmerQueue, sumRecordedCentilitres } from '../../domain/queue';
+import { type FarmerQueue, sumRecordedCentilitres } from '../../domain/rounds/queue';
 import { formatLitres } from '../../i18n/formatters';
 import { CARD_RADIUS, GAP, SCREEN_MARGIN, SHEET_RADIUS } from '../../styles/metrics';
 import type { QueueEntry } from './useQueueEntry';

@@ -12,7 +12,7 @@ import { SearchField } from '../../components/SearchField';
 import { NoCustomerMatch } from '../../components/states/NoCustomerMatch';
 import { StatusTag } from '../../components/StatusTag';
 import { type Customer, matchesCustomerSearch } from '../../domain/customer';
-import { type FarmerQueue, sumRecordedCentilitres } from '../../domain/queue';
+import { type FarmerQueue, sumRecordedCentilitres } from '../../domain/rounds/queue';
 import { useAndroidBackButton } from '../../hooks/useAndroidBackButton';
 import { SCREEN_MARGIN } from '../../styles/metrics';
 

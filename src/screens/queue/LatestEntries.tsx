@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { RecordRow } from '../../components/RecordRow';
 import { SectionTitle } from '../../components/SectionTitle';
-import type { FarmerQueue } from '../../domain/queue';
+import type { FarmerQueue } from '../../domain/rounds/queue';
 
 const LATEST_ENTRY_COUNT = 5;
 

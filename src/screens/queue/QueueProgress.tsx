@@ -6,7 +6,7 @@ import { Chip, ChipRow } from '../../components/Chip';
 import { InlineNotice } from '../../components/InlineNotice';
 import { SectionTitle } from '../../components/SectionTitle';
 import type { Customer } from '../../domain/customer';
-import type { FarmerQueue } from '../../domain/queue';
+import type { FarmerQueue } from '../../domain/rounds/queue';
 import { joinDetails } from '../../i18n/formatters';
 import { QueueTotalsCard } from './QueueTotalsCard';
 

@@ -6,7 +6,7 @@ import { Card } from '../../components/Card';
 import { Figure, LitreFigure, MoneyFigure } from '../../components/Figure';
 import { Stat, StatGroup } from '../../components/StatStrip';
 import { toReadingText } from '../../domain/numberFormat';
-import type { QueueTotals } from '../../domain/queue';
+import type { QueueTotals } from '../../domain/rounds/queue';
 
 /** A card, because a `StatStrip` has the colour of the input fields above it. */
 export function QueueTotalsCard({ totals }: { totals: QueueTotals }): ReactNode {

@@ -17,7 +17,7 @@ import { RowList } from '../../components/layout/RowList';
 import { LinkRow, RowSeparator } from '../../components/ListRow';
 import { splitIntoChunks } from '../../domain/collections';
 import type { ChartCell, RateChart } from '../../domain/rateChart';
-import { listIrregularCells } from '../../domain/rateChartReview';
+import { listIrregularCells } from '../../domain/rateCharts/rateChartReview';
 import { GAP, MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '../../styles/metrics';
 import { ChartHeaderRow, ChartRateRow, FAT_COLUMN_WIDTH } from './ChartRows';
 import { formatStepRange, getColumnReadingLabel } from './chartText';

@@ -13,8 +13,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { TitledCard } from '../../components/TitledCard';
 import { CHART_AXES } from '../../domain/rateChart';
-import type { ReadingName } from '../../domain/rateChartCells';
-import { type ChartFormula, generateRateChart } from '../../domain/rateChartEdits';
+import type { ReadingName } from '../../domain/rateCharts/rateChartCells';
+import { type ChartFormula, generateRateChart } from '../../domain/rateCharts/rateChartEdits';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { GAP } from '../../styles/metrics';
 import {

@@ -17,7 +17,7 @@ import { showSuccessToast } from '../../components/toasts/showToast';
 import { groupBy } from '../../domain/collections';
 import { MILK_TYPES } from '../../domain/milk';
 import type { StoredRateChart } from '../../domain/rateChart';
-import { type ChartStatus, getChartStatus } from '../../domain/rateChartReview';
+import { type ChartStatus, getChartStatus } from '../../domain/rateCharts/rateChartReview';
 import { usePriceDefaults } from '../../hooks/ledgerQueries';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';

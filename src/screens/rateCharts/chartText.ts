@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { formatReading, formatRupees } from '../../domain/numberFormat';
 import type { ChartCell, RateChart } from '../../domain/rateChart';
-import { getRateRangePaise } from '../../domain/rateChartReview';
+import { getRateRangePaise } from '../../domain/rateCharts/rateChartReview';
 import { joinDetails } from '../../i18n/formatters';
 import { describeReadings } from '../../i18n/recordText';
 

@@ -10,8 +10,8 @@ import {
   parseSnfTenths,
 } from '../../domain/inputParsers';
 import type { ChartAxes } from '../../domain/rateChart';
-import type { ReadingName } from '../../domain/rateChartCells';
-import type { AxisFormula, ChartFormula } from '../../domain/rateChartEdits';
+import type { ReadingName } from '../../domain/rateCharts/rateChartCells';
+import type { AxisFormula, ChartFormula } from '../../domain/rateCharts/rateChartEdits';
 import { createFieldSchema } from '../../domain/schemas';
 
 type AxisTexts = Record<'minimum' | 'maximum' | 'base' | 'increment', string>;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { DUE_DIRECTIONS, type DueDirection } from '../../domain/dues';
+import { DUE_DIRECTIONS, type DueDirection } from '../../domain/reports/dues';
 
 type Props = { value: DueDirection; onChange: (direction: DueDirection) => void };
 

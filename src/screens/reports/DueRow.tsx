@@ -7,7 +7,7 @@ import { TextBadge } from '../../components/Badges';
 import { BalanceSummary } from '../../components/BalanceSummary';
 import { ListRow } from '../../components/ListRow';
 import { countDaysBetween, type LedgerDate } from '../../domain/dates';
-import type { Due } from '../../domain/dues';
+import type { Due } from '../../domain/reports/dues';
 
 function describeLastPayment(t: TFunction, { lastPaymentDate }: Due, today: LedgerDate): string {
   if (lastPaymentDate === null) {

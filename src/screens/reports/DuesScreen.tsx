@@ -11,7 +11,7 @@ import { Screen } from '../../components/layout/Screen';
 import { QueryContent } from '../../components/states/QueryContent';
 import { StatusPage } from '../../components/states/StatusMessage';
 import { Stat, StatStrip } from '../../components/StatStrip';
-import type { DueDirection, DueLists } from '../../domain/dues';
+import type { DueDirection, DueLists } from '../../domain/reports/dues';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/screenParams';
 import { GAP, SCREEN_MARGIN } from '../../styles/metrics';

@@ -10,7 +10,7 @@ import { MOVEMENT_BADGES } from '../../components/ledgerIcons';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { ENTRY_KINDS, type EntryKind, type MilkType } from '../../domain/milk';
-import type { MilkSummary, MonthReport } from '../../domain/monthReport';
+import type { MilkSummary, MonthReport } from '../../domain/reports/monthReport';
 import { formatLitres, joinDetails } from '../../i18n/formatters';
 import { describeReadings, MILK_LABEL_KEYS } from '../../i18n/recordText';
 

@@ -14,7 +14,7 @@ import { LoadingSkeleton } from '../../components/states/LoadingSkeleton';
 import { QueryContent } from '../../components/states/QueryContent';
 import { hasFarmers } from '../../domain/businessProfile';
 import { getMonth, type LedgerMonth } from '../../domain/dates';
-import type { MonthlyMilk } from '../../domain/monthReport';
+import type { MonthlyMilk } from '../../domain/reports/monthReport';
 import { useTabCustomers } from '../../hooks/ledgerQueries';
 import { useToday } from '../../hooks/useToday';
 import { ChartCard } from './ChartCard';

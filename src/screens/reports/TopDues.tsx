@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { RowCard } from '../../components/Card';
 import { SectionTitle } from '../../components/SectionTitle';
-import { DUE_DIRECTIONS, type DueDirection, type DueLists } from '../../domain/dues';
+import { DUE_DIRECTIONS, type DueDirection, type DueLists } from '../../domain/reports/dues';
 import { useToday } from '../../hooks/useToday';
 import { DueDirectionToggle } from './DueDirectionToggle';
 import { DueRow } from './DueRow';

@@ -2,8 +2,8 @@ import type { TFunction } from 'i18next';
 
 import { getDayOfMonth } from '../../domain/dates';
 import type { EntryKind } from '../../domain/milk';
-import type { MonthlyMilk, MonthReport } from '../../domain/monthReport';
-import type { MilkTotal } from '../../domain/totals';
+import type { MonthlyMilk, MonthReport } from '../../domain/reports/monthReport';
+import type { MilkTotal } from '../../domain/reports/totals';
 import {
   formatDateRange,
   formatFullDate,

@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { LedgerMonth } from '../../domain/dates';
-import type { DueLists } from '../../domain/dues';
-import type { MonthlyMilk, MonthReport } from '../../domain/monthReport';
+import type { DueLists } from '../../domain/reports/dues';
+import type { MonthlyMilk, MonthReport } from '../../domain/reports/monthReport';
 import { useLedgerQuery } from '../../hooks/useLedgerQuery';
 import { useTabQuery } from '../../hooks/useTabQuery';
 

@@ -1,5 +1,5 @@
 import type { LedgerMonth } from '../../domain/dates';
-import type { DueDirection } from '../../domain/dues';
+import type { DueDirection } from '../../domain/reports/dues';
 import { SHEET_OPTIONS } from '../../navigation/sheetOptions';
 import { HistoryCustomerScreen } from '../history/HistoryCustomerScreen';
 import { HistoryScreen } from '../history/HistoryScreen';

@@ -14,7 +14,7 @@ import { StatusPage } from '../../components/states/StatusMessage';
 import { showSuccessToast } from '../../components/toasts/showToast';
 import { type Customer, isOnRoute } from '../../domain/customer';
 import type { Shift } from '../../domain/milk';
-import { listRoundCustomers } from '../../domain/roundSelection';
+import { listRoundCustomers } from '../../domain/rounds/roundSelection';
 import { ALL_ROUTES, type Route, type RouteFilter } from '../../domain/route';
 import { useCustomers, useRoutes } from '../../hooks/ledgerQueries';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';

@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StatusTag } from '../../components/StatusTag';
 import { showUndoToast } from '../../components/toasts/showToast';
-import type { AwayPeriod } from '../../domain/schedule';
+import type { AwayPeriod } from '../../domain/rounds/schedule';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { useToday } from '../../hooks/useToday';
 import { formatDateRange } from '../../i18n/formatters';

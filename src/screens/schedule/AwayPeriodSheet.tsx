@@ -10,7 +10,7 @@ import { SheetHeader } from '../../components/layout/Headers';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { Sheet } from '../../components/layout/Sheet';
 import { addDays, ALL_DATES, type DateRange } from '../../domain/dates';
-import { awayRangeSchema } from '../../domain/schedule';
+import { awayRangeSchema } from '../../domain/rounds/schedule';
 import { useCustomer } from '../../hooks/ledgerQueries';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';

@@ -13,7 +13,7 @@ import { QuantityStepper } from '../../components/keypad/QuantityStepper';
 import { SHIFT_ICONS } from '../../components/ledgerIcons';
 import { addDays } from '../../domain/dates';
 import { parseQuantityCentilitres } from '../../domain/inputParsers';
-import { DELIVERY_FREQUENCIES, hasWeekday, toggleWeekday } from '../../domain/schedule';
+import { DELIVERY_FREQUENCIES, hasWeekday, toggleWeekday } from '../../domain/rounds/schedule';
 import { useToday } from '../../hooks/useToday';
 import { describeInputError } from '../../i18n/errorMessages';
 import { joinDetails, WEEKDAY_KEYS } from '../../i18n/formatters';

@@ -9,7 +9,7 @@ import {
   isDeliveryDay,
   type UsualQuantity,
   usualQuantitySchema,
-} from '../../domain/schedule';
+} from '../../domain/rounds/schedule';
 import { createFieldSchema } from '../../domain/schemas';
 import type { ScheduleSlot } from '../../services/rounds/scheduleService';
 

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { countDaysBetween, type DateRange, type LedgerDate } from '../../domain/dates';
-import { type AwayPeriod, hasWeekday, type UsualQuantity } from '../../domain/schedule';
+import { type AwayPeriod, hasWeekday, type UsualQuantity } from '../../domain/rounds/schedule';
 import { formatLitres, formatShortDate, joinDetails, WEEKDAY_KEYS } from '../../i18n/formatters';
 import { describeMilkType } from '../../i18n/recordText';
 import type { ScheduleSlot } from '../../services/rounds/scheduleService';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { LitreFigure, MoneyFigure } from '../../components/Figure';
 import { MOVEMENT_BADGES } from '../../components/ledgerIcons';
 import { IconStat, StatGrid } from '../../components/StatStrip';
-import type { DayTotals } from '../../domain/roundProgress';
+import type { DayTotals } from '../../domain/rounds/roundProgress';
 
 export function DayTotalsCard({ totals }: { totals: DayTotals }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '../../components/buttons/AppButton';
 import { StatusMessage, StatusPage } from '../../components/states/StatusMessage';
-import type { RoundKey } from '../../domain/round';
+import type { RoundKey } from '../../domain/rounds/round';
 import { ALL_ROUTES, NO_ROUTE } from '../../domain/route';
 
 export function FirstCustomerPage(): ReactNode {

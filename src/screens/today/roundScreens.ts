@@ -1,4 +1,4 @@
-import type { RoundKey } from '../../domain/round';
+import type { RoundKey } from '../../domain/rounds/round';
 import { SHEET_OPTIONS } from '../../navigation/sheetOptions';
 import { BulkEntryScreen } from '../bulkEntry/BulkEntryScreen';
 import { AwayPeriodSheet } from '../schedule/AwayPeriodSheet';

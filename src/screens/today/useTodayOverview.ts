@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import type { LedgerDate } from '../../domain/dates';
 import type { Shift } from '../../domain/milk';
-import type { RoundKey } from '../../domain/round';
+import type { RoundKey } from '../../domain/rounds/round';
 import { useLedgerMutation } from '../../hooks/useLedgerMutation';
 import { useTabQuery } from '../../hooks/useTabQuery';
 import type { TodayOverview, TodaySelection } from '../../services/rounds/todayService';

@@ -10,7 +10,7 @@ import { milkPricesSchema, priceSettingsSchema } from '../../domain/prices';
 import { calculateAmountPaise, PRICING_MODES } from '../../domain/pricing';
 import { CHART_AXES } from '../../domain/rateChart';
 import { ADJUSTMENT_KINDS, PAYMENT_DIRECTIONS, PAYMENT_MODES } from '../../domain/records';
-import { ALL_WEEKDAYS_MASK, DELIVERY_FREQUENCIES } from '../../domain/schedule';
+import { ALL_WEEKDAYS_MASK, DELIVERY_FREQUENCIES } from '../../domain/rounds/schedule';
 import {
   amountSchema,
   clrSchema,

@@ -5,7 +5,7 @@ import {
 } from '../../database/bills';
 import { selectCustomers } from '../../database/customers';
 import type { SqlExecutor } from '../../database/sqlExecutor';
-import type { Bill, BillSummary, SendProgress } from '../../domain/bill';
+import type { Bill, BillSummary, SendProgress } from '../../domain/bills/bill';
 import {
   type BatchExclusion,
   type BatchFilter,
@@ -13,8 +13,8 @@ import {
   type BillDraft,
   isBillable,
   matchesBatchFilter,
-} from '../../domain/billDraft';
-import { assertValidPeriod, listUnbilledPeriods } from '../../domain/billPeriods';
+} from '../../domain/bills/billDraft';
+import { assertValidPeriod, listUnbilledPeriods } from '../../domain/bills/billPeriods';
 import { groupBy } from '../../domain/collections';
 import type { Customer } from '../../domain/customer';
 import type { DateRange } from '../../domain/dates';

@@ -1,8 +1,8 @@
 import { selectTotalsByCustomer } from '../../database/billTotals';
 import type { SqlExecutor } from '../../database/sqlExecutor';
-import { calculateBillFigures } from '../../domain/bill';
-import type { BillDraft, BillTarget } from '../../domain/billDraft';
-import { getPeriodKey } from '../../domain/billPeriods';
+import { calculateBillFigures } from '../../domain/bills/bill';
+import type { BillDraft, BillTarget } from '../../domain/bills/billDraft';
+import { getPeriodKey } from '../../domain/bills/billPeriods';
 import { groupBy } from '../../domain/collections';
 import { getRangeAfter } from '../../domain/dates';
 

@@ -1,7 +1,7 @@
 import { selectMovementTotals } from '../../database/billTotals';
 import { selectCustomer } from '../../database/customers';
 import type { SqlExecutor } from '../../database/sqlExecutor';
-import { type Bill, type BillFigures, calculateBillFigures } from '../../domain/bill';
+import { type Bill, type BillFigures, calculateBillFigures } from '../../domain/bills/bill';
 import type { Customer } from '../../domain/customer';
 import { type DateRange, getRangeAfter } from '../../domain/dates';
 

@@ -1,5 +1,5 @@
 import { selectAffectedBills, updateBill } from '../../database/bills';
-import { type Bill, formatBillNumber } from '../../domain/bill';
+import { type Bill, formatBillNumber } from '../../domain/bills/bill';
 import type { LedgerDate } from '../../domain/dates';
 import { BillChangeError } from '../../domain/errors';
 import type { LedgerTransaction } from '../serviceContext';

@@ -1,14 +1,14 @@
 import { updateBill } from '../../database/bills';
 import { selectBusiness } from '../../database/business';
-import { formatBillNumber } from '../../domain/bill';
-import type { BatchFilter } from '../../domain/billDraft';
-import { getCustomerLanguage, type IssuedStatement } from '../../domain/billStatement';
+import { formatBillNumber } from '../../domain/bills/bill';
+import type { BatchFilter } from '../../domain/bills/billDraft';
+import { getCustomerLanguage, type IssuedStatement } from '../../domain/bills/billStatement';
+import { applyRecoveries, type Recoveries } from '../../domain/bills/payout';
 import type { LanguageCode } from '../../domain/business';
 import { splitIntoChunks } from '../../domain/collections';
 import type { DateRange } from '../../domain/dates';
 import { buildFileName } from '../../domain/fileNames';
 import type { Html } from '../../domain/html';
-import { applyRecoveries, type Recoveries } from '../../domain/payout';
 import { getTranslator } from '../../i18n';
 import type { FilePath, OutgoingFile } from '../../platform/files';
 import { runLedgerTransaction, type ServiceContext } from '../serviceContext';

@@ -7,15 +7,15 @@ import {
 import { selectBusiness } from '../../database/business';
 import { selectCustomer } from '../../database/customers';
 import type { SqlExecutor } from '../../database/sqlExecutor';
-import { type Bill, BillError, type BillSummary } from '../../domain/bill';
-import { type BillTarget, isBillable } from '../../domain/billDraft';
+import { type Bill, BillError, type BillSummary } from '../../domain/bills/bill';
+import { type BillTarget, isBillable } from '../../domain/bills/billDraft';
 import {
   assertValidPeriod,
   getPeriodKey,
   isSamePeriod,
   listUnbilledPeriods,
-} from '../../domain/billPeriods';
-import type { BillStatement, IssuedStatement } from '../../domain/billStatement';
+} from '../../domain/bills/billPeriods';
+import type { BillStatement, IssuedStatement } from '../../domain/bills/billStatement';
 import { type DateRange, getMonthRange, type LedgerMonth } from '../../domain/dates';
 import {
   type LedgerTransaction,

@@ -5,7 +5,12 @@ import {
 } from '../../database/billTotals';
 import type { SqlExecutor } from '../../database/sqlExecutor';
 import type { MovementTotals } from '../../domain/balance';
-import { type Bill, type BillSummary, calculateDueFigures, getBillStatus } from '../../domain/bill';
+import {
+  type Bill,
+  type BillSummary,
+  calculateDueFigures,
+  getBillStatus,
+} from '../../domain/bills/bill';
 import { groupBy } from '../../domain/collections';
 import { getRangeAfter } from '../../domain/dates';
 

@@ -14,17 +14,17 @@ import {
   type BillFigures,
   type BillPayout,
   NO_PAYOUT,
-} from '../../domain/bill';
-import type { BillDraft } from '../../domain/billDraft';
-import { getPeriodKey, toPeriod } from '../../domain/billPeriods';
-import { groupBy } from '../../domain/collections';
-import { getYear } from '../../domain/dates';
-import { createId } from '../../domain/ids';
+} from '../../domain/bills/bill';
+import type { BillDraft } from '../../domain/bills/billDraft';
+import { getPeriodKey, toPeriod } from '../../domain/bills/billPeriods';
 import {
   calculateAmountsForPayment,
   calculatePayoutBasis,
   toBillPayout,
-} from '../../domain/payout';
+} from '../../domain/bills/payout';
+import { groupBy } from '../../domain/collections';
+import { getYear } from '../../domain/dates';
+import { createId } from '../../domain/ids';
 import type { LedgerTransaction } from '../serviceContext';
 import { loadCurrentBillFigures } from './billFigures';
 

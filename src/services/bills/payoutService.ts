@@ -2,16 +2,14 @@ import { hasUnpaidSellers } from '../../database/bills';
 import { selectCustomer } from '../../database/customers';
 import { findDeviceValue, saveDeviceValue } from '../../database/deviceState';
 import type { SqlExecutor } from '../../database/sqlExecutor';
-import { BillError, type BillPayout } from '../../domain/bill';
-import type { BillTarget } from '../../domain/billDraft';
+import { BillError, type BillPayout } from '../../domain/bills/bill';
+import type { BillTarget } from '../../domain/bills/billDraft';
 import {
   assertValidPeriod,
   CYCLE_LENGTHS,
   type CycleLength,
   getLastCompleteCycle,
-} from '../../domain/billPeriods';
-import type { DateRange, LedgerDate } from '../../domain/dates';
-import { createId } from '../../domain/ids';
+} from '../../domain/bills/billPeriods';
 import {
   calculateAmountsForRecovery,
   type PayoutAmounts,
@@ -19,7 +17,9 @@ import {
   type PayoutSheet,
   type PendingPayout,
   toBillPayout,
-} from '../../domain/payout';
+} from '../../domain/bills/payout';
+import type { DateRange, LedgerDate } from '../../domain/dates';
+import { createId } from '../../domain/ids';
 import { paymentDraftSchema, type PaymentMode } from '../../domain/records';
 import { validateInput } from '../../domain/schemas';
 import { insertNewRecords } from '../records/recordWrites';

@@ -2,20 +2,20 @@ import { selectCustomerIdsPaidAfter, selectPeriodBills } from '../../database/bi
 import { selectPaymentsAfter } from '../../database/billTotals';
 import { selectCustomers } from '../../database/customers';
 import type { SqlExecutor } from '../../database/sqlExecutor';
-import type { Bill } from '../../domain/bill';
-import { type BillDraft, type BillTarget, isBillable } from '../../domain/billDraft';
-import { toPeriod } from '../../domain/billPeriods';
-import { groupBy } from '../../domain/collections';
-import type { Customer } from '../../domain/customer';
-import { addDays, type DateRange } from '../../domain/dates';
+import type { Bill } from '../../domain/bills/bill';
+import { type BillDraft, type BillTarget, isBillable } from '../../domain/bills/billDraft';
+import { toPeriod } from '../../domain/bills/billPeriods';
 import {
   calculatePayoutBasis,
   findPayoutAmounts,
   type PayoutSheet,
   type PendingPayout,
   type RecordedPayout,
-} from '../../domain/payout';
-import { suggestRecoveryPaise } from '../../domain/payoutRecovery';
+} from '../../domain/bills/payout';
+import { suggestRecoveryPaise } from '../../domain/bills/payoutRecovery';
+import { groupBy } from '../../domain/collections';
+import type { Customer } from '../../domain/customer';
+import { addDays, type DateRange } from '../../domain/dates';
 import { loadBillDrafts } from './billDrafts';
 import { loadBillSummaries } from './billStatuses';
 

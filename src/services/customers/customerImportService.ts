@@ -12,8 +12,8 @@ import { buildFileName } from '../../domain/fileNames';
 import { createId } from '../../domain/ids';
 import type { Shift } from '../../domain/milk';
 import type { PriceDefaults } from '../../domain/prices';
+import { ALL_WEEKDAYS_MASK } from '../../domain/rounds/schedule';
 import { getNextSortOrder, type Route } from '../../domain/route';
-import { ALL_WEEKDAYS_MASK } from '../../domain/schedule';
 import { type FilePath, TRANSFER_DIRECTORY } from '../../platform/files';
 import {
   type LedgerTransaction,

@@ -14,7 +14,7 @@ import {
 import type { SqlExecutor } from '../../database/sqlExecutor';
 import { sumReceivableChangePaise } from '../../domain/balance';
 import type { Customer, CustomerDraft, CustomerStatus } from '../../domain/customer';
-import { buildCustomerMonth, type CustomerMonth } from '../../domain/customerMonth';
+import { buildCustomerMonth, type CustomerMonth } from '../../domain/customers/customerMonth';
 import { getMonthRange, getRangeAfter, type LedgerMonth } from '../../domain/dates';
 import { LedgerError } from '../../domain/errors';
 import type { BillChangeOptions } from '../bills/billInvalidation';

@@ -14,7 +14,7 @@ import {
   getRouteId,
   listCustomerShifts,
 } from '../../domain/customer';
-import { listFreeCustomerNumbers } from '../../domain/customerNumbers';
+import { listFreeCustomerNumbers } from '../../domain/customers/customerNumbers';
 import { ALL_DATES } from '../../domain/dates';
 import { LedgerError } from '../../domain/errors';
 import { createId } from '../../domain/ids';

@@ -2,9 +2,9 @@ import { selectCustomers } from '../../database/customers';
 import { selectCustomerPurchases, selectShiftPurchases } from '../../database/milkEntries';
 import { selectPriceBook } from '../../database/prices';
 import { addDays, type LedgerDate } from '../../domain/dates';
-import { buildFarmerQueue, type FarmerQueue } from '../../domain/queue';
 import type { MilkEntry } from '../../domain/records';
-import type { RoundKey } from '../../domain/round';
+import { buildFarmerQueue, type FarmerQueue } from '../../domain/rounds/queue';
+import type { RoundKey } from '../../domain/rounds/round';
 import type { ServiceContext } from '../serviceContext';
 
 const RECENT_DAY_COUNT = 10;

@@ -2,9 +2,9 @@ import type { TFunction } from 'i18next';
 
 import type { HistoryRow } from '../../database/history';
 import type { CsvRow } from '../../domain/csvExport';
-import type { Due } from '../../domain/dues';
 import { formatFixedDecimal, toReadingText } from '../../domain/numberFormat';
 import type { RecordType } from '../../domain/records';
+import type { Due } from '../../domain/reports/dues';
 import { joinDetails } from '../../i18n/formatters';
 import { describeMilkType } from '../../i18n/recordText';
 

@@ -5,14 +5,14 @@ import {
   selectHistoryTotals,
 } from '../../database/history';
 import type { SqlExecutor } from '../../database/sqlExecutor';
-import type { BillSummary } from '../../domain/bill';
+import type { BillSummary } from '../../domain/bills/bill';
+import type { RecordType } from '../../domain/records';
 import {
   compareNewestFirst,
   type HistoryCursor,
   type HistoryFilter,
   type HistoryTotals,
-} from '../../domain/history';
-import type { RecordType } from '../../domain/records';
+} from '../../domain/reports/history';
 import { loadBillSummaries } from '../bills/billStatuses';
 import type { ServiceContext } from '../serviceContext';
 

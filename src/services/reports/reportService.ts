@@ -5,9 +5,13 @@ import {
   selectMonthlyMilkTotals,
 } from '../../database/reports';
 import { addMonths, getMonthRange, type LedgerMonth } from '../../domain/dates';
-import { type DueLists, splitDues } from '../../domain/dues';
-import { buildMonthReport, type MonthlyMilk, type MonthReport } from '../../domain/monthReport';
-import { sumMilkTotals } from '../../domain/totals';
+import { type DueLists, splitDues } from '../../domain/reports/dues';
+import {
+  buildMonthReport,
+  type MonthlyMilk,
+  type MonthReport,
+} from '../../domain/reports/monthReport';
+import { sumMilkTotals } from '../../domain/reports/totals';
 import type { ServiceContext } from '../serviceContext';
 
 const MONTHS_PER_YEAR = 12;

@@ -1,6 +1,4 @@
 import { deleteShiftRows, insertSkippedRows, upsertDraft } from '../../database/rounds';
-import { type BulkRowChange, type BulkRowState, evaluateBulkRow } from '../../domain/bulkRow';
-import { isCarriedOver, isEntryWritten, isRowZeroed } from '../../domain/bulkSummary';
 import { getDefaultEntryKind } from '../../domain/customer';
 import type { LedgerDate } from '../../domain/dates';
 import type { EntryText } from '../../domain/entryInput';
@@ -8,7 +6,13 @@ import { priceEntry } from '../../domain/entryPricing';
 import { LedgerError } from '../../domain/errors';
 import { createId } from '../../domain/ids';
 import type { RecordContent } from '../../domain/records';
-import type { CustomerMilkKey, DatedShift, RoundKey } from '../../domain/round';
+import {
+  type BulkRowChange,
+  type BulkRowState,
+  evaluateBulkRow,
+} from '../../domain/rounds/bulkRow';
+import { isCarriedOver, isEntryWritten, isRowZeroed } from '../../domain/rounds/bulkSummary';
+import type { CustomerMilkKey, DatedShift, RoundKey } from '../../domain/rounds/round';
 import type { BillChangeOptions } from '../bills/billInvalidation';
 import { type RecordWrites, type UndoToken, writeRecords } from '../records/recordWrites';
 import {

@@ -3,13 +3,18 @@ import { selectPriceBook } from '../../database/prices';
 import { selectShiftRecords } from '../../database/rounds';
 import { selectRoutes } from '../../database/routes';
 import type { SqlExecutor } from '../../database/sqlExecutor';
-import type { BulkRow } from '../../domain/bulkRow';
 import { getDefaultEntryKind } from '../../domain/customer';
 import { type PriceBasis, resolvePriceBasis } from '../../domain/entryPricing';
 import type { PriceBook } from '../../domain/prices';
 import type { MilkEntry } from '../../domain/records';
-import { buildRoundRows, isRoundRecorded, type RoundKey, type RoundRow } from '../../domain/round';
-import { listRoundCustomers } from '../../domain/roundSelection';
+import type { BulkRow } from '../../domain/rounds/bulkRow';
+import {
+  buildRoundRows,
+  isRoundRecorded,
+  type RoundKey,
+  type RoundRow,
+} from '../../domain/rounds/round';
+import { listRoundCustomers } from '../../domain/rounds/roundSelection';
 import type { Route } from '../../domain/route';
 import { loadStoredPriceBasis } from '../records/priceBasis';
 

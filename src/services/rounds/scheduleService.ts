@@ -12,7 +12,7 @@ import { type Customer, listCustomerMilkTypes, listCustomerShifts } from '../../
 import { ALL_DATES, type DateRange, type LedgerDate } from '../../domain/dates';
 import { createId } from '../../domain/ids';
 import type { MilkType, Shift } from '../../domain/milk';
-import { excludeHiddenMilks, findByMilkType } from '../../domain/round';
+import { excludeHiddenMilks, findByMilkType } from '../../domain/rounds/round';
 import {
   areRangesContiguous,
   type AwayPeriod,
@@ -20,7 +20,7 @@ import {
   mergeRanges,
   type UsualQuantity,
   usualQuantitySchema,
-} from '../../domain/schedule';
+} from '../../domain/rounds/schedule';
 import { validateInput } from '../../domain/schemas';
 import type { ServiceContext } from '../serviceContext';
 

@@ -8,19 +8,19 @@ import type { SqlExecutor } from '../../database/sqlExecutor';
 import { hasFarmers } from '../../domain/businessProfile';
 import type { LedgerDate } from '../../domain/dates';
 import type { Shift } from '../../domain/milk';
-import { buildRoundRows, type RoundKey } from '../../domain/round';
+import { buildRoundRows, type RoundKey } from '../../domain/rounds/round';
 import {
   calculateProgress,
   type DayTotals,
   listVisits,
   type RoundProgress,
   type RoundVisit,
-} from '../../domain/roundProgress';
+} from '../../domain/rounds/roundProgress';
 import {
   chooseOpeningShift,
   chooseRouteFilter,
   listRoundCustomers,
-} from '../../domain/roundSelection';
+} from '../../domain/rounds/roundSelection';
 import type { RouteFilter, RouteSummary } from '../../domain/route';
 import type { ServiceContext } from '../serviceContext';
 

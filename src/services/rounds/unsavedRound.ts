@@ -2,7 +2,7 @@ import { selectDraftShifts } from '../../database/rounds';
 import type { SqlExecutor } from '../../database/sqlExecutor';
 import { getRouteId } from '../../domain/customer';
 import { addDays, type LedgerDate } from '../../domain/dates';
-import type { RoundKey } from '../../domain/round';
+import type { RoundKey } from '../../domain/rounds/round';
 import { ALL_ROUTES, NO_ROUTE } from '../../domain/route';
 import { loadBulkRound } from './bulkRound';
 

@@ -11,9 +11,9 @@ import { LedgerError } from '../../domain/errors';
 import { createId } from '../../domain/ids';
 import type { PriceSettings } from '../../domain/prices';
 import type { ChartCell, RateChart, RateChartKey, StoredRateChart } from '../../domain/rateChart';
-import { offsetChartRates, replaceChartRate } from '../../domain/rateChartEdits';
 import { parseRateChartRows } from '../../domain/rateChartImport';
-import { hasValidRates } from '../../domain/rateChartReview';
+import { offsetChartRates, replaceChartRate } from '../../domain/rateCharts/rateChartEdits';
+import { hasValidRates } from '../../domain/rateCharts/rateChartReview';
 import { ledgerDateSchema, validateInput } from '../../domain/schemas';
 import {
   type LedgerTransaction,

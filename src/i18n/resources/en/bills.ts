@@ -1,4 +1,4 @@
-import type { BillErrorCode } from '../../../domain/bill';
+import type { BillErrorCode } from '../../../domain/bills/bill';
 
 const errors: Record<BillErrorCode, string> = {
   emptyPeriod: 'There is no milk to bill on these dates.',

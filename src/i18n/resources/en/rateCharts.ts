@@ -1,4 +1,4 @@
-import type { RateChartErrorCode } from '../../../domain/rateChartCells';
+import type { RateChartErrorCode } from '../../../domain/rateCharts/rateChartCells';
 
 const errors: Record<RateChartErrorCode, string> = {
   headerMissing:

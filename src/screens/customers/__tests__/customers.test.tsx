@@ -6,7 +6,6 @@ import {
   pressTestId,
   selectPickerOption,
   typeOnKeypad,
-  waitUntilRemoved,
 } from '../../../../dev/testing/appDriver';
 import { openFirstCustomer, openTab, submitForm } from '../../../../dev/testing/appSteps';
 import {

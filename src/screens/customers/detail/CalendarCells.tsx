@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Touchable } from '../../../components/buttons/Touchable';
+import type { MilkCalendarDay } from '../../../domain/customers/milkCalendar';
 import { getDayOfMonth, type LedgerDate } from '../../../domain/dates';
-import type { MilkCalendarDay } from '../../../domain/milkCalendar';
 import { formatQuantity } from '../../../domain/numberFormat';
 import { formatLitres, formatWeekdayDate, joinDetails } from '../../../i18n/formatters';
 import { PILL_RADIUS, SCREEN_MARGIN } from '../../../styles/metrics';

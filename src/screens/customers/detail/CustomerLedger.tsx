@@ -9,7 +9,7 @@ import { RowList } from '../../../components/layout/RowList';
 import { LinkRow } from '../../../components/ListRow';
 import { SectionTitle } from '../../../components/SectionTitle';
 import type { Customer } from '../../../domain/customer';
-import type { CustomerMonth } from '../../../domain/customerMonth';
+import type { CustomerMonth } from '../../../domain/customers/customerMonth';
 import type { LedgerMonth } from '../../../domain/dates';
 import { GAP } from '../../../styles/metrics';
 import { CustomerBills } from '../../bills/CustomerBills';

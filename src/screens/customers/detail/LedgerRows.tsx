@@ -9,7 +9,7 @@ import { ListRow, RowSeparator } from '../../../components/ListRow';
 import { RecordRow } from '../../../components/RecordRow';
 import { getBalanceStatus } from '../../../domain/balance';
 import type { CustomerType } from '../../../domain/customer';
-import type { CustomerMonth, LedgerLine } from '../../../domain/customerMonth';
+import type { CustomerMonth, LedgerLine } from '../../../domain/customers/customerMonth';
 import { formatRupees } from '../../../domain/numberFormat';
 import { formatMonthName, formatShortDate } from '../../../i18n/formatters';
 

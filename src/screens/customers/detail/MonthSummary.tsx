@@ -7,7 +7,7 @@ import { MOVEMENT_BADGES } from '../../../components/ledgerIcons';
 import { MonthSwitcher } from '../../../components/MonthSwitcher';
 import { SegmentedControl, type SelectOption } from '../../../components/SegmentedControl';
 import { Stat, StatStrip } from '../../../components/StatStrip';
-import type { CustomerMonth } from '../../../domain/customerMonth';
+import type { CustomerMonth } from '../../../domain/customers/customerMonth';
 import { getMonth, type LedgerMonth } from '../../../domain/dates';
 import { useToday } from '../../../hooks/useToday';
 import { MILK_LABEL_KEYS } from '../../../i18n/recordText';

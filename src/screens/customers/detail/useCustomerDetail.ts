@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Customer } from '../../../domain/customer';
-import type { CustomerMonth } from '../../../domain/customerMonth';
+import type { CustomerMonth } from '../../../domain/customers/customerMonth';
 import type { LedgerMonth } from '../../../domain/dates';
 import type { PriceBook } from '../../../domain/prices';
 import type { Route } from '../../../domain/route';

@@ -16,8 +16,8 @@ import {
   getDefaultEntryKind,
   listCustomerShifts,
 } from '../../../domain/customer';
-import { getUsualDueDirection } from '../../../domain/dues';
 import type { MilkType } from '../../../domain/milk';
+import { getUsualDueDirection } from '../../../domain/reports/dues';
 import { NO_ROUTE, type Route } from '../../../domain/route';
 import { GAP } from '../../../styles/metrics';
 import type { CustomerFormApi } from './customerFormSchema';

@@ -12,7 +12,6 @@ import {
   getRouteId,
   listCustomerShifts,
 } from '../../../domain/customer';
-import { DUE_DIRECTIONS, type DueDirection, getUsualDueDirection } from '../../../domain/dues';
 import {
   allowEmpty,
   allowZero,
@@ -25,6 +24,11 @@ import {
 import { MILK_TYPES, type MilkType, type Shift } from '../../../domain/milk';
 import { toAmountText } from '../../../domain/numberFormat';
 import { PRICING_MODES } from '../../../domain/pricing';
+import {
+  DUE_DIRECTIONS,
+  type DueDirection,
+  getUsualDueDirection,
+} from '../../../domain/reports/dues';
 import { NO_ROUTE, type Route } from '../../../domain/route';
 import { createFieldSchema } from '../../../domain/schemas';
 import type { CustomerFormData } from './useCustomerFormData';

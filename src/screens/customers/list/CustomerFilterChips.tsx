@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipFace, ChipRow } from '../../../components/Chip';
 import { getOptionLabel, OptionPicker } from '../../../components/OptionPicker';
 import { listRouteFilterOptions } from '../../../components/routeOptions';
-import type { CustomerFilter, CustomerGroup } from '../../../domain/customerList';
+import type { CustomerFilter, CustomerGroup } from '../../../domain/customers/customerList';
 import { ALL_ROUTES, type Route } from '../../../domain/route';
 
 type Props = {

@@ -9,7 +9,7 @@ import { Touchable } from '../../../components/buttons/Touchable';
 import { Card } from '../../../components/Card';
 import { MoneyFigure } from '../../../components/Figure';
 import type { Customer } from '../../../domain/customer';
-import { sumDuesPaise } from '../../../domain/customerList';
+import { sumDuesPaise } from '../../../domain/customers/customerList';
 import { formatAmount } from '../../../domain/numberFormat';
 import type { ColorName } from '../../../styles/colors';
 import { GAP } from '../../../styles/metrics';

@@ -13,7 +13,7 @@ import {
   countCustomers,
   DEFAULT_CUSTOMER_FILTER,
   filterCustomers,
-} from '../../../domain/customerList';
+} from '../../../domain/customers/customerList';
 import { ALL_ROUTES, NO_ROUTE, type Route } from '../../../domain/route';
 import { CustomerFilterChips } from './CustomerFilterChips';
 import { CustomerListRow } from './CustomerListRow';

@@ -9,8 +9,8 @@ import {
   buildSale,
   createTestLedger,
 } from '../../../../dev/testing/testLedger';
-import { sumDraftDues } from '../../../domain/billDraft';
-import { getPresetPeriod } from '../../../domain/billPeriods';
+import { sumDraftDues } from '../../../domain/bills/billDraft';
+import { getPresetPeriod } from '../../../domain/bills/billPeriods';
 import { getDayOfMonth, listDates } from '../../../domain/dates';
 import { ALL_ROUTES, NO_ROUTE } from '../../../domain/route';
 

@@ -14,7 +14,7 @@ import {
   TODAY,
 } from '../../../../dev/testing/testLedger';
 import { updateBill } from '../../../database/bills';
-import { formatBillNumber } from '../../../domain/bill';
+import { formatBillNumber } from '../../../domain/bills/bill';
 import { listDates } from '../../../domain/dates';
 
 const FIRST_THIRD = { fromDate: '2026-12-01', toDate: '2026-12-10' };

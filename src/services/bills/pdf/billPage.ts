@@ -1,20 +1,20 @@
 import type { TFunction } from 'i18next';
 
 import { sumBy } from '../../../domain/arithmetic';
-import { formatBillNumber } from '../../../domain/bill';
+import { formatBillNumber } from '../../../domain/bills/bill';
 import {
   findUpiRequest,
   type IssuedStatement,
   listMilkGroups,
-} from '../../../domain/billStatement';
+} from '../../../domain/bills/billStatement';
+import { drawQrCode } from '../../../domain/bills/qrCode';
+import { listUnitemizedRecords } from '../../../domain/bills/statementSummary';
+import { buildUpiUri, type UpiRequest } from '../../../domain/bills/upi';
 import type { LanguageCode } from '../../../domain/business';
 import { listDates } from '../../../domain/dates';
 import { buildHtml, type Html, renderHeadingRow, renderRow } from '../../../domain/html';
 import { formatExactRupees } from '../../../domain/numberFormat';
-import { drawQrCode } from '../../../domain/qrCode';
 import type { TypedRecord } from '../../../domain/records';
-import { listUnitemizedRecords } from '../../../domain/statementSummary';
-import { buildUpiUri, type UpiRequest } from '../../../domain/upi';
 import { getTranslator } from '../../../i18n';
 import {
   describeAverages,

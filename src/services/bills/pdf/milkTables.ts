@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { sumBy } from '../../../domain/arithmetic';
-import type { MilkGroup } from '../../../domain/billStatement';
+import type { MilkGroup } from '../../../domain/bills/billStatement';
 import { groupBy } from '../../../domain/collections';
 import { getMonth, type LedgerDate } from '../../../domain/dates';
 import { READING_KEYS, type ReadingKey } from '../../../domain/entryPricing';
@@ -9,7 +9,7 @@ import { buildHtml, type Html, renderHeadingRow, renderRow } from '../../../doma
 import { type Shift, SHIFTS } from '../../../domain/milk';
 import { formatExactAmount, formatFixedDecimal, toReadingText } from '../../../domain/numberFormat';
 import type { MilkEntry } from '../../../domain/records';
-import { sumCentilitres } from '../../../domain/totals';
+import { sumCentilitres } from '../../../domain/reports/totals';
 import { formatShortDate } from '../../../i18n/formatters';
 
 const NO_VALUE = '–';

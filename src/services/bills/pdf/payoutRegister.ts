@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { isSamePeriod } from '../../../domain/billPeriods';
+import { isSamePeriod } from '../../../domain/bills/billPeriods';
+import { type PayoutLine, sumPayoutLines } from '../../../domain/bills/payout';
 import type { Business } from '../../../domain/business';
 import type { DateRange } from '../../../domain/dates';
 import { buildHtml, type Html, renderHeadingRow, renderRow } from '../../../domain/html';
@@ -9,7 +10,6 @@ import {
   formatExactRupees,
   formatFixedDecimal,
 } from '../../../domain/numberFormat';
-import { type PayoutLine, sumPayoutLines } from '../../../domain/payout';
 import { getTranslator } from '../../../i18n';
 import { formatDateRange } from '../../../i18n/formatters';
 import { renderBanner, renderLetterhead } from './printDocument';

@@ -1,5 +1,5 @@
 import { createLedgerWithBuyer, createTestLedger, TODAY } from '../../../../dev/testing/testLedger';
-import { listRoundCustomers } from '../../../domain/roundSelection';
+import { listRoundCustomers } from '../../../domain/rounds/roundSelection';
 import { ALL_ROUTES } from '../../../domain/route';
 
 /** Asha, Bala and Chetan are on both routes, in that order. */
