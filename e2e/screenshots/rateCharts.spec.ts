@@ -110,7 +110,7 @@ test("a centre's charts", async ({ page }) => {
 test('charts that do not load', async ({ page }) => {
   await captureLoadStates(page, {
     name: 'rateCharts/list',
-    sqlPattern: 'FROM rate_charts WHERE is_deleted',
+    sqlPattern: 'grid_json FROM rate_charts WHERE is_deleted',
     rowTestId: 'open-rate-charts',
   });
 });
