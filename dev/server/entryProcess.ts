@@ -30,10 +30,10 @@ type EntryProcess = {
 /** Runs the TypeScript file at `entryPath`, relative to the project, as `npm run server` does. */
 export function spawnEntry(entryPath: string, options: EntryOptions): EntryProcess {
   const { environment, commandArguments = [], workingDirectory = __dirname } = options;
-  const loaderArguments = ['--require', require.resolve('tsx/cjs')];
+  const nodeArguments = ['--max-semi-space-size=4', '--require', require.resolve('tsx/cjs')];
   const child = spawn(
     process.execPath,
-    [...loaderArguments, path.join(PROJECT_ROOT, entryPath), ...commandArguments],
+    [...nodeArguments, path.join(PROJECT_ROOT, entryPath), ...commandArguments],
     { cwd: workingDirectory, env: environment as NodeJS.ProcessEnv },
   );
   const exitPromise = once(child, 'close').then(() => child.exitCode);
